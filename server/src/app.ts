@@ -1,0 +1,54 @@
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { accountRoutes } from './account/routes.js';
+import { assistantRoutes } from './assistant/routes.js';
+import { requireAuthentication } from './auth/authentication.js';
+import { authRoutes } from './auth/routes.js';
+import { billingRoutes } from './billing/routes.js';
+import type { AppDependencies } from './dependencies.js';
+import { fileRoutes } from './files/routes.js';
+import { guideRoutes } from './guides/routes.js';
+import { sendError } from './http/errorHandler.js';
+import { ApiError } from './http/errors.js';
+import { registerOpenApi } from './http/openApi.js';
+import { itineraryRoutes } from './itineraries/routes.js';
+import { listRoutes } from './lists/routes.js';
+import { healthRoutes } from './operations/routes.js';
+import { placeRoutes } from './places/routes.js';
+import { sourceRoutes } from './sources/routes.js';
+import { tripRoutes } from './trips/routes.js';
+import { venueRoutes } from './venues/routes.js';
+
+const ROUTE_PLUGINS = [
+  healthRoutes,
+  authRoutes,
+  accountRoutes,
+  billingRoutes,
+  fileRoutes,
+  sourceRoutes,
+  venueRoutes,
+  placeRoutes,
+  listRoutes,
+  tripRoutes,
+  itineraryRoutes,
+  guideRoutes,
+  assistantRoutes,
+];
+
+/** Builds the HTTP app without listening, so that tests can inject requests into it. */
+export async function buildApp(dependencies: AppDependencies): Promise<FastifyInstance> {
+  const loggerInstance: FastifyBaseLogger = dependencies.logger;
+  const app = Fastify({ loggerInstance });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(request => {
+    throw new ApiError('not_found', `No ${request.method} route matches the path`);
+  });
+  requireAuthentication(app, dependencies.db);
+  await registerOpenApi(app);
+  for (const routePlugin of ROUTE_PLUGINS) {
+    await app.register(routePlugin, dependencies);
+  }
+  return app;
+}

@@ -1,0 +1,3 @@
+import type { RoutePlugin } from '../dependencies.js';
+
+export const placeRoutes: RoutePlugin = async () => {};
