@@ -1,8 +1,103 @@
+CREATE TYPE "public"."challenge_purpose" AS ENUM('sign_in', 'password_change');--> statement-breakpoint
+CREATE TYPE "public"."source_kind" AS ENUM('video_link', 'screenshot');--> statement-breakpoint
+CREATE TYPE "public"."source_platform" AS ENUM('tiktok_like', 'reels_like', 'tube_like', 'other');--> statement-breakpoint
+CREATE TYPE "public"."source_status" AS ENUM('queued', 'processing', 'needs_review', 'needs_correction', 'saved', 'no_place', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."plan_tier" AS ENUM('none', 'weekly', 'monthly', 'yearly');--> statement-breakpoint
+CREATE TABLE "auth_challenges" (
+	"email" text NOT NULL,
+	"purpose" "challenge_purpose" NOT NULL,
+	"code_hash" text,
+	"code_expires_at" timestamp with time zone,
+	"failure_count" integer DEFAULT 0 NOT NULL,
+	"locked_until" timestamp with time zone,
+	"updated_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "auth_challenges_email_purpose_pk" PRIMARY KEY("email","purpose")
+);
+--> statement-breakpoint
 CREATE TABLE "auth_tokens" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
 	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"subject" text NOT NULL,
+	"rule_name" text NOT NULL,
+	"request_count" integer NOT NULL,
+	"resets_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "rate_limits_subject_rule_name_pk" PRIMARY KEY("subject","rule_name")
+);
+--> statement-breakpoint
+CREATE TABLE "purchases" (
+	"transaction_id" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"redeemed_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "files" (
+	"key" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"mime" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "guide_places" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"guide_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"external_ref" text,
+	"name" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"address" text,
+	"cuisine" text,
+	"tip" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "guide_unlocks" (
+	"user_id" uuid NOT NULL,
+	"guide_id" uuid NOT NULL,
+	"purchased_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "guide_unlocks_user_id_guide_id_pk" PRIMARY KEY("user_id","guide_id")
+);
+--> statement-breakpoint
+CREATE TABLE "guides" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"price_id" text NOT NULL,
+	"price_amount" numeric(12, 3) NOT NULL,
+	"price_currency" text NOT NULL,
+	"title" text NOT NULL,
+	"creator" text NOT NULL,
+	"description" text NOT NULL,
+	"cover_cuisines" text[] NOT NULL,
+	"place_count" integer NOT NULL,
+	"published_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "guides_priceId_unique" UNIQUE("price_id")
+);
+--> statement-breakpoint
+CREATE TABLE "sources" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "sources_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"kind" "source_kind" NOT NULL,
+	"url" text,
+	"platform" "source_platform",
+	"video_id" text,
+	"image_key" uuid,
+	"thumbnail_key" uuid,
+	"status" "source_status" DEFAULT 'queued' NOT NULL,
+	"step" text,
+	"error_code" text,
+	"clues" jsonb,
+	"match" jsonb,
+	"counted_in_quota" boolean DEFAULT false NOT NULL,
+	"job_name" text,
+	"attempt_count" integer DEFAULT 0 NOT NULL,
+	"retry_count" integer DEFAULT 0 NOT NULL,
+	"heartbeat_at" timestamp with time zone,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "sources_imageKey_unique" UNIQUE("image_key")
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
@@ -20,4 +115,22 @@ CREATE TABLE "users" (
 );
 --> statement-breakpoint
 ALTER TABLE "auth_tokens" ADD CONSTRAINT "auth_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "auth_tokens_user_id_index" ON "auth_tokens" USING btree ("user_id");
+ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "guide_places" ADD CONSTRAINT "guide_places_guide_id_guides_id_fk" FOREIGN KEY ("guide_id") REFERENCES "public"."guides"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "guide_unlocks" ADD CONSTRAINT "guide_unlocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "guide_unlocks" ADD CONSTRAINT "guide_unlocks_guide_id_guides_id_fk" FOREIGN KEY ("guide_id") REFERENCES "public"."guides"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sources" ADD CONSTRAINT "sources_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sources" ADD CONSTRAINT "sources_image_key_files_key_fk" FOREIGN KEY ("image_key") REFERENCES "public"."files"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sources" ADD CONSTRAINT "sources_thumbnail_key_files_key_fk" FOREIGN KEY ("thumbnail_key") REFERENCES "public"."files"("key") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "auth_tokens_user_id_index" ON "auth_tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "auth_tokens_expires_at_index" ON "auth_tokens" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "purchases_user_id_index" ON "purchases" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "files_user_id_index" ON "files" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "guide_places_guide_id_position_index" ON "guide_places" USING btree ("guide_id","position");--> statement-breakpoint
+CREATE INDEX "sources_user_id_sequence_number_index" ON "sources" USING btree ("user_id","sequence_number");--> statement-breakpoint
+CREATE INDEX "sources_user_id_status_index" ON "sources" USING btree ("user_id","status");--> statement-breakpoint
+CREATE INDEX "sources_user_id_video_id_index" ON "sources" USING btree ("user_id","video_id");--> statement-breakpoint
+CREATE INDEX "sources_thumbnail_key_index" ON "sources" USING btree ("thumbnail_key");--> statement-breakpoint
+CREATE INDEX "sources_active_job_index" ON "sources" USING btree ("job_name") WHERE job_name IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "sources_quota_blocked_index" ON "sources" USING btree ("user_id") WHERE error_code = 'quota_exceeded';
