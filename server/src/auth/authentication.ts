@@ -4,7 +4,7 @@ import type { Database } from '../db/client.js';
 import { authTokens } from '../db/schema/auth.js';
 import { users } from '../db/schema/users.js';
 import { ApiError } from '../http/errors.js';
-import { hashToken } from './tokens.js';
+import { hashToken, renewToken } from './tokens.js';
 
 const BEARER_HEADER_PATTERN = /^Bearer (\S+)$/i;
 
@@ -28,7 +28,7 @@ declare module 'fastify' {
 /** Requires a bearer token on every route that does not set `config.isPublic`. */
 export function requireAuthentication(app: FastifyInstance, db: Database): void {
   const selectUserByToken = db
-    .select({ id: users.id, tokenHash: authTokens.tokenHash, sourcesVersion: users.sourcesVersion })
+    .select({ id: users.id, sourcesVersion: users.sourcesVersion, expiresAt: authTokens.expiresAt })
     .from(authTokens)
     .innerJoin(users, eq(users.id, authTokens.userId))
     .where(
@@ -46,8 +46,11 @@ export function requireAuthentication(app: FastifyInstance, db: Database): void 
     const token = BEARER_HEADER_PATTERN.exec(request.headers.authorization ?? '')?.[1];
     if (!token) throw new ApiError('unauthorized', 'The Authorization header has no bearer token');
 
-    const [user] = await selectUserByToken.execute({ tokenHash: hashToken(token), now: new Date() });
-    if (!user) throw new ApiError('unauthorized', 'The bearer token is unknown or expired');
-    request.user = user;
+    const tokenHash = hashToken(token);
+    const [row] = await selectUserByToken.execute({ tokenHash, now: new Date() });
+    if (!row) throw new ApiError('unauthorized', 'The bearer token is unknown or expired');
+
+    await renewToken(db, tokenHash, row.expiresAt);
+    request.user = { id: row.id, tokenHash, sourcesVersion: row.sourcesVersion };
   });
 }
