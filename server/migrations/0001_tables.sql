@@ -1,4 +1,6 @@
 CREATE TYPE "public"."challenge_purpose" AS ENUM('sign_in', 'password_change');--> statement-breakpoint
+CREATE TYPE "public"."list_kind" AS ENUM('city', 'trip', 'date_night', 'weekend', 'custom');--> statement-breakpoint
+CREATE TYPE "public"."visit_state" AS ENUM('want', 'visited');--> statement-breakpoint
 CREATE TYPE "public"."source_kind" AS ENUM('video_link', 'screenshot');--> statement-breakpoint
 CREATE TYPE "public"."source_platform" AS ENUM('tiktok_like', 'reels_like', 'tube_like', 'other');--> statement-breakpoint
 CREATE TYPE "public"."source_status" AS ENUM('queued', 'processing', 'needs_review', 'needs_correction', 'saved', 'no_place', 'failed');--> statement-breakpoint
@@ -76,6 +78,48 @@ CREATE TABLE "guides" (
 	CONSTRAINT "guides_priceId_unique" UNIQUE("price_id")
 );
 --> statement-breakpoint
+CREATE TABLE "list_places" (
+	"list_id" uuid NOT NULL,
+	"place_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	CONSTRAINT "list_places_list_id_place_id_pk" PRIMARY KEY("list_id","place_id")
+);
+--> statement-breakpoint
+CREATE TABLE "lists" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"kind" "list_kind" NOT NULL,
+	"share_slug" text,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "lists_shareSlug_unique" UNIQUE("share_slug")
+);
+--> statement-breakpoint
+CREATE TABLE "place_sources" (
+	"place_id" uuid NOT NULL,
+	"source_id" uuid NOT NULL,
+	CONSTRAINT "place_sources_place_id_source_id_pk" PRIMARY KEY("place_id","source_id")
+);
+--> statement-breakpoint
+CREATE TABLE "places" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"external_ref" text,
+	"name" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"address" text,
+	"neighborhood" text,
+	"city" text,
+	"category" text,
+	"cuisine" text,
+	"website" text,
+	"opening_hours" text,
+	"visit_state" "visit_state" DEFAULT 'want' NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sources" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "sources_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -120,6 +164,12 @@ ALTER TABLE "files" ADD CONSTRAINT "files_user_id_users_id_fk" FOREIGN KEY ("use
 ALTER TABLE "guide_places" ADD CONSTRAINT "guide_places_guide_id_guides_id_fk" FOREIGN KEY ("guide_id") REFERENCES "public"."guides"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "guide_unlocks" ADD CONSTRAINT "guide_unlocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "guide_unlocks" ADD CONSTRAINT "guide_unlocks_guide_id_guides_id_fk" FOREIGN KEY ("guide_id") REFERENCES "public"."guides"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "list_places" ADD CONSTRAINT "list_places_list_id_lists_id_fk" FOREIGN KEY ("list_id") REFERENCES "public"."lists"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "list_places" ADD CONSTRAINT "list_places_place_id_places_id_fk" FOREIGN KEY ("place_id") REFERENCES "public"."places"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lists" ADD CONSTRAINT "lists_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "place_sources" ADD CONSTRAINT "place_sources_place_id_places_id_fk" FOREIGN KEY ("place_id") REFERENCES "public"."places"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "place_sources" ADD CONSTRAINT "place_sources_source_id_sources_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."sources"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "places" ADD CONSTRAINT "places_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sources" ADD CONSTRAINT "sources_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sources" ADD CONSTRAINT "sources_image_key_files_key_fk" FOREIGN KEY ("image_key") REFERENCES "public"."files"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sources" ADD CONSTRAINT "sources_thumbnail_key_files_key_fk" FOREIGN KEY ("thumbnail_key") REFERENCES "public"."files"("key") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -128,6 +178,11 @@ CREATE INDEX "auth_tokens_expires_at_index" ON "auth_tokens" USING btree ("expir
 CREATE INDEX "purchases_user_id_index" ON "purchases" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "files_user_id_index" ON "files" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "guide_places_guide_id_position_index" ON "guide_places" USING btree ("guide_id","position");--> statement-breakpoint
+CREATE INDEX "list_places_place_id_index" ON "list_places" USING btree ("place_id");--> statement-breakpoint
+CREATE INDEX "lists_user_id_index" ON "lists" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "place_sources_source_id_index" ON "place_sources" USING btree ("source_id");--> statement-breakpoint
+CREATE INDEX "places_user_id_id_index" ON "places" USING btree ("user_id","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "places_user_id_external_ref_index" ON "places" USING btree ("user_id","external_ref");--> statement-breakpoint
 CREATE INDEX "sources_user_id_sequence_number_index" ON "sources" USING btree ("user_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "sources_user_id_status_index" ON "sources" USING btree ("user_id","status");--> statement-breakpoint
 CREATE INDEX "sources_user_id_video_id_index" ON "sources" USING btree ("user_id","video_id");--> statement-breakpoint
