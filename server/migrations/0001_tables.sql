@@ -4,6 +4,7 @@ CREATE TYPE "public"."visit_state" AS ENUM('want', 'visited');--> statement-brea
 CREATE TYPE "public"."source_kind" AS ENUM('video_link', 'screenshot');--> statement-breakpoint
 CREATE TYPE "public"."source_platform" AS ENUM('tiktok_like', 'reels_like', 'tube_like', 'other');--> statement-breakpoint
 CREATE TYPE "public"."source_status" AS ENUM('queued', 'processing', 'needs_review', 'needs_correction', 'saved', 'no_place', 'failed');--> statement-breakpoint
+CREATE TYPE "public"."trip_origin" AS ENUM('assistant', 'manual');--> statement-breakpoint
 CREATE TYPE "public"."plan_tier" AS ENUM('none', 'weekly', 'monthly', 'yearly');--> statement-breakpoint
 CREATE TABLE "auth_challenges" (
 	"email" text NOT NULL,
@@ -144,6 +145,73 @@ CREATE TABLE "sources" (
 	CONSTRAINT "sources_imageKey_unique" UNIQUE("image_key")
 );
 --> statement-breakpoint
+CREATE TABLE "trip_documents" (
+	"trip_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"file_key" uuid NOT NULL,
+	"name" text NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "trip_documents_trip_id_id_pk" PRIMARY KEY("trip_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "trip_flights" (
+	"trip_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"carrier" text NOT NULL,
+	"flight_no" text NOT NULL,
+	"depart_airport_code" text,
+	"depart_date" date,
+	"depart_time" text,
+	"arrive_airport_code" text,
+	"arrive_date" date,
+	"arrive_time" text,
+	"note" text NOT NULL,
+	CONSTRAINT "trip_flights_trip_id_id_pk" PRIMARY KEY("trip_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "trip_hotels" (
+	"trip_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"hotel_name" text NOT NULL,
+	"address" text,
+	"lat" double precision,
+	"lon" double precision,
+	"check_in_date" date,
+	"check_in_time" text,
+	"check_out_date" date,
+	"check_out_time" text,
+	"note" text NOT NULL,
+	CONSTRAINT "trip_hotels_trip_id_id_pk" PRIMARY KEY("trip_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "trip_stops" (
+	"trip_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"position" integer NOT NULL,
+	"name" text NOT NULL,
+	"address" text,
+	"lat" double precision,
+	"lon" double precision,
+	"is_approximate" boolean NOT NULL,
+	"external_ref" text,
+	"place_id" uuid,
+	"time" text,
+	"note" text NOT NULL,
+	CONSTRAINT "trip_stops_trip_id_id_pk" PRIMARY KEY("trip_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "trips" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"destination" text,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL,
+	"imported_from" "trip_origin" NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
@@ -173,6 +241,13 @@ ALTER TABLE "places" ADD CONSTRAINT "places_user_id_users_id_fk" FOREIGN KEY ("u
 ALTER TABLE "sources" ADD CONSTRAINT "sources_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sources" ADD CONSTRAINT "sources_image_key_files_key_fk" FOREIGN KEY ("image_key") REFERENCES "public"."files"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sources" ADD CONSTRAINT "sources_thumbnail_key_files_key_fk" FOREIGN KEY ("thumbnail_key") REFERENCES "public"."files"("key") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trip_documents" ADD CONSTRAINT "trip_documents_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trip_documents" ADD CONSTRAINT "trip_documents_file_key_files_key_fk" FOREIGN KEY ("file_key") REFERENCES "public"."files"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trip_flights" ADD CONSTRAINT "trip_flights_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trip_hotels" ADD CONSTRAINT "trip_hotels_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trip_stops" ADD CONSTRAINT "trip_stops_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trip_stops" ADD CONSTRAINT "trip_stops_place_id_places_id_fk" FOREIGN KEY ("place_id") REFERENCES "public"."places"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trips" ADD CONSTRAINT "trips_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "auth_tokens_user_id_index" ON "auth_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "auth_tokens_expires_at_index" ON "auth_tokens" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "purchases_user_id_index" ON "purchases" USING btree ("user_id");--> statement-breakpoint
@@ -188,4 +263,7 @@ CREATE INDEX "sources_user_id_status_index" ON "sources" USING btree ("user_id",
 CREATE INDEX "sources_user_id_video_id_index" ON "sources" USING btree ("user_id","video_id");--> statement-breakpoint
 CREATE INDEX "sources_thumbnail_key_index" ON "sources" USING btree ("thumbnail_key");--> statement-breakpoint
 CREATE INDEX "sources_active_job_index" ON "sources" USING btree ("job_name") WHERE job_name IS NOT NULL;--> statement-breakpoint
-CREATE INDEX "sources_quota_blocked_index" ON "sources" USING btree ("user_id") WHERE error_code = 'quota_exceeded';
+CREATE INDEX "sources_quota_blocked_index" ON "sources" USING btree ("user_id") WHERE error_code = 'quota_exceeded';--> statement-breakpoint
+CREATE INDEX "trip_documents_file_key_index" ON "trip_documents" USING btree ("file_key");--> statement-breakpoint
+CREATE INDEX "trip_stops_place_id_index" ON "trip_stops" USING btree ("place_id");--> statement-breakpoint
+CREATE INDEX "trips_user_id_index" ON "trips" USING btree ("user_id");
