@@ -1,18 +1,19 @@
 import { z } from 'zod';
+import { mediaSettingsSchema } from './clues/mediaSettings.js';
 
 const createConcurrencySchema = (defaultValue: number) =>
   z.coerce.number().int().min(1).max(100).default(defaultValue);
 
-const processSchema = z.object({
+const processSchema = mediaSettingsSchema.extend({
   DATABASE_URL: z.string().min(1),
   // A worker keeps three connections open for job notifications.
   DATABASE_POOL_SIZE: z.coerce.number().int().min(5).default(10),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
-  YT_DLP_PATH: z.string().min(1).default('yt-dlp'),
 });
 
 const apiSchema = processSchema.extend({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string().min(1).optional(),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform(url => url.replace(/\/+$/, '')),
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),

@@ -3,6 +3,7 @@ import { and, eq, inArray, lt, notExists, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../db/client.js';
 import { files } from '../db/schema/files.js';
 import { sources } from '../db/schema/sources.js';
+import { tripDocuments } from '../db/schema/trips.js';
 import { enqueueJob, type JobPayloads } from '../jobs/enqueueJob.js';
 import { findFile, getStoragePath, PURGE_DELAY_SECONDS } from './files.js';
 import type { FileStore } from './fileStore.js';
@@ -10,7 +11,7 @@ import type { FileStore } from './fileStore.js';
 /** A phone can go offline between an upload and the write that references it. */
 const ORPHAN_RETENTION_DAYS = 7;
 
-const FILE_KEY_COLUMNS = [sources.imageKey, sources.thumbnailKey];
+const FILE_KEY_COLUMNS = [sources.imageKey, sources.thumbnailKey, tripDocuments.fileKey];
 
 function createUnreferencedFilter(db: Queryable): SQL | undefined {
   return and(

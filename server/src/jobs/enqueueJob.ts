@@ -10,7 +10,7 @@ export interface JobPayloads {
   purge_user_files: { userId: string };
 }
 
-interface JobOptions extends Pick<TaskSpec, 'jobKey' | 'jobKeyMode'> {
+export interface JobOptions extends Pick<TaskSpec, 'jobKey' | 'jobKeyMode'> {
   delaySeconds?: number;
 }
 
