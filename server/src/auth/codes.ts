@@ -4,7 +4,7 @@ import { addMinutes, isPast } from 'date-fns';
 import type { Queryable } from '../db/client.js';
 import type { AppDependencies } from '../dependencies.js';
 import { ApiError } from '../http/errors.js';
-import { consumeRateLimit, type RateLimitRule } from '../http/rateLimit.js';
+import { consumeIpRateLimit, consumeRateLimit, type RateLimitRule } from '../http/rateLimit.js';
 import { renderCodeEmail } from './codeEmail.js';
 import {
   checkWithLockout,
@@ -35,7 +35,7 @@ export async function requestCode(
   { db, mailer, logger }: Pick<AppDependencies, 'db' | 'mailer' | 'logger'>,
   { language, ipAddress, ...key }: CodeRequest,
 ): Promise<void> {
-  await consumeRateLimit(db, IP_RATE_LIMIT, ipAddress);
+  await consumeIpRateLimit(db, IP_RATE_LIMIT, ipAddress);
   requireNoLockout(await upsertChallenge(db, key));
   await consumeRateLimit(db, EMAIL_RATE_LIMIT_BY_PURPOSE[key.purpose], key.email);
 

@@ -6,7 +6,7 @@ import { getCurrentMonth } from '../billing/quota.js';
 import type { Queryable } from '../db/client.js';
 import { users, type UserRow } from '../db/schema/users.js';
 import { ApiError } from '../http/errors.js';
-import { consumeRateLimit } from '../http/rateLimit.js';
+import { consumeIpRateLimit } from '../http/rateLimit.js';
 import { verifyCode } from './codes.js';
 import { checkWithLockout } from './lockout.js';
 
@@ -37,7 +37,7 @@ export async function authenticateWithCode(
   db: Queryable,
   { email, code, ipAddress, timeZone }: SignInRequest & { code: string },
 ): Promise<UserRow> {
-  await consumeRateLimit(db, IP_RATE_LIMIT, ipAddress);
+  await consumeIpRateLimit(db, IP_RATE_LIMIT, ipAddress);
   await verifyCode(db, { email, purpose: 'sign_in' }, code);
   return upsertUser(db, email, timeZone);
 }
@@ -46,7 +46,7 @@ export async function authenticateWithPassword(
   db: Queryable,
   { email, password, ipAddress, timeZone }: SignInRequest & { password: string },
 ): Promise<UserRow> {
-  await consumeRateLimit(db, IP_RATE_LIMIT, ipAddress);
+  await consumeIpRateLimit(db, IP_RATE_LIMIT, ipAddress);
   await checkWithLockout(db, { email, purpose: 'sign_in' }, async tx => {
     const user = await findUserByEmail(tx, email);
     if (await verify(user?.passwordHash ?? DUMMY_PASSWORD_HASH, password)) return null;

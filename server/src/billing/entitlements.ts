@@ -6,6 +6,7 @@ import { purchases } from '../db/schema/billing.js';
 import type { UserRow } from '../db/schema/users.js';
 import { listUnlockedGuideIds, unlockGuide } from '../guides/unlocks.js';
 import { ApiError } from '../http/errors.js';
+import { admitQueuedSources } from '../sources/admission.js';
 import { getActivePlan, type PlanFields } from './plans.js';
 import type { VerifiedPurchase } from './purchaseVerifier.js';
 import type { Entitlements } from './schemas.js';
@@ -20,6 +21,7 @@ export async function getEntitlements(db: Queryable, userId: string): Promise<En
 /** Replaces the user's plan and starts the links that the previous limit blocked. */
 export async function setPlan(tx: Queryable, userId: string, plan: PlanFields): Promise<void> {
   await updateUser(tx, userId, plan);
+  await admitQueuedSources(tx, userId);
 }
 
 /** Returns false when `userId` has already redeemed `transactionId`; throws when another user has. */

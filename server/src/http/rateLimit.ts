@@ -1,3 +1,4 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import { addSeconds } from 'date-fns';
 import { lte, sql } from 'drizzle-orm';
 import type { Queryable } from '../db/client.js';
@@ -41,4 +42,13 @@ export async function consumeRateLimit(
       { retryAt: window.resetsAt.toISOString() },
     );
   }
+}
+
+/** Counts an IPv6 client by its /64 subnet, in which it can choose any address. */
+export function consumeIpRateLimit(
+  db: Queryable,
+  rule: RateLimitRule,
+  ipAddress: string,
+): Promise<void> {
+  return consumeRateLimit(db, rule, normalizeIP(ipAddress));
 }
