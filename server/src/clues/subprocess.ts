@@ -3,7 +3,7 @@ import { readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 
-const MAX_OUTPUT_BYTES = 4 * 1024 * 1024;
+const MAX_OUTPUT_BYTES = 32 * 1024 * 1024;
 const DIRECTORY_CHECK_INTERVAL_MS = 250;
 const STDERR_EXCERPT_LENGTH = 2000;
 
@@ -21,7 +21,7 @@ export class SubprocessError extends Error {
   }
 }
 
-interface SubprocessOptions {
+export interface SubprocessOptions {
   timeoutMs: number;
   /** The working directory, and the total size that its files may reach. */
   directory?: { path: string; maxSizeBytes: number };

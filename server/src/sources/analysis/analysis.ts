@@ -1,0 +1,81 @@
+import type { Logger } from 'pino';
+import type { Clues } from '../../clues/clues.js';
+import { MediaError } from '../../clues/mediaError.js';
+import type { MediaSettings } from '../../clues/mediaSettings.js';
+import type { TextRecognizer } from '../../clues/ocr/textRecognizer.js';
+import type { Queryable } from '../../db/client.js';
+import { matchClues } from '../../matching/matchClues.js';
+import type { MatchResult } from '../../matching/matchResult.js';
+
+export const EMPTY_CLUES: Clues = { caption: '', transcript: '', ocrText: '', locationHints: [] };
+
+type Channel = 'ocr' | 'speech';
+
+export interface AnalysisContext {
+  db: Queryable;
+  logger: Logger;
+  settings: MediaSettings;
+  textRecognizer: TextRecognizer;
+  /** The cities of the user's places. */
+  savedCities: { city: string; lat: number; lon: number }[];
+  onStep?: (step: 'reading_text' | 'transcribing') => Promise<void>;
+}
+
+export interface MatchedClues {
+  clues: Clues;
+  match: MatchResult;
+  failedChannels: Channel[];
+}
+
+export interface Analysis extends MatchedClues {
+  /** A JPEG. */
+  thumbnail: Buffer | null;
+}
+
+export function hasConfidentMention(match: MatchResult): boolean {
+  return match.mentions.some(mention => mention.isConfident);
+}
+
+/** Whether `match` is confident and has as many mentions as the caption announces. */
+export function isDecisive(match: MatchResult): boolean {
+  return hasConfidentMention(match) && match.mentions.length >= (match.announcedPlaceCount ?? 0);
+}
+
+export function findMentions(
+  { db, savedCities }: AnalysisContext,
+  clues: Clues,
+): Promise<MatchResult> {
+  return matchClues(db, clues, { savedCities });
+}
+
+/**
+ * Adds the clues that `readClues` returns to `previous` and matches again. When `readClues` fails
+ * for any cause but an unreadable file, `previous` stands and `channel` is recorded as failed.
+ */
+export async function addChannelClues(
+  context: AnalysisContext,
+  previous: MatchedClues,
+  channel: Channel,
+  readClues: () => Promise<Partial<Clues>>,
+): Promise<MatchedClues> {
+  let clues: Clues;
+  try {
+    clues = { ...previous.clues, ...(await readClues()) };
+  } catch (error) {
+    if (error instanceof MediaError) throw error;
+    context.logger.error({ err: error, channel }, 'Clue channel failed');
+    return { ...previous, failedChannels: [...previous.failedChannels, channel] };
+  }
+  return { ...previous, clues, match: await findMentions(context, clues) };
+}
+
+/** A source is usable without a thumbnail, so a failure to create one is only logged. */
+export function settleThumbnail(
+  context: AnalysisContext,
+  thumbnail: Promise<Buffer>,
+): Promise<Buffer | null> {
+  return thumbnail.catch((error: unknown) => {
+    context.logger.warn({ err: error }, 'Thumbnail creation failed');
+    return null;
+  });
+}
