@@ -1,3 +1,4 @@
+CREATE TYPE "public"."assistant_token_kind" AS ENUM('code', 'access', 'refresh');--> statement-breakpoint
 CREATE TYPE "public"."challenge_purpose" AS ENUM('sign_in', 'password_change');--> statement-breakpoint
 CREATE TYPE "public"."list_kind" AS ENUM('city', 'trip', 'date_night', 'weekend', 'custom');--> statement-breakpoint
 CREATE TYPE "public"."visit_state" AS ENUM('want', 'visited');--> statement-breakpoint
@@ -8,6 +9,31 @@ CREATE TYPE "public"."trip_origin" AS ENUM('assistant', 'manual');--> statement-
 CREATE TYPE "public"."plan_tier" AS ENUM('none', 'weekly', 'monthly', 'yearly');--> statement-breakpoint
 CREATE TYPE "public"."area_kind" AS ENUM('city', 'neighborhood');--> statement-breakpoint
 CREATE TYPE "public"."venue_key_kind" AS ENUM('name', 'part', 'phonetic', 'address');--> statement-breakpoint
+CREATE TABLE "assistant_clients" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"redirect_uris" text[] NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "assistant_connections" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"redirect_uri" text NOT NULL,
+	"code_challenge" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"last_used_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "assistant_tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"connection_id" uuid NOT NULL,
+	"kind" "assistant_token_kind" NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"redeemed_at" timestamp with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "auth_challenges" (
 	"email" text NOT NULL,
 	"purpose" "challenge_purpose" NOT NULL,
@@ -277,6 +303,9 @@ CREATE TABLE "venues" (
 	CONSTRAINT "venues_externalRef_unique" UNIQUE("external_ref")
 );
 --> statement-breakpoint
+ALTER TABLE "assistant_connections" ADD CONSTRAINT "assistant_connections_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assistant_connections" ADD CONSTRAINT "assistant_connections_client_id_assistant_clients_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."assistant_clients"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assistant_tokens" ADD CONSTRAINT "assistant_tokens_connection_id_assistant_connections_id_fk" FOREIGN KEY ("connection_id") REFERENCES "public"."assistant_connections"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "auth_tokens" ADD CONSTRAINT "auth_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -299,6 +328,10 @@ ALTER TABLE "trip_hotels" ADD CONSTRAINT "trip_hotels_trip_id_trips_id_fk" FOREI
 ALTER TABLE "trip_stops" ADD CONSTRAINT "trip_stops_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trip_stops" ADD CONSTRAINT "trip_stops_place_id_places_id_fk" FOREIGN KEY ("place_id") REFERENCES "public"."places"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "trips" ADD CONSTRAINT "trips_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "assistant_connections_user_id_index" ON "assistant_connections" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "assistant_connections_client_id_index" ON "assistant_connections" USING btree ("client_id");--> statement-breakpoint
+CREATE INDEX "assistant_tokens_connection_id_index" ON "assistant_tokens" USING btree ("connection_id");--> statement-breakpoint
+CREATE INDEX "assistant_tokens_expires_at_index" ON "assistant_tokens" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "auth_tokens_user_id_index" ON "auth_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "auth_tokens_expires_at_index" ON "auth_tokens" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "purchases_user_id_index" ON "purchases" USING btree ("user_id");--> statement-breakpoint
