@@ -13,6 +13,7 @@ CREATE TABLE "assistant_clients" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
 	"redirect_uris" text[] NOT NULL,
+	"was_approved" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
