@@ -17,3 +17,22 @@ export const venueSchema = z
   .meta({ id: 'Venue' });
 
 export type Venue = z.infer<typeof venueSchema>;
+
+export const matchedAreaSchema = z
+  .object({
+    name: z.string(),
+    lat: z.number(),
+    lon: z.number(),
+    isCovered: z.boolean().describe('Whether the index holds venues in this area.'),
+  })
+  .meta({ id: 'MatchedArea' });
+
+export const attributionSchema = z
+  .object({ text: z.string(), url: z.string().nullable() })
+  .meta({ id: 'Attribution' });
+
+export type Attribution = z.infer<typeof attributionSchema>;
+
+export const mapsLocationSchema = z
+  .object({ lat: z.number(), lon: z.number(), name: z.string().nullable() })
+  .meta({ id: 'MapsLocation' });

@@ -1,0 +1,82 @@
+import { eq, sql } from 'drizzle-orm';
+import { orderBy, uniq } from 'es-toolkit';
+import type { Queryable } from '../db/client.js';
+import { areaKeys, areas, type Area } from '../db/schema/venues.js';
+import type { Circle, Coordinates } from './geo.js';
+import { findVenuesNear } from './lookup.js';
+import { listNgrams, normalizeName, splitWords } from './names.js';
+import { findRegions, isInRegion } from './regions.js';
+import { createTypoKeys } from './venueKeys.js';
+
+export const MAX_AREA_WORD_COUNT = 4;
+/** People name a city for its suburbs too. */
+const METRO_RADIUS_METERS = 40_000;
+const MIN_TYPO_KEY_LENGTH = 5;
+const MAX_TYPO_KEY_LENGTH = 20;
+/** The population that a neighborhood counts for against a town of the same name. */
+const NEIGHBORHOOD_POPULATION = 20_000;
+const COVERED_POPULATION_FACTOR = 10;
+
+export interface AreaHit {
+  key: string;
+  area: Area;
+}
+
+export async function findAreasByKeys(db: Queryable, keys: string[]): Promise<AreaHit[]> {
+  if (keys.length === 0) return [];
+  // The subselect hides the array's length from the planner, which keeps it on the indexes.
+  return db
+    .select({ key: areaKeys.key, area: areas })
+    .from(areaKeys)
+    .innerJoin(areas, eq(areas.id, areaKeys.areaId))
+    .where(sql`${areaKeys.key} = any((select ${sql.param(uniq(keys))}::text[])::text[])`);
+}
+
+/** How likely `area` is meant among its namesakes, on the scale of a population. */
+export function getProminence({ kind, population, isCovered }: Area): number {
+  const size = kind === 'city' ? population : Math.max(population, NEIGHBORHOOD_POPULATION);
+  return isCovered ? size * COVERED_POPULATION_FACTOR : size;
+}
+
+/** The circle in which a venue counts as being in the city at `center`. */
+export function getMetroScope({ lat, lon }: Coordinates): Circle {
+  return { lat, lon, radiusMeters: METRO_RADIUS_METERS };
+}
+
+/** Whether one of `keys` names the city, state or country of the hit's area. */
+function isQualified({ key, area }: AreaHit, keys: string[], hits: AreaHit[]): boolean {
+  const isCityNamed = hits.some(other => !key.includes(other.key) && other.area.name === area.city);
+  const regions = keys.filter(other => other !== key).flatMap(findRegions);
+  return isCityNamed || regions.some(region => isInRegion(area, region));
+}
+
+/** Resolves typed text such as "pdx", "Portland, Maine" or "Shibuya, Tokyo". Tolerates one typo. */
+export async function resolveArea(db: Queryable, text: string): Promise<Area | null> {
+  const words = splitWords(text);
+  const wholeKey = words.join('');
+  const keys = listNgrams(words, MAX_AREA_WORD_COUNT).map(ngram => ngram.join(''));
+  let hits = await findAreasByKeys(db, keys);
+  const canHaveTypo =
+    wholeKey.length >= MIN_TYPO_KEY_LENGTH && wholeKey.length <= MAX_TYPO_KEY_LENGTH;
+  if (hits.length === 0 && canHaveTypo) {
+    const spellings = createTypoKeys('name', wholeKey).map(({ key }) => key);
+    hits = await findAreasByKeys(db, spellings);
+  }
+  const firstPartKey = normalizeName(text.split(',')[0] ?? '');
+  const criteria = [
+    (hit: AreaHit) => Number(hit.key === wholeKey || hit.key === firstPartKey),
+    (hit: AreaHit) => Number(isQualified(hit, keys, hits)),
+    (hit: AreaHit) => getProminence(hit.area),
+  ];
+  return orderBy(hits, criteria, ['desc'])[0]?.area ?? null;
+}
+
+/** The distinct names of the `limit` venues nearest to `center`, within its metropolitan area. */
+export async function listVenueNames(
+  db: Queryable,
+  center: Coordinates,
+  limit: number,
+): Promise<string[]> {
+  const nearbyVenues = await findVenuesNear(db, getMetroScope(center), limit);
+  return uniq(nearbyVenues.map(venue => venue.name));
+}

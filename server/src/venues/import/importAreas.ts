@@ -1,0 +1,61 @@
+import type { Queryable } from '../../db/client.js';
+import { normalizeName } from '../names.js';
+import { createCityResolver, type CityResolver } from './cityResolver.js';
+import { formatNameCase } from './displayCase.js';
+import { runWithInputFile } from './inputFile.js';
+import { readNdjsonRows } from './ndjson.js';
+import {
+  areaRecordSchema,
+  parseRow,
+  readBatches,
+  type AreaRecord,
+  type ImportListener,
+} from './records.js';
+import { saveAreas, type NewArea } from './saveAreas.js';
+
+/** Separates the members of a combined district, as in "Castro/Upper Market". */
+const NAME_SEPARATOR_PATTERN = /\/| - /;
+
+export async function saveNeighborhoods(
+  db: Queryable,
+  records: AreaRecord[],
+  resolveCity: CityResolver,
+): Promise<void> {
+  const neighborhoods: NewArea[] = [];
+  for (const record of records) {
+    const { name, altNames, lat, lon } = record;
+    const city = await resolveCity(record);
+    neighborhoods.push({
+      id: `${city?.id ?? record.city}:${normalizeName(name)}`,
+      kind: 'neighborhood',
+      name: formatNameCase(name),
+      altNames: [...altNames, ...name.split(NAME_SEPARATOR_PATTERN)],
+      city: city?.name ?? record.city,
+      countryCode: city?.countryCode ?? null,
+      regionCode: city?.regionCode ?? null,
+      population: 0,
+      lat,
+      lon,
+    });
+  }
+  await saveAreas(db, neighborhoods);
+}
+
+/** Imports neighborhoods from an NDJSON file or URL of `{name, city, lat, lon}`. */
+export function importAreas(
+  db: Queryable,
+  input: string,
+  listener: ImportListener = {},
+): Promise<{ neighborhoods: number; skipped: number }> {
+  return runWithInputFile(input, async path => {
+    const counts = { neighborhoods: 0, skipped: 0 };
+    const resolveCity = createCityResolver(db);
+    for await (const rows of readBatches(readNdjsonRows(path, 'area'), listener)) {
+      const records = rows.flatMap(row => parseRow(row, areaRecordSchema, listener) ?? []);
+      await saveNeighborhoods(db, records, resolveCity);
+      counts.neighborhoods += records.length;
+      counts.skipped += rows.length - records.length;
+    }
+    return counts;
+  });
+}

@@ -1,0 +1,114 @@
+import { and, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
+import { omit } from 'es-toolkit';
+import type { Queryable } from '../db/client.js';
+import { areas, venueKeys, venues, type VenueRow } from '../db/schema/venues.js';
+import { buildBoxCondition, buildDistanceOrder, type Circle } from './geo.js';
+import type { Venue } from './schemas.js';
+import { removeDuplicateKeys, type VenueKey } from './venueKeys.js';
+
+/** Bounds the work for a key that thousands of venues share, such as `pizza`. */
+const MAX_SCANNED_ENTRIES_PER_KEY = 1000;
+const LAST_CODE_POINT = '\u{10FFFF}';
+const NEIGHBORHOOD_RANGE_METERS = 1500;
+
+/** The columns that ranking reads. `getVenuesByExternalRefs` loads the rest for the results. */
+const summaryColumns = {
+  externalRef: venues.externalRef,
+  name: venues.name,
+  aliases: venues.aliases,
+  lat: venues.lat,
+  lon: venues.lon,
+  address: venues.address,
+  city: venues.city,
+};
+
+export type VenueSummary = Pick<VenueRow, keyof typeof summaryColumns>;
+
+export interface VenueHit extends VenueSummary {
+  /** The requested keys that led to this venue. */
+  keys: string[];
+}
+
+interface KeyQuery {
+  keys: VenueKey[];
+  /** Restricts the look-up, and prefers the venues nearest to its center. */
+  scope?: Circle;
+  limitPerKey: number;
+  isPrefix?: boolean;
+}
+
+function buildEntryQuery({ scope, limitPerKey, isPrefix }: KeyQuery): SQL {
+  const keyCondition = isPrefix
+    ? sql`${venueKeys.key} ~>=~ probe.key and ${venueKeys.key} ~<~ (probe.key || ${LAST_CODE_POINT})`
+    : sql`${venueKeys.key} = probe.key`;
+  const entries = sql`select venue_id, lat, lon from ${venueKeys}
+    where ${venueKeys.kind} = probe.kind and ${keyCondition}`;
+  if (!scope) return sql`${entries} limit ${limitPerKey}`;
+  return sql`select venue_id from (
+      ${entries} and ${buildBoxCondition(venueKeys, scope)} limit ${MAX_SCANNED_ENTRIES_PER_KEY}
+    ) ${venueKeys} order by ${buildDistanceOrder(venueKeys, scope)} limit ${limitPerKey}`;
+}
+
+/** Looks up all `keys` in one statement, with one index probe each. */
+export async function findVenuesByKeys(db: Queryable, query: KeyQuery): Promise<VenueHit[]> {
+  const probes = removeDuplicateKeys(query.keys);
+  if (probes.length === 0) return [];
+  const kinds = sql.param(probes.map(probe => probe.kind));
+  const keys = sql.param(probes.map(probe => probe.key));
+  // The subselects hide the arrays' length from the planner, which would otherwise expect every
+  // probe to reach its limit, and choose JIT compilation and a sequential scan of venues.
+  const hits = sql`(
+    select entry.venue_id, array_agg(probe.key) as keys
+    from unnest((select ${kinds}::venue_key_kind[]), (select ${keys}::text[])) as probe(kind, key)
+    cross join lateral (${buildEntryQuery(query)}) entry
+    group by entry.venue_id
+  ) hit`;
+  return db
+    .select({ ...summaryColumns, keys: sql<string[]>`hit.keys` })
+    .from(venues)
+    .innerJoin(hits, sql`hit.venue_id = ${venues.id}`);
+}
+
+/** The venues in the bounding box of `circle`, nearest to its center first. */
+export function findVenuesNear(
+  db: Queryable,
+  circle: Circle,
+  limit: number,
+): Promise<VenueSummary[]> {
+  return db
+    .select(summaryColumns)
+    .from(venues)
+    .where(buildBoxCondition(venues, circle))
+    .orderBy(buildDistanceOrder(venues, circle))
+    .limit(limit);
+}
+
+/** Returns the venues in the order of `externalRefs`, omitting those that the index lacks. */
+export async function getVenuesByExternalRefs(
+  db: Queryable,
+  externalRefs: string[],
+): Promise<Venue[]> {
+  if (externalRefs.length === 0) return [];
+  const surroundings = {
+    lat: venues.lat,
+    lon: venues.lon,
+    radiusMeters: NEIGHBORHOOD_RANGE_METERS,
+  };
+  const neighborhood = db
+    .select({ name: areas.name })
+    .from(areas)
+    .where(and(eq(areas.kind, 'neighborhood'), buildBoxCondition(areas, surroundings)))
+    .orderBy(buildDistanceOrder(areas, venues))
+    .limit(1)
+    .as('neighborhood');
+  const rows = await db
+    .select({
+      ...omit(getTableColumns(venues), ['id', 'aliases']),
+      neighborhood: neighborhood.name,
+    })
+    .from(venues)
+    .leftJoinLateral(neighborhood, sql`true`)
+    .where(inArray(venues.externalRef, externalRefs));
+  const venuesByRef = new Map(rows.map(venue => [venue.externalRef, venue]));
+  return externalRefs.flatMap(externalRef => venuesByRef.get(externalRef) ?? []);
+}

@@ -1,0 +1,78 @@
+import transliterate from 'any-ascii';
+import { toHiragana } from 'wanakana';
+
+const UNSPACED_SCRIPTS = String.raw`\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}ーｰﾞﾟ`;
+const HANGUL_SCRIPT = String.raw`\p{sc=Hangul}`;
+const SPACED_LETTER = String.raw`(?![${UNSPACED_SCRIPTS}${HANGUL_SCRIPT}])[\p{Alphabetic}\p{Nd}\u0300-\u036f]`;
+/** A run of one script. An apostrophe inside a word belongs to the word. */
+const WORD_PATTERN = new RegExp(
+  `[${UNSPACED_SCRIPTS}]{1,200}|${HANGUL_SCRIPT}+|(?:${SPACED_LETTER})+(?:['’‘\`´](?:${SPACED_LETTER})+)*|[&＆]`,
+  'gu',
+);
+const UNSPACED_PATTERN = new RegExp(`[${UNSPACED_SCRIPTS}]`, 'u');
+const SYLLABIC_PATTERN = new RegExp(`[${UNSPACED_SCRIPTS}${HANGUL_SCRIPT}]`, 'u');
+
+const wordSegmenter = new Intl.Segmenter('ja', { granularity: 'word' });
+
+/** Offsets in a text; `end` is exclusive. */
+export interface TextRange {
+  start: number;
+  end: number;
+}
+
+export interface Token extends TextRange {
+  /** The normalized form. */
+  word: string;
+}
+
+/** Whether `text` has Chinese, Japanese, Korean or Thai characters, which have no letter case. */
+export function hasSyllabicScript(text: string): boolean {
+  return SYLLABIC_PATTERN.test(text);
+}
+
+export function doRangesOverlap(first: TextRange, second: TextRange): boolean {
+  return first.start < second.end && second.start < first.end;
+}
+
+function normalizeWord(rawWord: string): string {
+  const word = rawWord.normalize('NFKC');
+  if (word === '&') return 'and';
+  if (hasSyllabicScript(word)) return toHiragana(word, { convertLongVowelMark: false });
+  return transliterate(word)
+    .toLowerCase()
+    .replace(/[^a-z0-9]/g, '');
+}
+
+/** Splits `text` into words without case, accents, apostrophes or Unicode styling. */
+export function tokenizeText(text: string): Token[] {
+  const tokens: Token[] = [];
+  for (const { 0: run, index: runStart } of text.matchAll(WORD_PATTERN)) {
+    const segments = UNSPACED_PATTERN.test(run)
+      ? wordSegmenter.segment(run)
+      : [{ segment: run, index: 0 }];
+    for (const { segment, index } of segments) {
+      const word = normalizeWord(segment);
+      const start = runStart + index;
+      if (word) tokens.push({ word, start, end: start + segment.length });
+    }
+  }
+  return tokens;
+}
+
+export function splitWords(text: string): string[] {
+  return tokenizeText(text).map(token => token.word);
+}
+
+/** The form in which names are compared: "Luigi’s Café" and "LUIGIS CAFE" are both `luigiscafe`. */
+export function normalizeName(name: string): string {
+  return splitWords(name).join('') || name.trim();
+}
+
+/** Every run of up to `maxLength` consecutive `items`. */
+export function listNgrams<Item>(items: Item[], maxLength: number): Item[][] {
+  return items.flatMap((_, start) =>
+    items
+      .slice(start, start + maxLength)
+      .map((_, offset) => items.slice(start, start + offset + 1)),
+  );
+}

@@ -1,0 +1,1 @@
+export { importSampleIndex } from '../../dev/sampleIndex.js';
