@@ -1,3 +1,4 @@
+import type { Duration } from 'date-fns';
 import { getUser } from '../account/users.js';
 import type { Queryable } from '../db/client.js';
 import type { UserRow } from '../db/schema/users.js';
@@ -9,6 +10,12 @@ export const PLANS: Record<PlanId, Plan> = {
   yearly: { id: 'yearly', monthlyVideoLimit: 300, price: { amount: 39.99, currency: 'USD' } },
   monthly: { id: 'monthly', monthlyVideoLimit: 50, price: { amount: 6.99, currency: 'USD' } },
   weekly: { id: 'weekly', monthlyVideoLimit: 50, price: { amount: 2.99, currency: 'USD' } },
+};
+
+export const PERIOD_BY_PLAN_ID: Record<PlanId, Duration> = {
+  yearly: { years: 1 },
+  monthly: { months: 1 },
+  weekly: { weeks: 1 },
 };
 
 export type PlanFields = Pick<UserRow, 'planTier' | 'planExpiresAt'>;
