@@ -23,7 +23,11 @@ const linkedSourceSchema = z
     title: z.string().nullable(),
     thumbnailKey: z.string().nullable(),
     imageKeys: z.array(z.string()),
-    keywords: z.string().describe('The distinct words of the clues, for search on the device.'),
+    keywords: z
+      .string()
+      .describe(
+        'The distinct words of the clues, in lower case, NFKD, without accents or apostrophes.',
+      ),
   })
   .meta({ id: 'LinkedSource' });
 

@@ -1,0 +1,56 @@
+import { and, eq, ne } from 'drizzle-orm';
+import type { Queryable } from '../db/client.js';
+import { places } from '../db/schema/places.js';
+import { ApiError, createNotFoundError } from '../http/errors.js';
+import { findCityAt } from '../venues/cities.js';
+import { getVenuesByExternalRefs } from '../venues/lookup.js';
+import { getPlace, matchOwnPlace } from './readPlaces.js';
+import type { Place, PlaceChanges } from './schemas.js';
+
+export async function updatePlace(
+  db: Queryable,
+  userId: string,
+  placeId: string,
+  { coordinates, ...changes }: PlaceChanges,
+): Promise<Place> {
+  const location = coordinates && {
+    ...coordinates,
+    city: await findCityAt(db, coordinates),
+    neighborhood: null,
+  };
+  await db
+    .update(places)
+    .set({ ...changes, ...location })
+    .where(matchOwnPlace(userId, placeId));
+  return getPlace(db, userId, placeId);
+}
+
+/**
+ * Replaces the place's details with another Venue's. Its note, visit state, sources and lists stay.
+ * The caller holds the lock on the user's row.
+ */
+export async function replacePlaceVenue(
+  tx: Queryable,
+  userId: string,
+  placeId: string,
+  externalRef: string,
+): Promise<Place> {
+  const [venue] = await getVenuesByExternalRefs(tx, [externalRef]);
+  if (!venue) throw createNotFoundError('venue', externalRef);
+  const duplicateCount = await tx.$count(
+    places,
+    and(eq(places.userId, userId), eq(places.externalRef, externalRef), ne(places.id, placeId)),
+  );
+  if (duplicateCount > 0) {
+    throw new ApiError('conflict', `Another place has externalRef=${externalRef}`, {
+      reason: 'venue_already_saved',
+    });
+  }
+  await tx.update(places).set(venue).where(matchOwnPlace(userId, placeId));
+  return getPlace(tx, userId, placeId);
+}
+
+export async function deletePlace(db: Queryable, userId: string, placeId: string): Promise<void> {
+  const { rowCount } = await db.delete(places).where(matchOwnPlace(userId, placeId));
+  if (rowCount === 0) throw createNotFoundError('place', placeId);
+}
