@@ -1,3 +1,4 @@
+import helmet from '@fastify/helmet';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { accountRoutes } from './account/routes.js';
@@ -13,11 +14,15 @@ import { ApiError } from './http/errors.js';
 import { registerOpenApi } from './http/openApi.js';
 import { itineraryRoutes } from './itineraries/routes.js';
 import { listRoutes } from './lists/routes.js';
+import { RequestLogController } from './operations/requestLog.js';
 import { healthRoutes } from './operations/routes.js';
 import { placeRoutes } from './places/routes.js';
 import { sourceRoutes } from './sources/routes.js';
 import { tripRoutes } from './trips/routes.js';
 import { venueRoutes } from './venues/routes.js';
+
+/** Allows a 20 MB upload at about 0.5 Mbit/s. */
+const REQUEST_TIMEOUT_MS = 300_000;
 
 const ROUTE_PLUGINS = [
   healthRoutes,
@@ -38,13 +43,20 @@ const ROUTE_PLUGINS = [
 /** Builds the HTTP app without listening, so that tests can inject requests into it. */
 export async function buildApp(dependencies: AppDependencies): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = dependencies.logger;
-  const app = Fastify({ loggerInstance });
+  const app = Fastify({
+    loggerInstance,
+    logController: new RequestLogController(),
+    trustProxy: dependencies.config.TRUSTED_PROXIES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: sendError,
+  });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(request => {
     throw new ApiError('not_found', `No ${request.method} route matches the path`);
   });
+  await app.register(helmet);
   requireAuthentication(app, dependencies.db);
   await registerOpenApi(app);
   for (const routePlugin of ROUTE_PLUGINS) {

@@ -51,6 +51,7 @@ const s3StoreSchema = z.object({
   FILES_DIRECTORY: z.never('Set only one of FILES_DIRECTORY and S3_BUCKET').optional(),
 });
 
+export type ProcessConfig = z.infer<typeof processSchema>;
 export type Config = z.infer<typeof apiSchema>;
 export type WorkerConfig = z.infer<typeof workerSchema>;
 export type FileStoreConfig = z.infer<typeof directoryStoreSchema | typeof s3StoreSchema>;

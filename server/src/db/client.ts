@@ -10,9 +10,10 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 /** The database or an open transaction. */
 export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 
-export function connectDatabase(databaseUrl: string, logger: Logger): Database {
+export function connectDatabase(databaseUrl: string, logger: Logger, poolSize?: number): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
+    max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
   // An 'error' event without a listener ends the process. The pool emits it for idle clients;

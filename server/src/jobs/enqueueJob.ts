@@ -8,14 +8,20 @@ export interface JobPayloads {
   analyze_screenshot: { sourceId: string };
   purge_files: { userId: string; keys: string[] };
   purge_user_files: { userId: string };
+  recover_stalled_sources: object;
+  admit_queued_sources: object;
+  delete_expired_records: object;
+  delete_orphaned_files: object;
 }
+
+export type JobName = keyof JobPayloads;
 
 export interface JobOptions extends Pick<TaskSpec, 'jobKey' | 'jobKeyMode'> {
   delaySeconds?: number;
 }
 
 /** When `db` is a transaction, the job exists only if the transaction commits. */
-export async function enqueueJob<Name extends keyof JobPayloads>(
+export async function enqueueJob<Name extends JobName>(
   db: Queryable,
   name: Name,
   payload: JobPayloads[Name],

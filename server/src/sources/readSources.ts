@@ -1,10 +1,10 @@
 import { and, desc, eq, inArray, lt, notInArray, sql } from 'drizzle-orm';
-import type { Clues } from '../clues/clues.js';
 import type { Queryable } from '../db/client.js';
 import { placeSources } from '../db/schema/places.js';
 import { sources, type SourceRow } from '../db/schema/sources.js';
 import { createNotFoundError } from '../http/errors.js';
 import type { Mention } from '../matching/matchResult.js';
+import { EMPTY_CLUES } from './analysis/analysis.js';
 import type { Source, SourcePage } from './schemas.js';
 import { getSourceTitle } from './sourceTitle.js';
 
@@ -19,7 +19,6 @@ export const UNFINISHED_STATUSES: SourceRow['status'][] = [
 ];
 
 const FINISHED_PAGE_SIZE = 50;
-const EMPTY_CLUES: Clues = { caption: '', transcript: '', ocrText: '', locationHints: [] };
 
 function findSoleVenueName([mention, ...otherMentions]: Mention[]): string | undefined {
   return mention?.isConfident && otherMentions.length === 0

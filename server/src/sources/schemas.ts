@@ -7,7 +7,7 @@ import {
   sourceStatus,
 } from '../db/schema/sources.js';
 import { createTextSchema } from '../http/schemas.js';
-import { venueSchema } from '../venues/schemas.js';
+import { matchedAreaSchema, venueSchema } from '../venues/schemas.js';
 
 const MAX_SHARED_TEXT_LENGTH = 10_000;
 
@@ -27,13 +27,6 @@ const mentionSchema = z
   .object({ isConfident: z.boolean(), candidates: z.array(candidateSchema) })
   .meta({ id: 'Mention' });
 
-const areaSchema = z.object({
-  name: z.string(),
-  lat: z.number(),
-  lon: z.number(),
-  isCovered: z.boolean(),
-});
-
 export const sourceSchema = z
   .object({
     id: z.uuid(),
@@ -52,7 +45,7 @@ export const sourceSchema = z
     mentions: z.array(mentionSchema),
     matchedTexts: z.array(z.string()).describe('The substrings of the clues to highlight.'),
     suggestedName: z.string().nullable(),
-    area: areaSchema.nullable(),
+    area: matchedAreaSchema.nullable(),
     placeIds: z.array(z.uuid()),
     createdAt: z.iso.datetime(),
   })

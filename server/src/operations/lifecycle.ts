@@ -1,0 +1,51 @@
+import closeWithGrace from 'close-with-grace';
+import type { Logger } from 'pino';
+import { parseFileStoreConfig, type ProcessConfig } from '../config.js';
+import { connectDatabase, type Database } from '../db/client.js';
+import { redactQueryError } from '../db/queryErrors.js';
+import { createFileStore, type FileStore } from '../files/fileStore.js';
+import { checkDatabase, checkFileStore } from './checks.js';
+import { createLogger } from './logger.js';
+
+/** Below the 30 s after which process supervisors commonly send SIGKILL. */
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+
+interface Resources {
+  logger: Logger;
+  db: Database;
+  fileStore: FileStore;
+}
+
+interface Service {
+  logger: Logger;
+  stop(): Promise<void>;
+}
+
+/** Connects what the API and the worker both need, and rejects when any of it is unusable. */
+export async function openResources(config: ProcessConfig): Promise<Resources> {
+  const logger = createLogger(config.LOG_LEVEL);
+  const fileStore = createFileStore(parseFileStoreConfig(process.env));
+  const db = connectDatabase(config.DATABASE_URL, logger, config.DATABASE_POOL_SIZE);
+  await checkDatabase(db).catch((error: Error) => {
+    throw new Error(`Check DATABASE_URL and run the migrate command: ${error.cause}`);
+  });
+  await checkFileStore(fileStore).catch((error: Error) => {
+    throw new Error(`Check FILES_DIRECTORY or the S3 variables: ${error.message}`);
+  });
+  return { logger, db, fileStore };
+}
+
+/**
+ * Runs a service until SIGINT, SIGTERM or an uncaught error, then stops it and exits. When
+ * `startService` rejects, prints the cause and exits with code 1.
+ */
+export async function runService(startService: () => Promise<Service>): Promise<void> {
+  const service = await startService().catch((error: Error) => {
+    console.error(redactQueryError(error).message);
+    process.exit(1);
+  });
+  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: service.logger }, async ({ err }) => {
+    if (err) service.logger.fatal(err);
+    await service.stop();
+  });
+}
