@@ -40,8 +40,14 @@ const ROUTE_PLUGINS = [
   assistantRoutes,
 ];
 
-/** Builds the HTTP app without listening, so that tests can inject requests into it. */
-export async function buildApp(dependencies: AppDependencies): Promise<FastifyInstance> {
+/**
+ * Builds the HTTP app without listening, so that tests can inject requests into it. The hooks
+ * that `addHooks` adds run before authentication.
+ */
+export async function buildApp(
+  dependencies: AppDependencies,
+  addHooks?: (app: FastifyInstance) => Promise<void>,
+): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = dependencies.logger;
   const app = Fastify({
     loggerInstance,
@@ -57,6 +63,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<FastifyIn
     throw new ApiError('not_found', `No ${request.method} route matches the path`);
   });
   await app.register(helmet);
+  await addHooks?.(app);
   requireAuthentication(app, dependencies.db);
   await registerOpenApi(app);
   for (const routePlugin of ROUTE_PLUGINS) {

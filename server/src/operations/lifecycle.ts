@@ -16,7 +16,7 @@ interface Resources {
   fileStore: FileStore;
 }
 
-interface Service {
+export interface Service {
   logger: Logger;
   stop(): Promise<void>;
 }
