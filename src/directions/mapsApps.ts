@@ -1,20 +1,33 @@
 import type { Coordinates } from '../services/map';
 
-export interface Destination extends Coordinates {
+interface NamedCoordinates extends Coordinates {
   name: string;
 }
 
 type Platform = 'ios' | 'android';
 
 export interface MapsApp {
-  id: 'apple' | 'google' | 'waze' | 'citymapper' | 'organic' | 'naver' | 'kakao' | 'system';
+  id:
+    | 'apple'
+    | 'google'
+    | 'waze'
+    | 'citymapper'
+    | 'organic'
+    | 'naver'
+    | 'kakao'
+    | 'system'
+    | 'browser';
   platforms: Platform[];
   /** The scheme that proves the app is installed. A platform without one always has the app. */
   querySchemes: Partial<Record<Platform, string>>;
   /** Omitted for an app with worldwide coverage. */
   coversDestination?(destination: Coordinates): boolean;
-  buildUrl(destination: Destination): string;
+  buildUrl(destination: NamedCoordinates): string;
+  /** Omitted for an app that requires coordinates. */
+  buildAddressUrl?(address: string): string;
 }
+
+const WEB_DIRECTIONS_URL = 'https://www.google.com/maps/dir/?api=1&destination=';
 
 /** Naver requires the caller's bundle identifier. */
 const BUNDLE_ID = 'app.bitepin';
@@ -34,14 +47,18 @@ function formatCoordinates({ lat, lon }: Coordinates): string {
 }
 
 /** Also encodes parentheses, which delimit the label of a `geo:` URI. */
-function encodeName({ name }: Destination): string {
-  return encodeURIComponent(name).replaceAll('(', '%28').replaceAll(')', '%29');
+function encodeText(text: string): string {
+  return encodeURIComponent(text).replaceAll('(', '%28').replaceAll(')', '%29');
 }
 
-/** Opens Google Maps where it is installed, and the browser elsewhere. */
-export function buildWebDirectionsUrl(destination: Coordinates): string {
-  return `https://www.google.com/maps/dir/?api=1&destination=${formatCoordinates(destination)}`;
-}
+/** Offered when no maps app is installed. Google Maps opens the same URLs. */
+export const BROWSER: MapsApp = {
+  id: 'browser',
+  platforms: ['ios', 'android'],
+  querySchemes: {},
+  buildUrl: destination => WEB_DIRECTIONS_URL + formatCoordinates(destination),
+  buildAddressUrl: address => WEB_DIRECTIONS_URL + encodeText(address),
+};
 
 export const MAPS_APPS: MapsApp[] = [
   {
@@ -49,18 +66,19 @@ export const MAPS_APPS: MapsApp[] = [
     platforms: ['ios'],
     querySchemes: {},
     buildUrl: destination => `https://maps.apple.com/?daddr=${formatCoordinates(destination)}`,
+    buildAddressUrl: address => `https://maps.apple.com/?daddr=${encodeText(address)}`,
   },
   {
+    ...BROWSER,
     id: 'google',
-    platforms: ['ios', 'android'],
     querySchemes: { ios: 'comgooglemaps', android: 'google.navigation' },
-    buildUrl: buildWebDirectionsUrl,
   },
   {
     id: 'waze',
     platforms: ['ios', 'android'],
     querySchemes: { ios: 'waze', android: 'waze' },
     buildUrl: destination => `waze://?ll=${formatCoordinates(destination)}&navigate=yes`,
+    buildAddressUrl: address => `waze://?q=${encodeText(address)}`,
   },
   {
     id: 'citymapper',
@@ -68,7 +86,7 @@ export const MAPS_APPS: MapsApp[] = [
     querySchemes: { ios: 'citymapper', android: 'citymapper' },
     buildUrl: destination =>
       `citymapper://directions?endcoord=${formatCoordinates(destination)}` +
-      `&endname=${encodeName(destination)}`,
+      `&endname=${encodeText(destination.name)}`,
   },
   {
     id: 'organic',
@@ -76,7 +94,7 @@ export const MAPS_APPS: MapsApp[] = [
     querySchemes: { ios: 'om', android: 'om' },
     // A pin, because `om://route` requires an origin.
     buildUrl: destination =>
-      `om://map?v=1&ll=${formatCoordinates(destination)}&n=${encodeName(destination)}`,
+      `om://map?v=1&ll=${formatCoordinates(destination)}&n=${encodeText(destination.name)}`,
   },
   {
     id: 'naver',
@@ -86,7 +104,7 @@ export const MAPS_APPS: MapsApp[] = [
     buildUrl: destination =>
       `nmap://route/public?dlat=${formatDegrees(destination.lat)}` +
       `&dlng=${formatDegrees(destination.lon)}` +
-      `&dname=${encodeName(destination)}&appname=${BUNDLE_ID}`,
+      `&dname=${encodeText(destination.name)}&appname=${BUNDLE_ID}`,
   },
   {
     id: 'kakao',
@@ -101,6 +119,7 @@ export const MAPS_APPS: MapsApp[] = [
     platforms: ['android'],
     querySchemes: { android: 'geo' },
     buildUrl: destination =>
-      `geo:0,0?q=${formatCoordinates(destination)}(${encodeName(destination)})`,
+      `geo:0,0?q=${formatCoordinates(destination)}(${encodeText(destination.name)})`,
+    buildAddressUrl: address => `geo:0,0?q=${encodeText(address)}`,
   },
 ];

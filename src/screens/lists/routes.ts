@@ -1,0 +1,5 @@
+import { ListDetailScreen } from './ListDetailScreen';
+
+export const listsRoutes = {
+  ListDetail: ListDetailScreen,
+};

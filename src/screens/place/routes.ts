@@ -1,0 +1,7 @@
+import { PlaceDetailScreen } from './PlaceDetailScreen';
+import { AddPlaceScreen } from './AddPlaceScreen';
+
+export const placeRoutes = {
+  PlaceDetail: PlaceDetailScreen,
+  AddPlace: AddPlaceScreen,
+};
