@@ -1,0 +1,97 @@
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useStyles, type Theme } from '../../styles/theme';
+import { Icon } from '../common/Icon';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+
+const TOAST_DURATION_MS = 3_500;
+export const ACTION_TOAST_DURATION_MS = 6_000;
+/** Clears the tab bar, or a screen's primary button. */
+const BOTTOM_OFFSET = 72;
+
+interface Toast {
+  message: string;
+  isError?: boolean;
+  action?: { label: string; onPress(): void };
+}
+
+const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+/** Shows `toast` in place of the current one. */
+export function showToast(toast: Toast): void {
+  useToastStore.setState({ toast });
+}
+
+function hideToast(): void {
+  useToastStore.setState({ toast: null });
+}
+
+export function ToastHost(): ReactElement | null {
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const toast = useToastStore(state => state.toast);
+  useAnnouncement(toast?.message);
+  useEffect(() => {
+    if (!toast) return;
+    const isLong = toast.action || toast.isError;
+    const timer = setTimeout(hideToast, isLong ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+  useEffect(() => hideToast, []);
+
+  if (!toast) return null;
+  const { message, isError, action } = toast;
+  return (
+    <View role="status" style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+      <View style={styles.content}>
+        <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} color="accent" />
+        <Text variant="chip" color="onNavy" numberOfLines={4} style={styles.message}>
+          {message}
+        </Text>
+      </View>
+      {action && (
+        <Touchable
+          accessibilityLabel={action.label}
+          onPress={() => {
+            hideToast();
+            action.onPress();
+          }}
+          style={styles.action}
+        >
+          <Text variant="rowTitle" color="accent">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const createStyles = ({ colors, radii, shadows, sizes, spacing }: Theme) =>
+  StyleSheet.create({
+    toast: {
+      position: 'absolute',
+      left: spacing.lg,
+      right: spacing.lg,
+      minHeight: sizes.control,
+      flexDirection: 'row',
+      borderRadius: radii.control,
+      backgroundColor: colors.navy,
+      boxShadow: shadows.floating,
+      pointerEvents: 'box-none',
+    },
+    content: {
+      flex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+      padding: spacing.md,
+      pointerEvents: 'none',
+    },
+    message: { flex: 1 },
+    action: { justifyContent: 'center', paddingHorizontal: spacing.lg },
+  });

@@ -1,0 +1,27 @@
+import type { addSource as english } from '../en/addSource';
+
+export const addSource: typeof english = {
+  title: 'Añadir un lugar',
+  linkLabel: 'Enlace del video',
+  linkPlaceholder: 'TikTok, Instagram…',
+  linkRequired: 'Primero pega el enlace de un video.',
+  paste: 'Pegar',
+  clear: 'Borrar el enlace',
+  submit: 'Buscar el restaurante',
+  screenshots: 'Elegir capturas',
+  screenshotsHint: 'Hasta {{maxCount}} a la vez',
+  search: 'Buscar por nombre',
+  searchHint: 'Si ya conoces el lugar',
+  tipTitle: 'La próxima vez, más rápido',
+  tip: 'Toca Compartir en cualquier video y elige Bitepin.',
+  added: 'Añadido a Bitepin',
+  duplicate: 'Ya habías añadido este video.',
+  view: 'Ver',
+  fileTooLarge: 'Archivo demasiado grande: «{{name}}» supera los 20 MB.',
+  notAnImage: '«{{name}}» no es una imagen.',
+  othersAdded_one: 'Se añadió la otra captura.',
+  othersAdded_other: 'Se añadieron las otras {{count}} capturas.',
+  photosDenied: 'Bitepin no puede abrir tus fotos. Permite el acceso en los ajustes del teléfono.',
+  pickFailed: 'Ese archivo no es una imagen que podamos abrir. Elige una captura o una foto.',
+  shareUnreadable: 'No pudimos leer lo que compartiste. Vuelve a compartirlo.',
+};

@@ -1,0 +1,3 @@
+import type { tripImport as english } from '../en/tripImport';
+
+export const tripImport: typeof english = {};

@@ -1,0 +1,5 @@
+import { ConnectAssistantScreen } from './ConnectAssistantScreen';
+
+export const assistantRoutes = {
+  ConnectAssistant: ConnectAssistantScreen,
+};

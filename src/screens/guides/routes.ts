@@ -1,0 +1,5 @@
+import { GuideScreen } from './GuideScreen';
+
+export const guidesRoutes = {
+  Guide: GuideScreen,
+};

@@ -1,0 +1,5 @@
+import { PaywallScreen } from './PaywallScreen';
+
+export const paywallRoutes = {
+  Paywall: PaywallScreen,
+};

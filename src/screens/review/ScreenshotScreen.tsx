@@ -1,0 +1,8 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Header } from '../../components/layout/Header';
+import { Screen } from '../../components/layout/Screen';
+
+export function ScreenshotScreen(_props: StaticScreenProps<{ fileKey: string }>): ReactElement {
+  return <Screen header={<Header title="ScreenshotScreen" />}>{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { TripImportScreen } from './TripImportScreen';
+
+export const tripImportRoutes = {
+  TripImport: TripImportScreen,
+};

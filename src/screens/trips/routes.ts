@@ -1,0 +1,5 @@
+import { TripDetailScreen } from './TripDetailScreen';
+
+export const tripsRoutes = {
+  TripDetail: TripDetailScreen,
+};
