@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import type { RoutePlugin } from '../dependencies.js';
 import { idParamsSchema } from '../http/schemas.js';
+import { placeSchema } from '../places/schemas.js';
 import { listGuidePlaces, listGuides } from './catalog.js';
-import { guidePlaceSchema, guideSchema } from './schemas.js';
+import { copyGuidePlaces } from './copyPlaces.js';
+import { guideCopySchema, guidePlaceSchema, guideSchema } from './schemas.js';
 
 export const guideRoutes: RoutePlugin = async (app, { db }) => {
   app.get(
@@ -26,5 +28,20 @@ export const guideRoutes: RoutePlugin = async (app, { db }) => {
       },
     },
     async request => ({ places: await listGuidePlaces(db, request.user.id, request.params.id) }),
+  );
+
+  app.post(
+    '/guides/:id/copy',
+    {
+      schema: {
+        operationId: 'copyGuidePlaces',
+        params: idParamsSchema,
+        body: guideCopySchema,
+        response: { 200: z.object({ places: z.array(placeSchema) }) },
+      },
+    },
+    async ({ user, params, body }) => ({
+      places: await copyGuidePlaces(db, user.id, params.id, body),
+    }),
   );
 };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { priceSchema } from '../billing/schemas.js';
+import { newListSchema } from '../lists/schemas.js';
 
 export const MAX_GUIDE_PLACE_COUNT = 200;
 
@@ -30,5 +31,14 @@ export const guidePlaceSchema = z
   })
   .meta({ id: 'GuidePlace' });
 
+export const guideCopySchema = z
+  .object({
+    guidePlaceIds: z.array(z.uuid().toLowerCase()).min(1).max(MAX_GUIDE_PLACE_COUNT),
+    listId: z.uuid(),
+    newListName: newListSchema.shape.name.optional().describe('Creates the list `listId`.'),
+  })
+  .meta({ id: 'GuideCopy' });
+
+export type GuideCopy = z.infer<typeof guideCopySchema>;
 export type Guide = z.infer<typeof guideSchema>;
 export type GuidePlace = z.infer<typeof guidePlaceSchema>;
