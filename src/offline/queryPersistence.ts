@@ -1,4 +1,4 @@
-import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import { hashKey, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import type { JsonStorage } from './jsonStorage';
 
 const QUERY_KEY_PREFIX = 'query:';
@@ -18,6 +18,14 @@ export async function restoreQueries(
     const query = await storage.read<StoredQuery>(storageKey);
     if (query) queryClient.setQueryData(query.queryKey, query.data, { updatedAt: 0 });
   }
+}
+
+/** The data that a restart would restore for `queryKey`. */
+export async function readStoredQueryData(
+  storage: JsonStorage,
+  queryKey: QueryKey,
+): Promise<unknown> {
+  return (await storage.read<StoredQuery>(QUERY_KEY_PREFIX + hashKey(queryKey)))?.data;
 }
 
 /** Stores each query under its own key whenever its data changes. Returns the unsubscriber. */

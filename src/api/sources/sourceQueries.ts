@@ -5,13 +5,14 @@ import {
   type UseMutationResult,
   type UseQueryOptions,
 } from '@tanstack/react-query';
-import { useApiClient } from '../../auth/SessionContext';
+import { useApiClient, useSession } from '../../auth/SessionContext';
 import { useIsOnline } from '../../offline/connectivity';
 import type { QueuedWrite } from '../../offline/queuedWrites';
 import { ACCOUNT_QUERY_KEY } from '../account';
 import type { Loadable } from '../loadable';
+import { storePlaces } from '../places/placesCache';
 import { UNPERSISTED_QUERY_OPTIONS } from '../queryClient';
-import type { Source } from '../schema';
+import type { ConfirmResult, NewPlaceInput, Source } from '../schema';
 import { useQueryWithWrites, useQueuedWrites } from '../writeHooks';
 import type { Write } from '../writeTypes';
 import {
@@ -108,5 +109,22 @@ export function useRetrySource(): UseMutationResult<Source, Error, string> {
     mutationFn: async sourceId =>
       (await client.post<Source>(`/sources/${sourceId}/retry`, {})).data,
     onSuccess: source => storeSource(queryClient, source),
+  });
+}
+
+export function useConfirmSource(
+  sourceId: string,
+): UseMutationResult<ConfirmResult, Error, NewPlaceInput[]> {
+  const { client, queryClient, writeQueue } = useSession();
+  return useMutation({
+    async mutationFn(places) {
+      // A queued deletion would otherwise remove a place that this request merges into.
+      await writeQueue.flushWrites();
+      return (await client.post<ConfirmResult>(`/sources/${sourceId}/confirm`, { places })).data;
+    },
+    onSuccess({ source, places }) {
+      storePlaces(queryClient, places);
+      storeSource(queryClient, source);
+    },
   });
 }

@@ -44,7 +44,7 @@ export const review = {
   screenshotFailed: 'The screenshot couldn’t be loaded. Check your connection.',
   explanations: {
     offline: 'It’s safe on this phone. We’ll look for the restaurant as soon as you’re online.',
-    needsPlan: 'It’s safe on this phone. Choose a plan and we’ll find the restaurant.',
+    plan_required: 'It’s safe on this phone. Choose a plan and we’ll find the restaurant.',
     inProgress:
       'We’re looking for the restaurant. You can leave; the result will be in your Inbox.',
     noPlace: 'We didn’t find a restaurant here. If you know its name, search for it.',

@@ -10,7 +10,7 @@ export const venueSearch = {
     'We don’t have restaurants listed for {{area}} yet. You can save this one with your own pin.',
   unknownArea: 'We don’t know where “{{area}}” is, so these results are from everywhere.',
   pinYourself: 'Pin it yourself',
-  pinYourselfHint: 'If it isn’t in this list',
+  notInList: 'Not here? Pin it yourself',
   ownPin: 'Your own pin',
   pin: {
     mapsLink: 'Maps link (optional)',

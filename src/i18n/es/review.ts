@@ -46,7 +46,7 @@ export const review: typeof english = {
   screenshotFailed: 'No se pudo cargar la captura. Revisa tu conexión.',
   explanations: {
     offline: 'Está guardado en este teléfono. Buscaremos el restaurante en cuanto tengas conexión.',
-    needsPlan: 'Está guardado en este teléfono. Elige un plan y buscaremos el restaurante.',
+    plan_required: 'Está guardado en este teléfono. Elige un plan y buscaremos el restaurante.',
     inProgress: 'Estamos buscando el restaurante. Puedes salir; el resultado estará en tu bandeja.',
     noPlace: 'No encontramos un restaurante. Si sabes el nombre, búscalo.',
     notListed: 'Parece ser «{{name}}», que no tenemos registrado. Búscalo o coloca tú el pin.',

@@ -11,7 +11,7 @@ export const venueSearch: typeof english = {
   notCovered: 'Aún no tenemos restaurantes en {{area}}. Puedes guardar este con tu propio pin.',
   unknownArea: 'No sabemos dónde está «{{area}}», así que estos resultados son de todas partes.',
   pinYourself: 'Coloca tú el pin',
-  pinYourselfHint: 'Si no está en esta lista',
+  notInList: '¿No está? Coloca tú el pin',
   ownPin: 'Tu propio pin',
   pin: {
     mapsLink: 'Enlace de mapas (opcional)',

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../components/common/Card';
+import { MapSnippet } from '../../../components/common/MapSnippet';
+import { Row } from '../../../components/common/Row';
+import { radii, spacing } from '../../../styles/tokens';
+import { formatVenueAddress } from '../../venueSearch/venueChoice';
+import type { ReviewItem, ReviewOption } from '../reviewItems';
+import { ConfidenceBadge } from './ConfidenceBadge';
+
+interface Props {
+  item: ReviewItem;
+  onSelect(option: ReviewOption): void;
+}
+
+/** The options of one Mention. The selected one shows its map. */
+export function OptionList({ item, onSelect }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View role="radiogroup" style={styles.list}>
+      {item.options.map((option, index) => {
+        const { name, lat, lon } = option;
+        const isSelected = option === item.selectedOption;
+        return (
+          <Card key={index} isSelected={isSelected}>
+            {isSelected && (
+              <MapSnippet
+                markers={[
+                  { id: name, lat, lon, appearance: { kind: 'want' }, accessibilityLabel: name },
+                ]}
+                style={styles.map}
+              />
+            )}
+            <Row
+              title={name}
+              subtitle={option.externalRef ? formatVenueAddress(option) : t('venueSearch.ownPin')}
+              selection={{ role: 'radio', isSelected }}
+              trailing={<ConfidenceBadge item={item} option={option} isVerbose />}
+              onPress={() => onSelect(option)}
+            />
+          </Card>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.md },
+  map: { height: 120, marginTop: 10, borderRadius: radii.control },
+});
