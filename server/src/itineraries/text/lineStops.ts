@@ -1,0 +1,84 @@
+import { findTime, type WrittenTime } from '../writtenTimes.js';
+import type { InlineText } from './lines.js';
+import { joinNotes, trimSeparators } from './punctuation.js';
+import { findStopNames, getLeadingPhrase } from './stopNames.js';
+import { splitPrefix, type PrefixedText } from './stopPrefix.js';
+import { matchWords, SEQUENCE_WORDS } from './vocabulary.js';
+
+export interface LineStop {
+  name: string;
+  time?: WrittenTime;
+  label?: string;
+  note: string;
+  address?: string;
+}
+
+// A period after a short capitalized word or a single letter is an abbreviation: "St. John", "p.m."
+const SENTENCE_END =
+  /(?<=[.!?])(?<!(?:^|\P{L})(?:\p{Lu}\p{Ll}?|Mrs|\p{Ll})\.|^\d+\.) (?=[\p{Lu}¡¿])/u;
+const SEQUENCE_SEPARATOR = new RegExp(
+  `; | ?→ ?|,? (?:and |y )?${matchWords(SEQUENCE_WORDS)},? `,
+  'iu',
+);
+const OPENING_HOURS_WORD = new RegExp(
+  matchWords('opens?|closes?|until|till|before|after|by|hours|abre|cierra|hasta|antes|despu[eé]s'),
+  'iu',
+);
+
+/** Finds when a stop is visited, which the time in "closes at 5 pm" is not. */
+function findVisitTime(text: string): WrittenTime | undefined {
+  const match = findTime(text);
+  return match && !OPENING_HOURS_WORD.test(text.slice(0, match.index)) ? match.time : undefined;
+}
+
+function createStop(name: string, { time, label, body }: PrefixedText): LineStop {
+  if (!body.startsWith(name)) return { name, label, time: time ?? findVisitTime(body), note: body };
+
+  const description = trimSeparators(body.slice(name.length));
+  if (time) return { name, label, time, note: description };
+  const suffix = splitPrefix(description);
+  return {
+    name,
+    label: label ?? suffix.label,
+    time: suffix.time ?? findVisitTime(description),
+    note: suffix.body,
+  };
+}
+
+/** Reads the stops that `line` names. A clause without a name becomes part of a note. */
+export function readNamedStops(line: InlineText): LineStop[] {
+  const stops: LineStop[] = [];
+  const leadingClauses: PrefixedText[] = [];
+  for (const clause of line.text
+    .split(SENTENCE_END)
+    .flatMap(text => text.split(SEQUENCE_SEPARATOR))) {
+    const prefixed = splitPrefix(clause);
+    const [name, ...otherNames] = findStopNames(prefixed.body, line.highlights);
+    const lastStop = stops.at(-1);
+    // A one-word sentence, such as "Unmissable.", is capitalized without being a name.
+    const isRemark = lastStop && /^\S+[.!]$/.test(clause) && line.text.includes(`. ${clause}`);
+
+    if (name && !isRemark) {
+      const stop = createStop(name, prefixed);
+      stops.push(otherNames.length > 0 ? { ...stop, note: prefixed.body } : stop);
+      stops.push(...otherNames.map(otherName => ({ name: otherName, note: '' })));
+    } else if (lastStop) {
+      lastStop.note = joinNotes([lastStop.note, clause]);
+    } else {
+      leadingClauses.push(prefixed);
+    }
+  }
+
+  const [firstStop] = stops;
+  if (firstStop) {
+    firstStop.time ??= leadingClauses[0]?.time;
+    firstStop.label ??= leadingClauses[0]?.label;
+    firstStop.note = joinNotes([...leadingClauses.map(clause => clause.body), firstStop.note]);
+  }
+  return stops;
+}
+
+/** Reads a line that names no place, such as "10:00 Free time", as one stop. */
+export function readUnnamedStop(prefixed: PrefixedText): LineStop {
+  return createStop(getLeadingPhrase(prefixed.body), prefixed);
+}
