@@ -1,49 +1,69 @@
-import { groupBy } from 'es-toolkit';
+import { pick, uniq } from 'es-toolkit';
 import type { Clues } from '../clues/clues.js';
 import type { Queryable } from '../db/client.js';
-import { listAddressKeys } from '../venues/addresses.js';
 import type { Coordinates } from '../venues/geo.js';
-import { findVenuesByKeys, getVenuesByExternalRefs } from '../venues/lookup.js';
-import { listNgrams, splitWords } from '../venues/names.js';
-import { createNameKeys } from '../venues/venueKeys.js';
-import type { MatchResult } from './matchResult.js';
+import { getVenuesByExternalRefs } from '../venues/lookup.js';
+import { extractSpans } from './extractSpans.js';
+import { groupMentions, type VenueGroup } from './groupMentions.js';
+import { lookUpVenues } from './lookUpVenues.js';
+import type { MatchResult, Mention } from './matchResult.js';
+import { createPost, type Post } from './post.js';
+import { parseAnnouncedPlaceCount } from './postType.js';
+import { resolveAreas } from './resolveAreas.js';
+import { scoreVenues } from './scoreVenues.js';
+import { suggestName } from './suggestName.js';
 
 export interface MatchOptions {
   /** The cities of the user's places: a weak prior when the clues name no area. */
   savedCities?: Coordinates[];
 }
 
+async function loadMentions(db: Queryable, groups: VenueGroup[]): Promise<Mention[]> {
+  const externalRefs = groups.flatMap(group =>
+    group.candidates.map(({ externalRef }) => externalRef),
+  );
+  const venues = await getVenuesByExternalRefs(db, externalRefs);
+  return groups.map(({ isConfident, candidates }) => ({
+    isConfident,
+    candidates: candidates.flatMap(({ externalRef, confidence }) => {
+      const venue = venues.find(candidate => candidate.externalRef === externalRef);
+      return venue ? { ...venue, confidence } : [];
+    }),
+  }));
+}
+
+function getStatus(groups: VenueGroup[]): MatchResult['status'] {
+  if (groups.some(group => group.isConfident)) return 'needs_review';
+  return groups.length > 0 ? 'needs_correction' : 'no_place';
+}
+
+function listMatchedTexts(post: Post, groups: VenueGroup[]): string[] {
+  const ranges = groups.flatMap(({ leader }) => [
+    ...leader.spans,
+    ...leader.addressRanges,
+    ...leader.areaRanges,
+  ]);
+  return uniq(ranges.map(({ start, end }) => post.text.slice(start, end)));
+}
+
+/** Finds the restaurants that `clues` refer to. docs/matching.md explains the steps. */
 export async function matchClues(
   db: Queryable,
   clues: Clues,
-  _options: MatchOptions = {},
+  { savedCities = [] }: MatchOptions = {},
 ): Promise<MatchResult> {
-  const text = [clues.caption, clues.transcript, clues.ocrText, ...clues.locationHints].join('\n');
-  const keys = listNgrams(splitWords(text), 5).flatMap(createNameKeys);
-  const hits = await findVenuesByKeys(db, { keys, limitPerKey: 3 });
-  const venues = await getVenuesByExternalRefs(
-    db,
-    hits.map(hit => hit.externalRef),
-  );
-  const addressKeys = listAddressKeys(text);
-  const mentions = Object.values(groupBy(venues, venue => venue.name)).map(branches => {
-    const addressed = branches.filter(venue =>
-      listAddressKeys(venue.address ?? '').some(key => addressKeys.includes(key)),
-    );
-    const candidates = addressed.length > 0 ? addressed : branches;
-    const isConfident = candidates.length === 1;
-    return {
-      isConfident,
-      candidates: candidates.map(venue => ({ ...venue, confidence: isConfident ? 0.9 : 0.6 })),
-    };
-  });
-  const uncertainStatus = mentions.length > 0 ? 'needs_correction' : 'no_place';
+  const post = createPost(clues);
+  const spans = extractSpans(post);
+  const metros = await resolveAreas(db, post, spans);
+  const context = { post, spans, metros, savedCities };
+  const leads = await lookUpVenues(db, context);
+  const groups = groupMentions(scoreVenues(context, leads));
   return {
-    status: mentions.some(mention => mention.isConfident) ? 'needs_review' : uncertainStatus,
-    mentions,
-    matchedTexts: venues.map(venue => venue.name).filter(name => text.includes(name)),
-    suggestedName: venues[0]?.name ?? null,
-    area: null,
-    announcedPlaceCount: null,
+    status: getStatus(groups),
+    mentions: await loadMentions(db, groups),
+    matchedTexts: listMatchedTexts(post, groups),
+    suggestedName: suggestName(context),
+    area: metros[0] ? pick(metros[0].area, ['name', 'lat', 'lon', 'isCovered']) : null,
+    announcedPlaceCount: parseAnnouncedPlaceCount(post.text),
   };
 }

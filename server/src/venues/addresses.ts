@@ -25,6 +25,11 @@ const STREET_ADDRESS_PATTERNS = [
   String.raw`(?<![가-힣])(?<street>[가-힣]{1,10}\d{0,3}[로길](?: ?\d{1,3}[가-힣]?길)?) ?(?<number>\d{1,4}(?:-\d{1,3})?)(?![\d가-힣])`,
 ].map(pattern => new RegExp(pattern, 'giu'));
 
+const STREET_PATTERN = new RegExp(
+  String.raw`(?<![\p{L}\d])[\p{L}\d]{2,20}(?= (?:${TRAILING_TYPES})${WORD_END})|(?<=\bon )\p{L}{4,20}`,
+  'giu',
+);
+
 /** British and Canadian postcodes, each of which covers a few buildings. */
 const PRECISE_POSTCODE_PATTERN =
   /\b(?:[A-Z]{1,2}\d[A-Z\d]? ?\d[A-Z]{2}|[A-Z]\d[A-Z] ?\d[A-Z]\d)\b/g;
@@ -66,6 +71,11 @@ export function parseStreetAddresses(text: string): StreetAddress[] {
     addresses.push({ ...range, number, street: normalizeStreet(street) });
   }
   return addresses;
+}
+
+/** The streets that `text` may name without a house number: "Alder St", "on Hawthorne". */
+export function parseStreets(text: string): string[] {
+  return [...text.matchAll(STREET_PATTERN)].map(([streetName]) => normalizeStreet(streetName));
 }
 
 export function parsePostcodes(text: string): Postcode[] {

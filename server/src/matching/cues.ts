@@ -1,0 +1,76 @@
+// How the text around a span marks it as a restaurant's name, or as something else.
+import { doRangesOverlap, type TextRange } from '../venues/names.js';
+import type { Post } from './post.js';
+import type { Features } from './weights.js';
+
+const CONTEXT_LENGTH = 60;
+
+export const PIN = String.raw`(?:📍|📌|🏠|🏡|🗺|🚩|(?:\b(?:location|where|name|restaurant|place|spot|venue|address|adresse)|店名|店舗名|場所|住所|상호|위치|주소) ?[:：】])`;
+const PUNCTUATION = String.raw`[^\p{L}\d\n]`;
+
+/** Patterns of the text that precedes a span. */
+const BEFORE = {
+  pin: new RegExp(`${PIN}${PUNCTUATION}{0,8}$|店舗?名[^\n]{0,14}】\\s*$`, 'iu'),
+  lineStart: new RegExp(`\n${PUNCTUATION}{0,12}$`, 'u'),
+  listMarker: new RegExp(
+    String.raw`(?:(?<![\d$.:])\d{1,2}(?:[.)]|\uFE0F?\u20E3)|[①-⑳•▪◦]|\n ?[-*–])${PUNCTUATION}{0,4}$`,
+    'u',
+  ),
+  openingBracket: /[【「『《[“"]\s?$/u,
+  introduction: /(?:\b(?:at|called|named|chez|bei)|@) (?:the )?[“"]?$/i,
+  preposition:
+    /\b(?:from|to|by|try|tried|trying|visit|visited|visiting|out|is|its|it['’]s) (?:the )?$/i,
+  context:
+    /(?:\b(?:(?:team|people|folks|minds?|chefs?|owners?|creators?|founders?|group) (?:behind|of|from)|(?:sister|sibling)(?: \w+)? (?:of|to)|formerly|previously|alum\w* of|worked at|inspired by|copycat|better than|similar to|reminds me of)\b[^.!?\n📍]{0,40}|(?:\b(?:near|next to|next door to|opposite|across from|credits?(?: to)?|follow|photo by|video by)|📸|📷|🎥|🎧|♫)[: ]{0,3}(?:the )?)$/iu,
+};
+
+/** Patterns of the text that follows a span. */
+const AFTER = {
+  lineEnd: new RegExp(`^${PUNCTUATION}{0,12}\n`, 'u'),
+  closingBracket: /^\s?[】」』》\]”"]/u,
+  predicate:
+    /^(?:['’]s)?,? (?:is|has|serves|offers|opened|just|located|in|on|brings|specializes)\b/i,
+  price: /^[ (/:–-]{1,4}[$£€¥]\d/,
+  addressGap: /^[^\p{L}\d]{0,8}(?:address|adresse|at)?[^\p{L}\d]{0,4}$/iu,
+};
+
+export function getTextBefore(post: Post, { start }: TextRange): string {
+  const text = post.text.slice(Math.max(0, start - CONTEXT_LENGTH), start);
+  return start < CONTEXT_LENGTH ? `\n${text}` : text;
+}
+
+export function getTextAfter(post: Post, { end }: TextRange): string {
+  return post.text.slice(end, end + CONTEXT_LENGTH);
+}
+
+function isBesideAddress(post: Post, range: TextRange): boolean {
+  return post.addresses.some(address => {
+    if (doRangesOverlap(address, range)) return false;
+    const gap = post.text.slice(
+      Math.min(address.end, range.end),
+      Math.max(address.start, range.start),
+    );
+    const canBeLocality = range.start > address.start && post.text[range.start] !== '@';
+    return !canBeLocality && AFTER.addressGap.test(gap);
+  });
+}
+
+export function detectCues(post: Post, range: TextRange): Features {
+  const before = getTextBefore(post, range);
+  const after = getTextAfter(post, range);
+  const isAtLineStart = BEFORE.lineStart.test(before);
+  return {
+    pinned: BEFORE.pin.test(before) || isBesideAddress(post, range),
+    listItem: BEFORE.listMarker.test(before),
+    bracketed: BEFORE.openingBracket.test(before) && AFTER.closingBracket.test(after),
+    wholeLine: isAtLineStart && AFTER.lineEnd.test(after),
+    introduced: BEFORE.introduction.test(before),
+    afterPreposition: BEFORE.preposition.test(before),
+    beforePredicate: AFTER.predicate.test(after),
+    beforePrice: AFTER.price.test(after),
+    namedAsContext: BEFORE.context.test(before),
+    insideAddress: post.addresses.some(
+      ({ start, end }) => start <= range.start && range.start < end,
+    ),
+  };
+}

@@ -1,0 +1,116 @@
+import { once, uniqBy } from 'es-toolkit';
+import { hasSyllabicScript, listNgrams, splitWords, type TextRange } from '../venues/names.js';
+import { getWordCount } from '../venues/vocabulary.js';
+import { detectCues } from './cues.js';
+import { findProperNouns, splitPhrases, type Word } from './phrases.js';
+import { getChannelAt, type Channel, type Post } from './post.js';
+import { segmentTag } from './segmentTag.js';
+import type { Features } from './weights.js';
+
+const MAX_FRAGMENT_WORD_COUNT = 5;
+const MAX_NAME_WORD_COUNT = 8;
+/** Words this frequent are capitalized for starting a sentence, not for being part of a name. */
+const MIN_FUNCTION_WORD_COUNT = 8000;
+const HANDLE = String.raw`(?<![\p{L}\d])@[\p{L}\d_](?:[\p{L}\d_.]{0,28}[\p{L}\d_])?`;
+const HASHTAG = String.raw`[#＃][\p{L}\p{M}\d_]{1,60}`;
+const LINK = String.raw`(?:https?://|www\.)\S+`;
+const TAG_PATTERN = new RegExp(`${HANDLE}|${HASHTAG}|${LINK}`, 'gu');
+/** TikTok writes a tagged account's display name, which can go on for several words. */
+const DISPLAY_NAME_PATTERN = /^@\p{Lu}/u;
+
+/** A part of the post that may be a name. */
+export interface Span extends TextRange {
+  /** A `name` is delimited by capitalization or layout; a `fragment` is any run of words. */
+  form: 'handle' | 'hashtag' | 'name' | 'fragment';
+  channel: Channel;
+  /** The normalized words. Those of a handle or hashtag are a guess. */
+  words: string[];
+  /** Computed on demand, because few of a post's spans match anything. */
+  getFeatures(): Features;
+}
+
+export function isTag(span: Span): boolean {
+  return span.form === 'handle' || span.form === 'hashtag';
+}
+
+function extractTagSpans(post: Post): Span[] {
+  return [...post.text.matchAll(TAG_PATTERN)]
+    .filter(([tag]) => /^[@#＃]/.test(tag))
+    .map(({ 0: tag, index: start }) => {
+      const range = { start, end: start + tag.length };
+      const form = tag.startsWith('@') ? 'handle' : 'hashtag';
+      const words = splitWords(tag).flatMap(segmentTag);
+      const getFeatures = (): Features =>
+        form === 'hashtag'
+          ? { hashtag: true }
+          : {
+              ...detectCues(post, range),
+              handle: true,
+              creatorHandle: words.join('') === post.creatorKey,
+            };
+      return {
+        ...range,
+        form,
+        channel: getChannelAt(post, start),
+        words,
+        getFeatures: once(getFeatures),
+      };
+    });
+}
+
+function getRange(words: Word[]): TextRange {
+  return { start: words[0]?.start ?? 0, end: words.at(-1)?.end ?? 0 };
+}
+
+function continuesName(word: Word | undefined): boolean {
+  return !!word?.isCapitalized && getWordCount(word.word) < MIN_FUNCTION_WORD_COUNT;
+}
+
+function extractPhraseSpans(post: Post, phrase: Word[]): Span[] {
+  const phraseRange = getRange(phrase);
+  const channel = getChannelAt(post, phraseRange.start);
+  const createSpan = (form: 'name' | 'fragment', words: Word[]): Span => {
+    const range = getRange(words);
+    const getFeatures = (): Features => ({
+      ...detectCues(post, range),
+      delimited: form === 'name',
+      locationTag: channel === 'locationTag',
+      onScreen: channel === 'ocr',
+      spoken: channel === 'speech' || channel === 'subtitles',
+      lowerCase: words.every(
+        ({ isCapitalized, word }) => !isCapitalized && !hasSyllabicScript(word),
+      ),
+      endOfLongerName: continuesName(phrase.findLast(word => word.end <= range.start)),
+      startOfLongerName: continuesName(phrase.find(word => word.start >= range.end)),
+    });
+    return {
+      ...range,
+      form,
+      channel,
+      words: words.map(({ word }) => word),
+      getFeatures: once(getFeatures),
+    };
+  };
+
+  const { pinned, listItem, bracketed, wholeLine } = detectCues(post, phraseRange);
+  const isSetApart = pinned || listItem || bracketed || wholeLine || channel === 'locationTag';
+  const names = [...(isSetApart ? [phrase] : []), ...findProperNouns(phrase)];
+  const spans = [
+    ...names
+      .filter(words => words.length <= MAX_NAME_WORD_COUNT)
+      .map(words => createSpan('name', words)),
+    ...listNgrams(phrase, MAX_FRAGMENT_WORD_COUNT).map(words => createSpan('fragment', words)),
+  ];
+  return uniqBy(spans, ({ start, end }) => `${start}-${end}`);
+}
+
+/** Step 1: every handle, hashtag, delimited name and short run of words in the post. */
+export function extractSpans(post: Post): Span[] {
+  const prose = post.text.replace(TAG_PATTERN, tag =>
+    DISPLAY_NAME_PATTERN.test(tag) ? tag : '|'.repeat(tag.length),
+  );
+  return [
+    ...extractTagSpans(post),
+    ...splitPhrases(prose).flatMap(phrase => extractPhraseSpans(post, phrase)),
+  ];
+}

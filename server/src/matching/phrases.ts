@@ -1,0 +1,55 @@
+import { hasSyllabicScript, tokenizeText, type Token } from '../venues/names.js';
+import { createWordSet } from '../venues/vocabulary.js';
+
+/** What may stand between two words of one name. */
+const WORD_GAP_PATTERN = /^(?:[ \u00A0\u3000]{0,2}|[-.·・]| ?\+ ?|['’] | ['’])$/;
+const ABBREVIATIONS = createWordSet('st mr mrs ms dr mt no');
+/** Lower-case words inside a capitalized name, as in "House of Prime Rib". */
+const CONNECTING_WORDS = createWordSet('and n of the on by de du des la le di da del e y et no to');
+
+export interface Word extends Token {
+  isCapitalized: boolean;
+}
+
+/** Splits `items` before each item for which `isBoundary` holds. */
+function splitAt<Item>(
+  items: Item[],
+  isBoundary: (previous: Item, item: Item) => boolean,
+): Item[][] {
+  const groups: Item[][] = [];
+  for (const item of items) {
+    const group = groups.at(-1);
+    const previous = group?.at(-1);
+    if (group && previous && !isBoundary(previous, item)) group.push(item);
+    else groups.push([item]);
+  }
+  return groups;
+}
+
+/** Splits `text` at punctuation, emoji, line breaks and changes of script. */
+export function splitPhrases(text: string): Word[][] {
+  const words = tokenizeText(text).map(token => ({
+    ...token,
+    isCapitalized: /^\d|\p{Lu}/u.test(text.slice(token.start, token.end)),
+  }));
+  return splitAt(words, (previous, word) => {
+    if (hasSyllabicScript(previous.word) !== hasSyllabicScript(word.word)) return true;
+    const gap = text.slice(previous.end, word.start);
+    return !WORD_GAP_PATTERN.test(gap) && !(gap === '. ' && ABBREVIATIONS.has(previous.word));
+  });
+}
+
+/** The longest runs of capitalized words in `phrase`. */
+export function findProperNouns(phrase: Word[]): Word[][] {
+  const canBeInName = ({ isCapitalized, word }: Word): boolean =>
+    word !== 'at' && word !== 'in' && (isCapitalized || CONNECTING_WORDS.has(word));
+  return splitAt(phrase, (previous, word) => !canBeInName(previous) || !canBeInName(word))
+    .filter(run => run.every(canBeInName))
+    .map(run =>
+      run.slice(
+        run.findIndex(word => word.isCapitalized),
+        run.findLastIndex(word => word.isCapitalized) + 1,
+      ),
+    )
+    .filter(run => run.length > 0);
+}

@@ -1,0 +1,25 @@
+const RECIPE_PATTERN =
+  /recipe|ingredients ?:|\b(?:tbsp|tsp|tablespoons?|teaspoons?|preheat|how to make|let['’]s make|at home|homecook|recette|rezept|receta)|レシピ|레시피/i;
+
+const NUMBER_WORDS = 'two three four five six seven eight nine ten'.split(' ');
+const SMALLEST_NUMBER_WORD = 2;
+const COUNT = String.raw`(?<![\w$£€.,/#-])([2-9]|[12]\d|${NUMBER_WORDS.join('|')})`;
+const PLACE_NOUNS =
+  'spots|places|restaurants|caf[eé]s|bars|bakeries|shops|joints|eateries|pizzerias|gems';
+const PLACE_COUNT_PATTERNS = [
+  // "A top 5 burger" ranks one place.
+  String.raw`(?<!\b(?:a|in the|of the) )\b(?:top|best) ?${COUNT}\b`,
+  String.raw`${COUNT} (?:(?!(?:star|michelin|course|hour|minute|day|year|of|other|more)s?\b)[\p{L}-]+ ){0,3}(?:${PLACE_NOUNS})\b`,
+  String.raw`${COUNT}(?:選|곳)`,
+].map(pattern => new RegExp(pattern, 'iu'));
+
+export function isRecipe(text: string): boolean {
+  return RECIPE_PATTERN.test(text);
+}
+
+/** The number in "top 5" or "4 taco spots". */
+export function parseAnnouncedPlaceCount(text: string): number | null {
+  const count = PLACE_COUNT_PATTERNS.map(pattern => pattern.exec(text)?.[1]).find(Boolean);
+  if (!count) return null;
+  return Number(count) || NUMBER_WORDS.indexOf(count.toLowerCase()) + SMALLEST_NUMBER_WORD;
+}

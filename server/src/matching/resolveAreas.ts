@@ -1,0 +1,70 @@
+import { maxBy, partition, sumBy, uniqBy } from 'es-toolkit';
+import type { Queryable } from '../db/client.js';
+import type { Area } from '../db/schema/venues.js';
+import { getMetroScope } from '../venues/areas.js';
+import { isInCircle } from '../venues/geo.js';
+import { findAreaReferences, type AreaReference } from './areaReferences.js';
+import type { Span } from './extractSpans.js';
+import type { Post } from './post.js';
+import { AREA_VOTES } from './weights.js';
+
+const MAX_METRO_COUNT = 3;
+const MAX_REFERENCE_COUNT = 100;
+
+export interface AreaVote {
+  span: Span;
+  key: string;
+  area: Area;
+  vote: number;
+}
+
+/** A metropolitan area that the post refers to, by its city, its neighborhoods or its suburbs. */
+export interface Metro {
+  /** The most populous of the areas named. */
+  area: Area;
+  votes: AreaVote[];
+}
+
+/** Hashtags are capped, because creators paste their home city's under every post. */
+export function sumVotes(votes: AreaVote[]): number {
+  const [hashtagVotes, otherVotes] = partition(votes, ({ span }) => span.form === 'hashtag');
+  const hashtagTotal = sumBy(hashtagVotes, ({ vote }) => vote);
+  return Math.min(AREA_VOTES.maxHashtagTotal, hashtagTotal) + sumBy(otherVotes, ({ vote }) => vote);
+}
+
+function collectVotes(center: Area, references: AreaReference[]): AreaVote[] {
+  const scope = getMetroScope(center);
+  return references.flatMap(({ span, key, votes }) => {
+    const nearbyVotes = votes.filter(({ area }) => isInCircle(area, scope));
+    const bestVote = maxBy(nearbyVotes, ({ vote }) => vote);
+    return bestVote ? { span, key, ...bestVote } : [];
+  });
+}
+
+/** Step 2: the metropolitan areas that the post refers to, likeliest first. */
+export async function resolveAreas(db: Queryable, post: Post, spans: Span[]): Promise<Metro[]> {
+  const metros: Metro[] = [];
+  let references = (await findAreaReferences(db, post, spans)).slice(-MAX_REFERENCE_COUNT);
+  while (metros.length < MAX_METRO_COUNT) {
+    const centers = uniqBy(
+      references.flatMap(({ votes }) => votes),
+      ({ area }) => area.id,
+    );
+    const votes =
+      maxBy(
+        centers.map(({ area }) => collectVotes(area, references)),
+        sumVotes,
+      ) ?? [];
+    const area = maxBy(votes, vote => vote.area.population)?.area;
+    if (!area) break;
+    metros.push({ area, votes });
+    // A name has one meaning in a post: after "Portland, Maine", #portland is not in Oregon.
+    references = references.filter(({ key }) => !votes.some(vote => vote.key === key));
+  }
+  return metros;
+}
+
+/** The normalized names by which the post refers to areas. */
+export function listReferenceKeys(metros: Metro[]): Set<string> {
+  return new Set(metros.flatMap(({ votes }) => votes.map(({ key }) => key)));
+}
