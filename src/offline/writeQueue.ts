@@ -33,6 +33,7 @@ export class WriteQueue<Write extends BaseWrite> {
   private sendingEntryId?: string;
   private retryCount = 0;
   private serverErrorCount = 0;
+  private isRunScheduled = false;
   private isStopped = false;
 
   constructor(
@@ -147,11 +148,13 @@ export class WriteQueue<Write extends BaseWrite> {
 
   /** Runs after the current run. Resolves to the error that interrupted sending, if any. */
   private scheduleRun(): Promise<unknown> {
-    this.lastRun = this.lastRun.then(() => this.sendDueWrites());
+    if (!this.isRunScheduled) this.lastRun = this.lastRun.then(() => this.sendDueWrites());
+    this.isRunScheduled = true;
     return this.lastRun;
   }
 
   private async sendDueWrites(): Promise<unknown> {
+    this.isRunScheduled = false;
     clearTimeout(this.timer);
     let sentCount = 0;
     try {

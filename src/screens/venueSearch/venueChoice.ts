@@ -1,5 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 import type { NewPlaceInput, Venue } from '../../api/schema';
+import { formatAddress } from '../../places/describePlace';
 
 export const MAX_VENUE_NAME_LENGTH = 200;
 
@@ -16,6 +17,6 @@ export function convertToNewPlace({ externalRef, name, lat, lon }: VenueChoice):
 }
 
 /** The street, or else the neighborhood, with the city: enough to tell two branches apart. */
-export function formatVenueAddress({ address, neighborhood, city }: VenueAddress): string {
-  return [address ?? neighborhood, city].filter(Boolean).join(', ');
+export function formatVenueAddress({ address, neighborhood, city }: VenueAddress): string | null {
+  return formatAddress({ address: address ?? neighborhood, city });
 }
