@@ -1,1 +1,26 @@
-export const guides = {};
+export const guides = {
+  byline_one: '{{count}} place by {{creator}}',
+  byline_other: '{{count}} places by {{creator}}',
+  guideBy: 'Guide by {{creator}}',
+  unlocked: 'Unlocked',
+  unlockFor: 'Unlock for {{price}}',
+  terms: 'One payment, yours to keep. Separate from your plan.',
+  hiddenPlaces_one: '{{count}} place, hidden until you unlock the guide',
+  hiddenPlaces_other: '{{count}} places, hidden until you unlock the guide',
+  andMore: 'and {{count}} more',
+  saveOne: 'Save {{name}}',
+  saveAgain: '{{name}} is saved. Add it to a list',
+  saveAll_one: 'Save this place',
+  saveAll_other: 'Save all {{count}} places',
+  sheetTitle_one: 'Save to a list',
+  sheetTitle_other: 'Save {{count}} places to a list',
+  saveAsList: 'Save as “{{title}}”',
+  saving: 'Saving…',
+  savedTo: 'Saved to {{list}}',
+  viewList: 'View',
+  empty: {
+    title: 'No guides yet',
+    message: 'Creators’ favorite places will show up here as they’re published.',
+    action: 'Check again',
+  },
+};

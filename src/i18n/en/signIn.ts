@@ -1,1 +1,40 @@
-export const signIn = {};
+export const signIn = {
+  brand: 'Bitepin',
+  headline: 'Every food video,\npinned on your map',
+  tagline: 'Share a video. We find the restaurant.',
+  requestCode: 'Email me a code',
+  usePassword: 'Use a password instead',
+  submit: 'Sign in',
+  email: {
+    label: 'Email',
+    placeholder: 'you@example.com',
+    invalid: 'Enter an email address like you@example.com.',
+  },
+  password: {
+    title: 'Welcome back',
+    intro: 'Sign in with the password you set in Settings.',
+    label: 'Password',
+    required: 'Enter your password.',
+    show: 'Show password',
+    hide: 'Hide password',
+    forgot: 'Forgot it? Email me a code',
+  },
+  code: {
+    title: 'Check your email',
+    sentTo: 'Enter the 6-digit code we sent to',
+    label: '6-digit code',
+    wrong: 'That code isn’t right. Check the latest email and try again.',
+    expired: 'That code has expired. Ask for a new one.',
+    missing: 'Didn’t get it?',
+    resend: 'Resend code',
+    resendIn: 'Resend in {{seconds}} s',
+    resent: 'New code sent.',
+  },
+  blocked: {
+    locked: 'Too many wrong tries',
+    rateLimited: 'Too many requests',
+    until_one: 'Try again in {{count}} minute ({{time}}).',
+    until_other: 'Try again in {{count}} minutes ({{time}}).',
+    ended: 'You can try again now.',
+  },
+};

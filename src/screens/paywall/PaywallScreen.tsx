@@ -1,7 +1,87 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../api/account';
+import { usePlans, usePurchasePlan } from '../../api/purchases';
+import type { Account, PlanId } from '../../api/schema';
+import { formatPrice } from '../../billing/prices';
+import { Button } from '../../components/common/Button';
+import { LoadingState } from '../../components/common/LoadingState';
+import { SkeletonRows } from '../../components/common/Skeleton';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
+import { useFormatters } from '../../i18n/formatters';
+import { PaywallHero } from './components/PaywallHero';
+import { PlanPicker } from './components/PlanPicker';
+import { PurchaseButton } from './components/PurchaseButton';
+import { useCloseOnPlanChange } from './hooks/useCloseOnPlanChange';
+import { useRestoreAction } from './hooks/useRestoreAction';
+
+function getActivePlanId({ hasActivePlan, planTier }: Account): PlanId | null {
+  return hasActivePlan && planTier !== 'none' ? planTier : null;
+}
+
+function getTitleName(account: Account | undefined): 'first' | 'change' | 'expired' {
+  if (!account || account.planTier === 'none') return 'first';
+  return account.hasActivePlan ? 'change' : 'expired';
+}
 
 export function PaywallScreen(): ReactElement {
-  return <Screen header={<Header title="PaywallScreen" />}>{null}</Screen>;
+  const { t } = useTranslation();
+  const { locale } = useFormatters();
+  const { data: account } = useAccount();
+  const plansQuery = usePlans();
+  const purchase = usePurchasePlan();
+  const { isRestoring, restorePurchases } = useRestoreAction();
+  const [chosenPlanId, setChosenPlanId] = useState<PlanId>();
+  const activePlanId = account && getActivePlanId(account);
+  useCloseOnPlanChange(activePlanId);
+
+  const plans = plansQuery.data;
+  const plan = plans?.find(({ id }) => id === chosenPlanId) ?? plans?.[0];
+  const isCurrentPlan = plan?.id === activePlanId;
+  return (
+    <Screen
+      header={
+        <Header
+          backIcon="close"
+          action={
+            <Button
+              variant="text"
+              label={t('paywall.restore.label')}
+              isLoading={isRestoring}
+              isDisabled={purchase.isPending}
+              onPress={restorePurchases}
+            />
+          }
+        />
+      }
+      footer={
+        plan && (
+          <PurchaseButton
+            label={t(isCurrentPlan ? 'paywall.alreadyActive' : `paywall.plans.${plan.id}.continue`)}
+            terms={t('paywall.terms', {
+              price: formatPrice(plan.price, locale),
+              period: t(`paywall.plans.${plan.id}.period`),
+            })}
+            isLoading={purchase.isPending}
+            isDisabled={isCurrentPlan || isRestoring}
+            error={purchase.error}
+            onPress={() => purchase.mutate(plan.id)}
+          />
+        )
+      }
+    >
+      <PaywallHero title={t(`paywall.titles.${getTitleName(account)}`)} />
+      {plans ? (
+        <PlanPicker
+          plans={plans}
+          activePlanId={activePlanId}
+          selectedPlanId={plan?.id}
+          onSelect={setChosenPlanId}
+        />
+      ) : (
+        <LoadingState query={plansQuery} skeleton={<SkeletonRows rowCount={3} />} />
+      )}
+    </Screen>
+  );
 }

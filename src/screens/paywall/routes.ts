@@ -1,5 +1,5 @@
 import { PaywallScreen } from './PaywallScreen';
 
 export const paywallRoutes = {
-  Paywall: PaywallScreen,
-};
+  Paywall: { screen: PaywallScreen, options: { animation: 'slide_from_bottom' } },
+} as const;

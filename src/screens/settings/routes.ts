@@ -1,5 +1,13 @@
+import { AttributionsScreen } from './AttributionsScreen';
+import { DeleteAccountScreen } from './DeleteAccountScreen';
+import { LanguageScreen } from './LanguageScreen';
+import { PasswordScreen } from './PasswordScreen';
 import { SettingsScreen } from './SettingsScreen';
 
 export const settingsRoutes = {
   Settings: SettingsScreen,
+  Password: PasswordScreen,
+  Language: LanguageScreen,
+  Attributions: AttributionsScreen,
+  DeleteAccount: DeleteAccountScreen,
 };

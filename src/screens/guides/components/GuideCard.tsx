@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Guide } from '../../../api/schema';
+import { formatPrice } from '../../../billing/prices';
+import { Badge, type BadgeProps } from '../../../components/common/Badge';
+import { Text } from '../../../components/common/Text';
+import { Touchable } from '../../../components/common/Touchable';
+import { useFormatters } from '../../../i18n/formatters';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useStyles, type Theme } from '../../../styles/theme';
+import { GuideCover } from './GuideCover';
+
+export function GuideCard({ guide }: { guide: Guide }): ReactElement {
+  const { t } = useTranslation();
+  const { locale } = useFormatters();
+  const styles = useStyles(createStyles);
+  const navigation = useAppNavigation();
+  const byline = t('guides.byline', { creator: guide.creator, count: guide.placeCount });
+  const badge: BadgeProps = guide.isUnlocked
+    ? { tone: 'success', icon: 'checkmark-circle', label: t('guides.unlocked') }
+    : { tone: 'accent', icon: 'lock-closed', label: formatPrice(guide.price, locale) };
+  return (
+    <Touchable
+      accessibilityLabel={`${guide.title}, ${byline}, ${badge.label}`}
+      onPress={() => navigation.navigate('Guide', { guideId: guide.id })}
+      style={styles.card}
+    >
+      <GuideCover guide={guide} style={styles.cover} />
+      <View style={styles.caption}>
+        <View style={styles.text}>
+          <Text variant="rowTitle">{guide.title}</Text>
+          <Text variant="secondary" color="textMuted" numberOfLines={2}>
+            {byline}
+          </Text>
+        </View>
+        <Badge {...badge} />
+      </View>
+    </Touchable>
+  );
+}
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    card: { gap: spacing.sm, marginHorizontal: spacing.lg, marginBottom: spacing.lg },
+    cover: { height: 168 },
+    caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    text: { flex: 1, gap: 1 },
+  });

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Account } from '../../../api/schema';
+import { Button } from '../../../components/common/Button';
+import { Card } from '../../../components/common/Card';
+import { IconTile } from '../../../components/common/IconTile';
+import { Row } from '../../../components/common/Row';
+import { Section } from '../../../components/common/Section';
+import { useFormatters } from '../../../i18n/formatters';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { QuotaCard } from '../../inbox/components/QuotaCard';
+import { useRestoreAction } from '../../paywall/hooks/useRestoreAction';
+
+export function PlanSection({ account }: { account: Account }): ReactElement {
+  const { planTier, planExpiresAt, hasActivePlan } = account;
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const navigation = useAppNavigation();
+  const { isRestoring, restorePurchases } = useRestoreAction();
+
+  function describeStatus(): string {
+    if (!planExpiresAt) return t('settings.plan.noneHint');
+    const date = formatDate(planExpiresAt, { year: 'numeric', month: 'short', day: 'numeric' });
+    return t(hasActivePlan ? 'settings.plan.activeUntil' : 'settings.plan.endedOn', { date });
+  }
+
+  return (
+    <Section
+      title={t('settings.plan.title')}
+      action={
+        <Button
+          variant="text"
+          label={t('paywall.restore.label')}
+          isLoading={isRestoring}
+          onPress={restorePurchases}
+        />
+      }
+    >
+      <Card>
+        <Row
+          leading={<IconTile icon="sparkles" tone={hasActivePlan ? 'accent' : 'neutral'} />}
+          title={t(`settings.plan.names.${planTier}`)}
+          subtitle={describeStatus()}
+          hasChevron
+          onPress={() => navigation.navigate('Paywall')}
+        />
+      </Card>
+      <QuotaCard />
+    </Section>
+  );
+}
