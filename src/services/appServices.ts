@@ -13,8 +13,7 @@ export interface TokenStore {
 }
 
 export type LocationResult =
-  | { status: 'granted'; coordinates: Coordinates }
-  | { status: 'denied' | 'unavailable' };
+  { status: 'granted'; coordinates: Coordinates } | { status: 'denied' | 'unavailable' };
 
 export interface LocationService {
   /** Asks for the permission if the user has not answered yet. */

@@ -34,7 +34,10 @@ export class PermissionDeniedError extends Error {}
 
 /** Picked files are copied into `UPLOADS_DIRECTORY`. May reject with `PermissionDeniedError`. */
 export interface FilePicker {
-  /** Resolves to resized JPEG files, or to an empty array on cancel. */
+  /**
+   * Resolves to resized JPEG files, or to an empty array on cancel. A file that cannot be decoded
+   * is returned unchanged.
+   */
   pickImages(maxCount: number): Promise<StoredFile[]>;
   /** Resolves to null on cancel. */
   pickPdf(): Promise<StoredFile | null>;

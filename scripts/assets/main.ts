@@ -1,0 +1,4 @@
+import { renderIcons } from './renderIcons';
+import { renderMarkers } from './renderMarkers';
+
+renderIcons().then(renderMarkers);
