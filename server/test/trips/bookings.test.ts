@@ -58,7 +58,7 @@ describe('flights', () => {
     ['an arrival on the previous date', 'AKL 2031-04-04 10:00', 'HNL 2031-04-03 19:45', 525],
     ['a change to daylight saving time', 'LAX 2031-03-08 22:00', 'JFK 2031-03-09 07:30', 330],
     ['a missing time', 'PDX 2031-04-03 11:40', 'HND 2031-04-04', null],
-    ['an unknown airport', 'PDX 2031-04-03 11:40', 'JQJ 2031-04-03 09:00', null],
+    ['an unknown airport', 'PDX 2031-04-03 11:40', 'QQQ 2031-04-03 09:00', null],
   ])('computes the duration with %s', async (_, departure, arrival, expectedMinutes) => {
     const response = await putFlight(user, trip, buildFlight(departure, arrival));
 

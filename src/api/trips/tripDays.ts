@@ -20,6 +20,16 @@ export function listStops({ days }: Pick<Trip, 'days'>): TripStop[] {
   return days.flatMap(day => day.stops);
 }
 
+export function listStopsOn({ days }: Pick<Trip, 'days'>, date: string): TripStop[] {
+  return days.find(day => day.date === date)?.stops ?? [];
+}
+
+export function findStop(trip: Trip, stopId: string): { stop: TripStop; date: string } | undefined {
+  return trip.days
+    .flatMap(({ date, stops }) => stops.map(stop => ({ stop, date })))
+    .find(({ stop }) => stop.id === stopId);
+}
+
 export function createDayOrder(date: string, stops: TripStop[]): DayOrderInput {
   return { date, stopIds: stops.map(stop => stop.id) };
 }
@@ -35,7 +45,7 @@ export function arrangeDays(
   return listDates(range).map(date => {
     const stopIds = dayOrders.find(order => order.date === date)?.stopIds ?? [];
     const listedStops = stopIds.flatMap(id => stopsById.get(id) ?? []);
-    const currentStops = days.find(day => day.date === date)?.stops ?? [];
+    const currentStops = listStopsOn({ days }, date);
     return {
       date,
       stops: [...listedStops, ...currentStops.filter(({ id }) => !listedIds.has(id))],

@@ -10,6 +10,7 @@ import { useApiClient, useSession } from '../../auth/SessionContext';
 import type { Loadable } from '../loadable';
 import { placesCache } from '../places/placesCache';
 import type { Trip } from '../schema';
+import { updateCachedQuery } from '../updateCachedQuery';
 import { useQueryWithWrites } from '../writeHooks';
 import { tripsCache } from './tripsCache';
 
@@ -28,14 +29,11 @@ export function useTrips(): Loadable<Trip[]> {
 }
 
 /** Puts a trip that the server has just returned into the cache. */
-export async function storeTrip(queryClient: QueryClient, trip: Trip): Promise<void> {
-  const { queryKey } = tripsCache;
-  await queryClient.cancelQueries({ queryKey });
-  queryClient.setQueryData<Trip[]>(
-    queryKey,
-    trips => trips && [...trips.filter(({ id }) => id !== trip.id), trip],
-  );
-  void queryClient.invalidateQueries({ queryKey });
+export function storeTrip(queryClient: QueryClient, trip: Trip): void {
+  updateCachedQuery<Trip[]>(queryClient, tripsCache.queryKey, trips => [
+    ...trips.filter(({ id }) => id !== trip.id),
+    trip,
+  ]);
 }
 
 /** Takes a stop's id. It needs a connection, because the server decides whether places merge. */
@@ -47,7 +45,7 @@ export function useSaveStopAsPlace(tripId: string): UseMutationResult<void, Erro
       const response = await client.post<Trip>(`/trips/${tripId}/stops/${stopId}/place`, {
         newPlaceId: createUuid(),
       });
-      await storeTrip(queryClient, response.data);
+      storeTrip(queryClient, response.data);
       await queryClient.invalidateQueries({ queryKey: placesCache.queryKey });
     },
   });

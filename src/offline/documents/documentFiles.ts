@@ -1,6 +1,10 @@
 import type { TripDocument } from '../../api/schema';
 import { DOCUMENTS_DIRECTORY, type FileStorage } from '../../services/files';
 
+export function isPdf({ mime }: TripDocument): boolean {
+  return mime === 'application/pdf';
+}
+
 /** Relative to the documents directory. The MIME subtype serves as the file extension. */
 export function getDocumentPath({ fileKey, mime }: Pick<TripDocument, 'fileKey' | 'mime'>): string {
   return `${DOCUMENTS_DIRECTORY}/${fileKey}.${mime.split('/')[1]}`;

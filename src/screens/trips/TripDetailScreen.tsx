@@ -1,8 +1,112 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Trip } from '../../api/schema';
+import { SegmentedControl } from '../../components/common/SegmentedControl';
+import { Text } from '../../components/common/Text';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
+import { clampDate } from '../../dates/calendarDates';
+import { useCalendarFormatters } from '../../dates/useCalendarFormatters';
+import { useToday } from '../../dates/useToday';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useOfflineStatus } from '../../offline/documents/useOfflineStatus';
+import { spacing } from '../../styles/tokens';
+import { BookingsView } from './components/BookingsView';
+import { DaysView } from './components/DaysView';
+import { ItemMenu } from './components/ItemMenu';
+import { OfflineBadge } from './components/OfflineBadge';
+import { TripLoader } from './components/TripLoader';
 
-export function TripDetailScreen(_props: StaticScreenProps<{ tripId: string }>): ReactElement {
-  return <Screen header={<Header title="TripDetailScreen" />}>{null}</Screen>;
+const SEGMENTS = ['days', 'bookings'] as const;
+
+export function TripDetailScreen({ route }: StaticScreenProps<{ tripId: string }>): ReactElement {
+  return <TripLoader tripId={route.params.tripId}>{trip => <TripDetail trip={trip} />}</TripLoader>;
 }
+
+function TripDetail({ trip }: { trip: Trip }): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('days');
+  const [chosenDate, setChosenDate] = useState<string>();
+  const defaultDate = today > trip.endDate ? trip.startDate : today;
+  const selectedDate = clampDate(chosenDate ?? defaultDate, trip);
+
+  return (
+    <Screen isScrollable={false} header={<TripHeader trip={trip} selectedDate={selectedDate} />}>
+      <View style={styles.segments}>
+        <SegmentedControl
+          segments={SEGMENTS.map(value => ({ value, label: t(`trips.detail.${value}`) }))}
+          value={segment}
+          onChange={setSegment}
+        />
+      </View>
+      {segment === 'days' ? (
+        <DaysView trip={trip} selectedDate={selectedDate} onSelectDate={setChosenDate} />
+      ) : (
+        <BookingsView trip={trip} />
+      )}
+    </Screen>
+  );
+}
+
+function TripHeader({ trip, selectedDate }: { trip: Trip; selectedDate: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { formatCalendarDate, formatDateRange } = useCalendarFormatters();
+  const offlineStatus = useOfflineStatus(trip);
+  const { id: tripId, title } = trip;
+
+  const menu = (
+    <ItemMenu
+      name={title}
+      actions={[
+        {
+          label: t('trips.day.addStops'),
+          description: formatCalendarDate(selectedDate, 'weekdayMonthDay'),
+          icon: 'add',
+          onPress: () => navigation.navigate('AddStops', { tripId, date: selectedDate }),
+        },
+        {
+          label: t('trips.editor.editTitle'),
+          icon: 'pencil-outline',
+          onPress: () => navigation.navigate('TripEditor', { tripId }),
+        },
+      ]}
+      deletion={{
+        label: t('trips.detail.delete'),
+        warning: t('trips.detail.deleteMessage'),
+        successMessage: t('trips.detail.deleted'),
+        write: { type: 'deleteTrip', tripId, name: title },
+      }}
+    />
+  );
+
+  return (
+    <>
+      <Header title={title} action={menu} />
+      <View style={styles.summary}>
+        <Text variant="secondary" color="textMuted">
+          {formatDateRange(trip)}
+        </Text>
+        <OfflineBadge status={offlineStatus} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    minHeight: 24,
+    marginTop: -spacing.sm,
+    marginBottom: spacing.md,
+    marginHorizontal: spacing.lg,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.md,
+  },
+  segments: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+});

@@ -1,0 +1,151 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
+import type { Trip, TripHotel } from '../../api/schema';
+import { TRIP_LIMITS } from '../../api/trips/tripLimits';
+import { FormField } from '../../components/common/FormField';
+import { DateField } from '../../components/dates/DateField';
+import { TimeField } from '../../components/dates/TimeField';
+import { parseTime } from '../../dates/parseTime';
+import { useCalendarFormatters } from '../../dates/useCalendarFormatters';
+import { EditorScreen } from './components/EditorScreen';
+import { FieldPair } from './components/FieldPair';
+import { NoteField } from './components/NoteField';
+import { TripLoader } from './components/TripLoader';
+import { createTextRules } from './formRules';
+import { useEditor } from './hooks/useEditor';
+
+const STAY_ENDS = ['checkIn', 'checkOut'] as const;
+
+interface MomentValues {
+  date: string | null;
+  time: string;
+}
+
+interface FormValues {
+  hotelName: string;
+  address: string;
+  checkIn: MomentValues;
+  checkOut: MomentValues;
+  note: string;
+}
+
+export function HotelEditorScreen({
+  route,
+}: StaticScreenProps<{ tripId: string; hotelId?: string }>): ReactElement {
+  const { tripId, hotelId } = route.params;
+  return (
+    <TripLoader tripId={tripId}>
+      {trip => <HotelForm trip={trip} hotel={trip.hotels.find(({ id }) => id === hotelId)} />}
+    </TripLoader>
+  );
+}
+
+function parseHotel(values: FormValues, previousHotel?: TripHotel): TripHotel {
+  const address = values.address.trim() || null;
+  // Coordinates of the previous address would send directions to the wrong building.
+  const location = previousHotel?.address === address ? previousHotel : undefined;
+  return {
+    id: previousHotel?.id ?? createUuid(),
+    hotelName: values.hotelName.trim(),
+    address,
+    lat: location?.lat ?? null,
+    lon: location?.lon ?? null,
+    timeZone: location?.timeZone ?? null,
+    checkIn: { date: values.checkIn.date, time: parseTime(values.checkIn.time) },
+    checkOut: { date: values.checkOut.date, time: parseTime(values.checkOut.time) },
+    note: values.note.trim(),
+  };
+}
+
+function HotelForm({ trip, hotel }: { trip: Trip; hotel?: TripHotel }): ReactElement {
+  const { t } = useTranslation();
+  const { formatTime } = useCalendarFormatters();
+  const editor = useEditor();
+  const getMomentValues = ({ date, time }: TripHotel['checkIn']): MomentValues => ({
+    date,
+    time: time ? formatTime(time) : '',
+  });
+  const { control, handleSubmit, formState } = useForm<FormValues>({
+    defaultValues: {
+      hotelName: hotel?.hotelName ?? '',
+      address: hotel?.address ?? '',
+      checkIn: getMomentValues(hotel?.checkIn ?? { date: trip.startDate, time: null }),
+      checkOut: getMomentValues(hotel?.checkOut ?? { date: trip.endDate, time: null }),
+      note: hotel?.note ?? '',
+    },
+  });
+
+  function validateCheckOutDate(date: string | null, { checkIn }: FormValues): string | undefined {
+    return date && checkIn.date && date < checkIn.date
+      ? t('trips.hotel.checkOutTooEarly')
+      : undefined;
+  }
+
+  function saveHotel(values: FormValues): void {
+    editor.saveAndClose([{ type: 'saveHotel', tripId: trip.id, hotel: parseHotel(values, hotel) }]);
+  }
+
+  function removeHotel({ id, hotelName }: TripHotel): void {
+    editor.removeAndClose(
+      {
+        type: 'deleteTripItem',
+        tripId: trip.id,
+        collection: 'hotels',
+        itemId: id,
+        name: hotelName,
+      },
+      t('trips.hotel.removed'),
+    );
+  }
+
+  return (
+    <EditorScreen
+      editor={editor}
+      title={t(hotel ? 'trips.hotel.editTitle' : 'trips.hotel.add')}
+      hasChanges={formState.isDirty}
+      onSave={handleSubmit(saveHotel)}
+      removal={hotel && { label: t('trips.hotel.remove'), onPress: () => removeHotel(hotel) }}
+    >
+      <FormField
+        control={control}
+        name="hotelName"
+        rules={createTextRules(TRIP_LIMITS.nameLength, t('trips.hotel.nameRequired'))}
+        label={t('trips.hotel.name')}
+        autoCapitalize="words"
+      />
+      <FormField
+        control={control}
+        name="address"
+        rules={createTextRules(TRIP_LIMITS.addressLength)}
+        label={t('trips.hotel.address')}
+        placeholder={t('trips.optional')}
+        autoCapitalize="words"
+      />
+      {STAY_ENDS.map(end => (
+        <FieldPair key={end}>
+          <Controller
+            control={control}
+            name={`${end}.date`}
+            rules={
+              end === 'checkIn' ? { deps: 'checkOut.date' } : { validate: validateCheckOutDate }
+            }
+            render={({ field, fieldState }) => (
+              <DateField
+                label={t(`trips.hotel.${end}.date`)}
+                initialDate={trip.startDate}
+                value={field.value}
+                onChange={field.onChange}
+                error={fieldState.error?.message}
+              />
+            )}
+          />
+          <TimeField control={control} name={`${end}.time`} label={t(`trips.hotel.${end}.time`)} />
+        </FieldPair>
+      ))}
+      <NoteField control={control} name="note" placeholder={t('trips.hotel.notePlaceholder')} />
+    </EditorScreen>
+  );
+}

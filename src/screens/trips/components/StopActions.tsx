@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getErrorCode, getErrorMessage } from '../../../api/errors';
+import { usePlaces } from '../../../api/places/placeQueries';
+import type { TripStop } from '../../../api/schema';
+import { useSaveStopAsPlace } from '../../../api/trips/tripQueries';
+import { IconButton } from '../../../components/common/IconButton';
+import { showToast } from '../../../components/layout/Toast';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useRequirePlan } from '../../paywall/hooks/useRequirePlan';
+import { findSavedPlace, hasCoordinates } from '../stops';
+import { DirectionsIconButton } from './DirectionsIconButton';
+
+interface Props {
+  tripId: string;
+  stop: TripStop;
+}
+
+export function StopActions({ tripId, stop }: Props): ReactElement {
+  // A maps app finds a name more reliably than an assistant guesses its coordinates.
+  const destination = stop.isApproximate ? { name: stop.name, address: stop.address } : stop;
+  return (
+    <>
+      {hasCoordinates(stop) && <BookmarkButton tripId={tripId} stop={stop} />}
+      <DirectionsIconButton destination={destination} />
+    </>
+  );
+}
+
+function BookmarkButton({ tripId, stop }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const requirePlan = useRequirePlan();
+  const saveStopAsPlace = useSaveStopAsPlace(tripId);
+  const savedPlace = findSavedPlace(stop, usePlaces().data);
+
+  function saveStop(): void {
+    saveStopAsPlace.mutate(stop.id, {
+      onSuccess: () => showToast({ message: t('trips.stop.saved') }),
+      onError(error) {
+        if (getErrorCode(error) === 'plan_required') navigation.navigate('Paywall');
+        else showToast({ message: getErrorMessage(error), isError: true });
+      },
+    });
+  }
+
+  return (
+    <IconButton
+      variant="plain"
+      color="accentText"
+      icon={savedPlace ? 'bookmark' : 'bookmark-outline'}
+      accessibilityLabel={t(savedPlace ? 'trips.stop.openPlace' : 'trips.stop.save', {
+        name: stop.name,
+      })}
+      isDisabled={saveStopAsPlace.isPending}
+      onPress={() =>
+        savedPlace
+          ? navigation.navigate('PlaceDetail', { placeId: savedPlace.id })
+          : requirePlan(saveStop)
+      }
+    />
+  );
+}

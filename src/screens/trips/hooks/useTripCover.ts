@@ -1,0 +1,34 @@
+import { useMemo } from 'react';
+import { usePlaces } from '../../../api/places/placeQueries';
+import type { Place, Trip } from '../../../api/schema';
+import { listStops } from '../../../api/trips/tripDays';
+import { selectFoodArt } from '../../../components/art/selectFoodArt';
+import type { ThumbnailContent } from '../../../components/art/Thumbnail';
+import { getPlaceThumbnail } from '../../../places/describePlace';
+import { findSavedPlace } from '../stops';
+
+const COVER_TILE_COUNT = 3;
+const GENERIC_FOOD_ART = selectFoodArt();
+const TRAVEL_TILES: ThumbnailContent[] = [{ art: 'airplane' }, { art: 'luggage' }, { art: 'map' }];
+
+/** Distinct pictures of the trip's food, from its fullest day first, filled up with travel art. */
+function selectCoverTiles(trip: Trip, places?: Place[]): ThumbnailContent[] {
+  const days = [...trip.days].sort((first, second) => second.stops.length - first.stops.length);
+  const tiles: ThumbnailContent[] = [];
+  for (const stop of listStops({ days })) {
+    if (tiles.length === COVER_TILE_COUNT) break;
+    const place = findSavedPlace(stop, places);
+    const tile: ThumbnailContent = place
+      ? getPlaceThumbnail(place)
+      : { art: selectFoodArt(stop.name) };
+    const isDistinctArt =
+      tile.art !== GENERIC_FOOD_ART && !tiles.some(({ art }) => art === tile.art);
+    if (tile.fileKey || isDistinctArt) tiles.push(tile);
+  }
+  return [...tiles, ...TRAVEL_TILES].slice(0, COVER_TILE_COUNT);
+}
+
+export function useTripCover(trip: Trip): ThumbnailContent[] {
+  const { data: places } = usePlaces();
+  return useMemo(() => selectCoverTiles(trip, places), [places, trip]);
+}
