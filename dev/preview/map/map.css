@@ -1,0 +1,13 @@
+@import 'leaflet/dist/leaflet.css';
+
+.leaflet-container,
+.basemap {
+  position: absolute;
+  width: 100%;
+  height: 100%;
+  outline: none;
+}
+
+.image-marker {
+  translate: -50% -50%;
+}

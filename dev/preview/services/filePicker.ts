@@ -1,0 +1,31 @@
+import { PermissionDeniedError, type FilePicker } from '../../../src/services/files';
+import { useDeviceStore } from '../deviceStore';
+import { storeUpload } from './fileStorage';
+import { storeImage } from './storeImage';
+
+function chooseFiles(attributes: { accept: string; multiple: boolean }): Promise<File[]> {
+  return new Promise(resolve => {
+    const input = Object.assign(document.createElement('input'), { type: 'file', ...attributes });
+    input.addEventListener('change', () => resolve([...(input.files ?? [])]));
+    input.addEventListener('cancel', () => resolve([]));
+    input.click();
+  });
+}
+
+export const filePicker: FilePicker = {
+  async pickImages(maxCount) {
+    if (!useDeviceStore.getState().hasPhotoPermission) {
+      throw new PermissionDeniedError('hasPhotoPermission is false');
+    }
+    const files = await chooseFiles({ accept: 'image/*', multiple: maxCount > 1 });
+    return Promise.all(
+      files
+        .slice(0, maxCount)
+        .map(file => storeImage(file).catch(() => storeUpload(file, file.name))),
+    );
+  },
+  async pickPdf() {
+    const [file] = await chooseFiles({ accept: 'application/pdf', multiple: false });
+    return file ? storeUpload(file, file.name) : null;
+  },
+};

@@ -1,0 +1,27 @@
+import path from 'node:path';
+import react from '@vitejs/plugin-react';
+import { defineConfig } from 'vite';
+import { createApiProxy } from './apiProxy';
+
+// React Native libraries ship their browser code in `.web.js` files, and JSX in `.js` files.
+const extensions = ['.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
+const moduleTypes = { '.js': 'jsx' } as const;
+
+export default defineConfig(({ mode }) => ({
+  root: import.meta.dirname,
+  clearScreen: false,
+  plugins: [react()],
+  define: { __DEV__: JSON.stringify(mode === 'development'), global: 'globalThis' },
+  resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
+  optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
+  server: { port: 5173, proxy: createApiProxy(`http://127.0.0.1:${process.env.PORT ?? 3000}`) },
+  build: {
+    // Only the browser tests use the build: they match image file names and print stack traces.
+    assetsInlineLimit: 0,
+    minify: false,
+    rolldownOptions: {
+      input: ['index.html', 'phone.html'].map(name => path.join(import.meta.dirname, name)),
+      moduleTypes,
+    },
+  },
+}));
