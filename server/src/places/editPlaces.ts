@@ -4,8 +4,19 @@ import { places } from '../db/schema/places.js';
 import { ApiError, createNotFoundError } from '../http/errors.js';
 import { findCityAt } from '../venues/cities.js';
 import { getVenuesByExternalRefs } from '../venues/lookup.js';
+import type { Venue } from '../venues/schemas.js';
 import { getPlace, matchOwnPlace } from './readPlaces.js';
-import type { Place, PlaceChanges } from './schemas.js';
+import type { Place, PlaceChanges, VenueReference } from './schemas.js';
+
+const UNINDEXED_DETAILS = {
+  externalRef: null,
+  address: null,
+  neighborhood: null,
+  category: null,
+  cuisine: null,
+  website: null,
+  openingHours: null,
+};
 
 export async function updatePlace(
   db: Queryable,
@@ -25,16 +36,13 @@ export async function updatePlace(
   return getPlace(db, userId, placeId);
 }
 
-/**
- * Replaces the place's details with another Venue's. Its note, visit state, sources and lists stay.
- * The caller holds the lock on the user's row.
- */
-export async function replacePlaceVenue(
+/** Throws `conflict` when a place other than `placeId` already has the Venue. */
+async function getUnsavedVenue(
   tx: Queryable,
   userId: string,
   placeId: string,
   externalRef: string,
-): Promise<Place> {
+): Promise<Venue> {
   const [venue] = await getVenuesByExternalRefs(tx, [externalRef]);
   if (!venue) throw createNotFoundError('venue', externalRef);
   const duplicateCount = await tx.$count(
@@ -46,6 +54,23 @@ export async function replacePlaceVenue(
       reason: 'venue_already_saved',
     });
   }
+  return venue;
+}
+
+/**
+ * Replaces the place's details with another Venue's. Its note, visit state, sources and lists stay.
+ * The caller holds the lock on the user's row.
+ */
+export async function replacePlaceVenue(
+  tx: Queryable,
+  userId: string,
+  placeId: string,
+  reference: VenueReference,
+): Promise<Place> {
+  const venue =
+    'externalRef' in reference
+      ? await getUnsavedVenue(tx, userId, placeId, reference.externalRef)
+      : { ...UNINDEXED_DETAILS, ...reference, city: await findCityAt(tx, reference) };
   await tx.update(places).set(venue).where(matchOwnPlace(userId, placeId));
   return getPlace(tx, userId, placeId);
 }

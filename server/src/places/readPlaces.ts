@@ -27,14 +27,12 @@ async function attachSources(db: Queryable, rows: PlaceRow[]): Promise<Place[]> 
     .where(inArray(placeSources.placeId, [...sourcesByPlaceId.keys()]))
     .orderBy(desc(sources.createdAt));
   for (const { placeId, clues, imageKey, ...source } of links) {
-    sourcesByPlaceId
-      .get(placeId)
-      ?.push({
-        ...source,
-        title: getSourceTitle(clues),
-        imageKeys: imageKey ? [imageKey] : [],
-        keywords: clues ? extractKeywords(clues) : '',
-      });
+    sourcesByPlaceId.get(placeId)?.push({
+      ...source,
+      title: getSourceTitle(clues),
+      imageKeys: imageKey ? [imageKey] : [],
+      keywords: clues ? extractKeywords(clues) : '',
+    });
   }
   return rows.map(({ userId, createdAt, ...place }) => ({
     ...place,

@@ -7,7 +7,12 @@ import { incrementSourcesVersion } from '../sources/sourcesVersion.js';
 import { deletePlace, replacePlaceVenue, updatePlace } from './editPlaces.js';
 import { getPlace, listPlacesPage } from './readPlaces.js';
 import { savePlaces } from './savePlaces.js';
-import { externalRefSchema, newPlaceSchema, placeChangesSchema, placeSchema } from './schemas.js';
+import {
+  newPlaceSchema,
+  placeChangesSchema,
+  placeSchema,
+  venueReferenceSchema,
+} from './schemas.js';
 
 const placesPageSchema = z
   .object({ places: z.array(placeSchema), nextCursor: z.string().nullable() })
@@ -70,14 +75,14 @@ export const placeRoutes: RoutePlugin = async (app, { db }) => {
       schema: {
         operationId: 'replacePlaceVenue',
         params: idParamsSchema,
-        body: z.object({ externalRef: externalRefSchema }),
+        body: venueReferenceSchema,
         response: { 200: placeSchema },
       },
     },
     ({ user, params, body }) =>
       db.transaction(async tx => {
         await lockUser(tx, user.id);
-        return replacePlaceVenue(tx, user.id, params.id, body.externalRef);
+        return replacePlaceVenue(tx, user.id, params.id, body);
       }),
   );
 

@@ -12,7 +12,7 @@ const noteSchema = createTextSchema(500);
 /** PostgreSQL returns UUIDs in lower case, and these are compared with its rows. */
 export const placeIdSchema = z.uuid().toLowerCase();
 
-export const externalRefSchema = createTextSchema(200).min(1);
+const externalRefSchema = createTextSchema(200).min(1);
 
 const linkedSourceSchema = z
   .object({
@@ -58,6 +58,14 @@ export const newPlaceSchema = z
   ])
   .meta({ id: 'NewPlace' });
 
+/** A venue of the index, or the name and the pin of one that the index lacks. */
+export const venueReferenceSchema = z
+  .union([
+    z.object({ externalRef: externalRefSchema }),
+    z.object({ name: placeNameSchema, lat: latitudeSchema, lon: longitudeSchema }),
+  ])
+  .meta({ id: 'VenueReference' });
+
 export const placeChangesSchema = z
   .object({
     name: placeNameSchema,
@@ -73,4 +81,5 @@ export const placeChangesSchema = z
 export type LinkedSource = z.infer<typeof linkedSourceSchema>;
 export type Place = z.infer<typeof placeSchema>;
 export type NewPlace = z.infer<typeof newPlaceSchema>;
+export type VenueReference = z.infer<typeof venueReferenceSchema>;
 export type PlaceChanges = z.infer<typeof placeChangesSchema>;
