@@ -1,0 +1,13 @@
+import { createUser, expect, test } from '../support/fixtures';
+
+test('a share made offline', async ({ page, phone, captureScreen }) => {
+  await phone.launchApp(await createUser({ state: 'demo' }));
+  await page.getByRole('tab', { name: 'Inbox' }).click();
+  await expect(page.getByText('Waiting for you')).toBeVisible();
+  await phone.setOffline(true);
+
+  await phone.shareSampleLink('spokenOnly');
+
+  await expect(page.getByText('Waiting for connection')).toBeVisible();
+  await captureScreen('share-offline');
+});
