@@ -2,7 +2,13 @@ import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-q
 import type { AxiosInstance } from 'axios';
 import { useApiClient, useSession } from '../../auth/SessionContext';
 import type { Loadable } from '../loadable';
-import type { NewPlaceInput, Place, PlaceChangesInput, PlacesPage } from '../schema';
+import type {
+  NewPlaceInput,
+  Place,
+  PlaceChangesInput,
+  PlacesPage,
+  VenueReferenceInput,
+} from '../schema';
 import { useEnqueueWrite, useQueryWithWrites } from '../writeHooks';
 import { placesCache, sortNewestFirst, storePlaces } from './placesCache';
 
@@ -55,13 +61,14 @@ export function useCreatePlace(): UseMutationResult<Place, Error, NewPlaceInput>
   });
 }
 
-/** Takes the `externalRef` of the venue that the place should be. */
-export function useReplacePlaceVenue(placeId: string): UseMutationResult<Place, Error, string> {
+export function useReplacePlaceVenue(
+  placeId: string,
+): UseMutationResult<Place, Error, VenueReferenceInput> {
   const { client, queryClient, writeQueue } = useSession();
   return useMutation({
-    async mutationFn(externalRef) {
+    async mutationFn(reference) {
       await writeQueue.flushWrites();
-      return (await client.put<Place>(`/places/${placeId}/venue`, { externalRef })).data;
+      return (await client.put<Place>(`/places/${placeId}/venue`, reference)).data;
     },
     onSuccess: place => storePlaces(queryClient, [place]),
   });

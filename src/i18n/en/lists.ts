@@ -32,6 +32,7 @@ export const lists = {
   },
   detail: {
     search: 'Search this list',
+    showRows: 'List view',
     showMap: 'Map view',
     addPlaces: 'Add places',
     addTo: 'Add to {{name}}',
@@ -45,8 +46,10 @@ export const lists = {
     moveToTop: 'Move to the top',
     moveToEnd: 'Move to the end',
     reorder: 'Reorder places',
-    moveUp: 'Move {{name}} up',
-    moveDown: 'Move {{name}} down',
+    move: {
+      up: 'Move {{name}} up',
+      down: 'Move {{name}} down',
+    },
   },
   delete: {
     action: 'Delete list',
@@ -58,7 +61,7 @@ export const lists = {
   sharing: {
     title: 'Share this list',
     off: 'Only you can see it.',
-    on: 'Anyone with the link sees the names and pins, never your notes.',
+    on: 'The link shows names and pins, never your notes.',
     send: 'Send link',
     copy: 'Copy link',
     copied: 'Link copied',

@@ -15,8 +15,6 @@ export const map = {
     newest: 'Newest',
   },
   sortLabel: 'Sort order: {{order}}',
-  expandList: 'Expand the list',
-  collapseList: 'Collapse the list',
   locate: 'Show my location',
   locationDenied: 'Location is off for Bitepin.',
   locationUnavailable: 'We couldn’t find your location. Try again in a moment.',

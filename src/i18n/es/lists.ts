@@ -34,6 +34,7 @@ export const lists: typeof english = {
   },
   detail: {
     search: 'Buscar en esta lista',
+    showRows: 'Ver lista',
     showMap: 'Ver mapa',
     addPlaces: 'Añadir lugares',
     addTo: 'Añadir a {{name}}',
@@ -47,8 +48,10 @@ export const lists: typeof english = {
     moveToTop: 'Mover al principio',
     moveToEnd: 'Mover al final',
     reorder: 'Ordenar lugares',
-    moveUp: 'Subir {{name}}',
-    moveDown: 'Bajar {{name}}',
+    move: {
+      up: 'Subir {{name}}',
+      down: 'Bajar {{name}}',
+    },
   },
   delete: {
     action: 'Eliminar lista',
@@ -60,7 +63,7 @@ export const lists: typeof english = {
   sharing: {
     title: 'Compartir esta lista',
     off: 'Solo tú puedes verla.',
-    on: 'Quien tenga el enlace verá nombres y ubicaciones, nunca tus notas.',
+    on: 'El enlace muestra nombres y ubicaciones, no tus notas.',
     send: 'Enviar enlace',
     copy: 'Copiar enlace',
     copied: 'Enlace copiado',

@@ -17,8 +17,6 @@ export const map: typeof english = {
     newest: 'Recientes',
   },
   sortLabel: 'Orden: {{order}}',
-  expandList: 'Ampliar la lista',
-  collapseList: 'Reducir la lista',
   locate: 'Mostrar mi ubicación',
   locationDenied: 'La ubicación está desactivada para Bitepin.',
   locationUnavailable: 'No pudimos encontrar tu ubicación. Inténtalo en un momento.',

@@ -7,7 +7,7 @@ import { usePlaces } from '../../api/places/placeQueries';
 import type { List, Place } from '../../api/schema';
 import { IconButton } from '../../components/common/IconButton';
 import { SyncBanner } from '../../components/layout/SyncBanner';
-import { filterByRegion, sortByDistance } from '../../places/placeGeometry';
+import { filterByRegion, selectAroundFirst, sortByDistance } from '../../places/placeGeometry';
 import { useStyles, useTheme, type Theme } from '../../styles/theme';
 import { ClusteredMap } from './components/ClusteredMap';
 import { EmptyMapPanel } from './components/EmptyMapPanel';
@@ -48,7 +48,7 @@ export function MapScreen(): ReactElement {
   const places = placesQuery.data ?? NO_PLACES;
   const lists = useLists().data ?? NO_LISTS;
   const { filter, setFilter, matchingPlaces } = useMapFilter(places, lists);
-  const viewport = useMapViewport(places, CONTROLS_FRACTION);
+  const viewport = useMapViewport(selectAroundFirst(places), CONTROLS_FRACTION);
   const userLocation = useUserLocation();
   const [selectedPlaceId, setSelectedPlaceId] = useState<string | null>(null);
   const [isSheetExpanded, setIsSheetExpanded] = useState(false);

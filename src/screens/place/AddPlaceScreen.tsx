@@ -1,7 +1,37 @@
 import type { ReactElement } from 'react';
-import { Header } from '../../components/layout/Header';
-import { Screen } from '../../components/layout/Screen';
+import { useTranslation } from 'react-i18next';
+import { getErrorCode } from '../../api/errors';
+import { useCreatePlace, usePlaces } from '../../api/places/placeQueries';
+import { showToast } from '../../components/layout/Toast';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { convertToNewPlace, type VenueChoice } from '../venueSearch/venueChoice';
+import { VenueSearch } from '../venueSearch/VenueSearch';
 
+/** Adds a place by its name, without a video. */
 export function AddPlaceScreen(): ReactElement {
-  return <Screen header={<Header title="AddPlaceScreen" />}>{null}</Screen>;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const newestPlace = usePlaces().data?.[0];
+  const creation = useCreatePlace();
+
+  function saveChoice(choice: VenueChoice): void {
+    creation.mutate(convertToNewPlace(choice), {
+      onSuccess(place, newPlace) {
+        navigation.replace('PlaceDetail', { placeId: place.id });
+        showToast({ message: t(place.id === newPlace.id ? 'place.saved' : 'place.alreadySaved') });
+      },
+      onError(error) {
+        if (getErrorCode(error) === 'plan_required') navigation.navigate('Paywall');
+      },
+    });
+  }
+
+  return (
+    <VenueSearch
+      near={newestPlace}
+      isBusy={creation.isPending}
+      error={creation.error}
+      onSelect={saveChoice}
+    />
+  );
 }

@@ -27,9 +27,7 @@ function addTopMargin(region: Region, coveredFraction: number): Region {
 /** `coveredFraction` is the part of the map's height that controls cover at its top. */
 export function useMapViewport(initialPoints: Coordinates[], coveredFraction = 0): MapViewport {
   const mapRef = useRef<MapHandle>(null);
-  const [initialRegion] = useState(() =>
-    addTopMargin(fitRegion(selectAroundFirst(initialPoints)), coveredFraction),
-  );
+  const [initialRegion] = useState(() => addTopMargin(fitRegion(initialPoints), coveredFraction));
   const [region, setRegion] = useState(initialRegion);
   const showRegion = (target: Region): void =>
     mapRef.current?.moveToRegion(addTopMargin(target, coveredFraction));
