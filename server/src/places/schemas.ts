@@ -12,7 +12,7 @@ const noteSchema = createTextSchema(500);
 /** PostgreSQL returns UUIDs in lower case, and these are compared with its rows. */
 export const placeIdSchema = z.uuid().toLowerCase();
 
-const externalRefSchema = createTextSchema(200).min(1);
+export const externalRefSchema = createTextSchema(200).min(1);
 
 const linkedSourceSchema = z
   .object({
