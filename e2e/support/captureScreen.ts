@@ -34,14 +34,19 @@ async function checkAccessibility(page: Page, label: string): Promise<void> {
   expect.soft(findings, `axe findings on ${label}`).toEqual([]);
 }
 
-/** Writes the light, dark and narrow (320 pt, Spanish) images, then restores the page. */
-export async function captureScreen(page: Page, phone: Phone, name: string): Promise<void> {
-  await expect(page.getByTestId('loading-image')).toHaveCount(0);
+/** Writes the light and dark images of any page, and checks both with axe. */
+export async function captureColorSchemes(page: Page, name: string): Promise<void> {
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
     await writeStableScreenshot(page, `${name}.${colorScheme}.png`);
     await checkAccessibility(page, `${name}.${colorScheme}`);
   }
+}
+
+/** Writes the light, dark and narrow (320 pt, Spanish) images, then restores the page. */
+export async function captureScreen(page: Page, phone: Phone, name: string): Promise<void> {
+  await expect(page.getByTestId('loading-image')).toHaveCount(0);
+  await captureColorSchemes(page, name);
 
   const { languageTag } = await phone.getState();
   await page.emulateMedia({ colorScheme: 'light' });

@@ -1,5 +1,5 @@
 import { test as baseTest, expect, type ConsoleMessage } from '@playwright/test';
-import { API_PATH_PREFIX } from '../../dev/preview/apiProxy';
+import { API_PATH_PREFIX } from '../../dev/preview/apiProxy.mts';
 import { captureScreen } from './captureScreen';
 import { Phone } from './phone';
 

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { createApiProxy } from '../../dev/preview/apiProxy';
+import { createApiProxy } from '../../dev/preview/apiProxy.mts';
 
 const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
 const VITE_CONFIG_FILE = path.resolve(__dirname, '../../dev/preview/vite.config.mts');

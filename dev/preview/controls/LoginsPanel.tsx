@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import axios from 'axios';
 import type { ReactElement } from 'react';
 import type { SignInResult } from '../../../src/api/schema';
-import { API_PATH_PREFIX } from '../apiProxy';
+import { API_PATH_PREFIX } from '../apiProxy.mts';
 import { useDeviceStore } from '../deviceStore';
 import { useDevRoute } from './devQueries';
 

@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { OFFLINE_COOKIE_NAME } from '../apiProxy';
+import { OFFLINE_COOKIE_NAME } from '../apiProxy.mts';
 import { useDeviceStore } from '../deviceStore';
 
 function writeOfflineCookie(isOffline: boolean): void {

@@ -1,7 +1,7 @@
 import { version } from '../../../app.json';
 import type { AppServices } from '../../../src/services/appServices';
 import { createFakeBilling } from '../../fakeBilling';
-import { API_PATH_PREFIX } from '../apiProxy';
+import { API_PATH_PREFIX } from '../apiProxy.mts';
 import { useDeviceStore } from '../deviceStore';
 import { LeafletMapView } from '../map/LeafletMapView';
 import { BlobImage } from './BlobImage';
