@@ -1,11 +1,13 @@
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const escapeStringRegexp = require('escape-string-regexp');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const UNWATCHED_DIRECTORIES = ['server', 'e2e'];
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: {
+    blockList: UNWATCHED_DIRECTORIES.map(
+      directory => new RegExp(`^${escapeStringRegexp(path.join(__dirname, directory, path.sep))}`),
+    ),
+  },
+});
