@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { describeWrite } from '../../api/sendWrite';
 import { useQueuedWrites } from '../../api/writeHooks';
 import { useSession } from '../../auth/SessionContext';
+import { spacing } from '../../styles/tokens';
+import { ButtonPair } from '../common/ButtonPair';
 import { Card } from '../common/Card';
-import { IconButton } from '../common/IconButton';
-import { Row } from '../common/Row';
 import { Text } from '../common/Text';
 import { Sheet } from './Sheet';
 
@@ -17,33 +18,21 @@ export function RefusedWritesSheet({ onClose }: { onClose(): void }): ReactEleme
   return (
     <Sheet title={t('sync.refusedTitle')} onClose={onClose}>
       {refusedWrites.map(({ id, write, errorCode = 'unknown' }) => (
-        <Card key={id}>
-          <Row
-            title={describeWrite(write)}
-            actions={
-              <>
-                <IconButton
-                  variant="plain"
-                  icon="refresh"
-                  accessibilityLabel={t('common.retry')}
-                  onPress={() => writeQueue.retryWrite(id)}
-                />
-                <IconButton
-                  variant="plain"
-                  icon="trash-outline"
-                  color="danger"
-                  accessibilityLabel={t('common.discard')}
-                  onPress={() => writeQueue.cancelWrite(id)}
-                />
-              </>
-            }
-          >
-            <Text variant="secondary" color="danger">
-              {t(`errors.${errorCode}`)}
-            </Text>
-          </Row>
+        <Card key={id} style={styles.card}>
+          <Text variant="rowTitle" numberOfLines={4} selectable>
+            {describeWrite(write)}
+          </Text>
+          <Text variant="secondary" color="danger">
+            {t(`errors.${errorCode}`)}
+          </Text>
+          <ButtonPair
+            secondary={{ label: t('common.retry'), onPress: () => writeQueue.retryWrite(id) }}
+            danger={{ label: t('common.discard'), onPress: () => writeQueue.cancelWrite(id) }}
+          />
         </Card>
       ))}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: spacing.sm, paddingVertical: spacing.md } });

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles, useTheme, type Theme } from '../../styles/theme';
 import { InsideTabsContext } from './InsideTabsContext';
+import { ScreenFooter } from './ScreenFooter';
 import { SyncBanner } from './SyncBanner';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -58,9 +59,7 @@ export function Screen({
       ) : (
         <View style={styles.content}>{children}</View>
       )}
-      {footer ? (
-        <View style={[styles.footer, { paddingBottom: bottomInset + spacing.sm }]}>{footer}</View>
-      ) : null}
+      {footer ? <ScreenFooter bottomInset={bottomInset}>{footer}</ScreenFooter> : null}
     </KeyboardAvoidingView>
   );
 }
@@ -70,5 +69,4 @@ const createStyles = ({ colors, spacing }: Theme) =>
     screen: { flex: 1, backgroundColor: colors.background },
     content: { flex: 1 },
     scrollContent: { flexGrow: 1, padding: spacing.lg, paddingTop: spacing.xs, gap: spacing.md },
-    footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, gap: spacing.sm },
   });

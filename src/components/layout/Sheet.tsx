@@ -1,10 +1,17 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
-import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useStyles, useTheme, type Theme } from '../../styles/theme';
@@ -31,11 +38,17 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
   const sheetRef = useRef<BottomSheet>(null);
   // The portal renders outside the navigator, so the screen's navigation is passed along.
   const navigation = useContext(NavigationContext);
-  const animatedIndex = useSharedValue(-1);
+  const backdropOpacity = useSharedValue(0);
   const backdropFade = useAnimatedStyle(
-    () => ({ opacity: interpolate(animatedIndex.value, [-1, 0], [0, BACKDROP_OPACITY], 'clamp') }),
-    [animatedIndex],
+    () => ({ opacity: backdropOpacity.value }),
+    [backdropOpacity],
   );
+  const fadeBackdrop = useCallback(
+    (isVisible: boolean) =>
+      backdropOpacity.set(withTiming(isVisible ? BACKDROP_OPACITY : 0, SLIDE_ANIMATION)),
+    [backdropOpacity],
+  );
+  useEffect(() => fadeBackdrop(true), [fadeBackdrop]);
 
   const dismissSheet = (): void => {
     Keyboard.dismiss();
@@ -68,7 +81,7 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
-          animatedIndex={animatedIndex}
+          onAnimate={(_fromIndex, toIndex) => fadeBackdrop(toIndex >= 0)}
           animationConfigs={SLIDE_ANIMATION}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}

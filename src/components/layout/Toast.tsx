@@ -10,8 +10,7 @@ import { Touchable } from '../common/Touchable';
 
 const TOAST_DURATION_MS = 3_500;
 export const ACTION_TOAST_DURATION_MS = 6_000;
-/** Clears the tab bar, or a screen's primary button. */
-const BOTTOM_OFFSET = 72;
+const TAB_BAR_CLEARANCE = 68;
 
 interface Toast {
   message: string;
@@ -19,7 +18,15 @@ interface Toast {
   action?: { label: string; onPress(): void };
 }
 
-const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+const useToastStore = create<{ toast: Toast | null; footerHeight: number }>(() => ({
+  toast: null,
+  footerHeight: 0,
+}));
+
+/** Keeps toasts above the focused screen's footer, so that they cover none of its buttons. */
+export function setToastClearance(footerHeight: number): void {
+  useToastStore.setState({ footerHeight });
+}
 
 /** Shows `toast` in place of the current one. */
 export function showToast(toast: Toast): void {
@@ -33,7 +40,7 @@ function hideToast(): void {
 export function ToastHost(): ReactElement | null {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const toast = useToastStore(state => state.toast);
+  const { toast, footerHeight } = useToastStore();
   useAnnouncement(toast?.message);
   useEffect(() => {
     if (!toast) return;
@@ -46,7 +53,10 @@ export function ToastHost(): ReactElement | null {
   if (!toast) return null;
   const { message, isError, action } = toast;
   return (
-    <View role="status" style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View
+      role="status"
+      style={[styles.toast, { bottom: Math.max(footerHeight, insets.bottom + TAB_BAR_CLEARANCE) }]}
+    >
       <View style={styles.content}>
         <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} color="accent" />
         <Text variant="chip" color="onNavy" numberOfLines={4} style={styles.message}>

@@ -2,7 +2,7 @@ export const inbox = {
   tabLabel: 'Inbox, {{count}} waiting',
   quota: '{{used}} / {{limit}} videos this month',
   quotaResets: 'Resets {{date}}',
-  quotaReached: 'New videos wait here and start by themselves on {{date}}. Screenshots still work.',
+  quotaReached: 'New videos wait and start by themselves on {{date}}. Screenshots still work.',
   upgrade: 'Upgrade for 300 a month',
   noPlan: 'You need a plan to add videos and screenshots.',
   seePlans: 'See plans',

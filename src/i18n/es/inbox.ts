@@ -5,7 +5,7 @@ export const inbox: typeof english = {
   quota: '{{used}} / {{limit}} videos este mes',
   quotaResets: 'Se renueva el {{date}}',
   quotaReached:
-    'Los videos nuevos esperan aquí y empiezan solos el {{date}}. Las capturas siguen funcionando.',
+    'Los videos nuevos esperan y empiezan solos el {{date}}. Las capturas siguen funcionando.',
   upgrade: 'Sube a 300 al mes',
   noPlan: 'Necesitas un plan para añadir videos y capturas.',
   seePlans: 'Ver planes',

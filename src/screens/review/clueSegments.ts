@@ -23,7 +23,10 @@ export function splitIntoSegments(text: string, matchedTexts: string[]): ClueSeg
 const keepFirstWords = (text: string): string =>
   Array.from(text).slice(0, CONTEXT_LENGTH).join('').replace(/ \S*$/, '');
 const keepLastWords = (text: string): string =>
-  Array.from(text).slice(-CONTEXT_LENGTH).join('').replace(/^\S* /, '');
+  Array.from(text)
+    .slice(-CONTEXT_LENGTH)
+    .join('')
+    .replace(/^\S* (?:· )?/, '');
 
 /** `text` on one line, with long stretches before and between its matches cut out. */
 export function createExcerpt(text: string, matchedTexts: string[]): ClueSegment[] {

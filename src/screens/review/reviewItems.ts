@@ -1,4 +1,5 @@
 import type { Mention } from '../../api/schema';
+import type { MapMarker } from '../../services/map';
 import type { VenueChoice } from '../venueSearch/venueChoice';
 
 /** A Candidate, or, without `confidence`, a choice from Manual search. */
@@ -62,4 +63,19 @@ export function applyManualChoice(
 
 export function listSelectedOptions(items: ReviewItem[]): ReviewOption[] {
   return items.flatMap(({ selectedOption }) => selectedOption ?? []);
+}
+
+/** Numbers `options` from 1. A null takes a number but has no marker. */
+export function listNumberedMarkers(options: (ReviewOption | null)[]): MapMarker[] {
+  return options.flatMap((option, index) => {
+    if (!option) return [];
+    const { name, lat, lon } = option;
+    return {
+      id: String(index),
+      lat,
+      lon,
+      appearance: { kind: 'number', number: index + 1 },
+      accessibilityLabel: name,
+    };
+  });
 }

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
 import { MapSnippet } from '../../../components/common/MapSnippet';
 import { Sheet } from '../../../components/layout/Sheet';
-import type { MapMarker } from '../../../services/map';
-import type { ReviewItem, ReviewOption } from '../reviewItems';
+import { listNumberedMarkers, type ReviewItem, type ReviewOption } from '../reviewItems';
 import { MentionRow } from './MentionRow';
 import { OptionList } from './OptionList';
 
@@ -14,27 +13,13 @@ interface Props {
   onSearch(itemIndex: number): void;
 }
 
-function listMarkers(items: ReviewItem[]): MapMarker[] {
-  return items.flatMap(({ selectedOption }, index) => {
-    if (!selectedOption) return [];
-    const { name, lat, lon } = selectedOption;
-    return {
-      id: String(index),
-      lat,
-      lon,
-      appearance: { kind: 'number', number: index + 1 },
-      accessibilityLabel: name,
-    };
-  });
-}
-
 /** Several Mentions: their map, a row for each, and the branch picker. */
 export function MentionList({ items, onSelect, onSearch }: Props): ReactElement {
   const { t } = useTranslation();
   const [openIndex, setOpenIndex] = useState(-1);
   const closePicker = (): void => setOpenIndex(-1);
   const openItem = items[openIndex];
-  const markers = listMarkers(items);
+  const markers = listNumberedMarkers(items.map(item => item.selectedOption));
   return (
     <>
       {markers.length > 0 && <MapSnippet markers={markers} />}

@@ -6,7 +6,7 @@ import { MapSnippet } from '../../../components/common/MapSnippet';
 import { Row } from '../../../components/common/Row';
 import { radii, spacing } from '../../../styles/tokens';
 import { formatVenueAddress } from '../../venueSearch/venueChoice';
-import type { ReviewItem, ReviewOption } from '../reviewItems';
+import { listNumberedMarkers, type ReviewItem, type ReviewOption } from '../reviewItems';
 import { ConfidenceBadge } from './ConfidenceBadge';
 
 interface Props {
@@ -14,11 +14,15 @@ interface Props {
   onSelect(option: ReviewOption): void;
 }
 
-/** The options of one Mention. The selected one shows its map. */
+/** The options of one Mention. The selected one shows its map; until then, one map shows all. */
 export function OptionList({ item, onSelect }: Props): ReactElement {
   const { t } = useTranslation();
+  const isUndecided = item.selectedOption === null;
   return (
     <View role="radiogroup" style={styles.list}>
+      {isUndecided && (
+        <MapSnippet markers={listNumberedMarkers(item.options)} style={styles.overview} />
+      )}
       {item.options.map((option, index) => {
         const { name, lat, lon } = option;
         const isSelected = option === item.selectedOption;
@@ -33,7 +37,7 @@ export function OptionList({ item, onSelect }: Props): ReactElement {
               />
             )}
             <Row
-              title={name}
+              title={isUndecided ? `${index + 1} · ${name}` : name}
               subtitle={option.externalRef ? formatVenueAddress(option) : t('venueSearch.ownPin')}
               selection={{ role: 'radio', isSelected }}
               trailing={<ConfidenceBadge item={item} option={option} isVerbose />}
@@ -48,5 +52,6 @@ export function OptionList({ item, onSelect }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   list: { gap: spacing.md },
+  overview: { height: 130 },
   map: { height: 120, marginTop: 10, borderRadius: radii.control },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Source } from '../../../api/schema';
 import { isWaitingForUser } from '../../../api/sources/sourceStatus';
 import { Button } from '../../../components/common/Button';
+import { ButtonPair } from '../../../components/common/ButtonPair';
 import { Notice } from '../../../components/common/Notice';
 import { Screen } from '../../../components/layout/Screen';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
@@ -10,7 +11,6 @@ import { CoverageNotice } from '../../venueSearch/components/CoverageNotice';
 import { useRemoveSource } from '../hooks/useRemoveSource';
 import { useSaveReview } from '../hooks/useSaveReview';
 import { listSelectedOptions, type ReviewItem, type ReviewOption } from '../reviewItems';
-import { ButtonPair } from './ButtonPair';
 import { MentionList } from './MentionList';
 import { OptionList } from './OptionList';
 import { ReviewHeader } from './ReviewHeader';
@@ -88,7 +88,7 @@ export function ReviewForm({ source, items, onSelect, onSaveStart }: Props): Rea
       <CoverageNotice area={source.area} />
       {onlyItem ? (
         <>
-          {!onlyItem.isConfident && (
+          {!onlyItem.isConfident && onlyItem.options.length === 1 && (
             <Notice tone="warning" icon="help-circle" message={t('review.unsure')} />
           )}
           <OptionList item={onlyItem} onSelect={option => onSelect(0, option)} />

@@ -5,11 +5,11 @@ import type { Source } from '../../../api/schema';
 import { useRetrySource } from '../../../api/sources/sourceQueries';
 import { isInProgress } from '../../../api/sources/sourceStatus';
 import { Button } from '../../../components/common/Button';
+import { ButtonPair } from '../../../components/common/ButtonPair';
 import { Notice } from '../../../components/common/Notice';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useSourceBlocker } from '../../inbox/hooks/useSourceBlocker';
 import { useRemoveSource } from '../hooks/useRemoveSource';
-import { ButtonPair } from './ButtonPair';
 
 /** The footer of a source that has nothing to confirm. */
 export function SourceActions({ source }: { source: Source }): ReactElement {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Source } from '../../../api/schema';
 import { isInProgress } from '../../../api/sources/sourceStatus';
+import { Thumbnail } from '../../../components/art/Thumbnail';
 import { Badge } from '../../../components/common/Badge';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
@@ -12,7 +13,6 @@ import { Screen } from '../../../components/layout/Screen';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { radii, spacing } from '../../../styles/tokens';
 import { useOpenAddSource } from '../../addSource/hooks/useOpenAddSource';
-import { SourceThumbnail } from '../../inbox/components/SourceThumbnail';
 import { useSourceBadge } from '../../inbox/hooks/useSourceBadge';
 import { useSourceBlocker } from '../../inbox/hooks/useSourceBlocker';
 import { getSourceOrigin, getSourceTitle } from '../../inbox/sourceText';
@@ -49,7 +49,11 @@ export function SourceOutcome({ source }: { source: Source }): ReactElement {
       footer={<SourceActions source={source} />}
     >
       <View style={styles.summary}>
-        <SourceThumbnail source={source} style={styles.thumbnail} />
+        <Thumbnail
+          fileKey={source.thumbnailKey}
+          art={source.status === 'failed' ? 'cloud' : 'magnifier'}
+          style={styles.thumbnail}
+        />
         <Text role="heading" variant="section" isCentered numberOfLines={3}>
           {getSourceTitle(source)}
         </Text>

@@ -1,11 +1,11 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/common/Button';
-import { spacing } from '../../../styles/tokens';
+import { Button } from './Button';
+import { spacing } from '../../styles/tokens';
 
 type ButtonProps = ComponentProps<typeof Button>;
 
-/** The secondary and the destructive action under Review's primary button. */
+/** A secondary and a destructive action, side by side while they fit. */
 export function ButtonPair({
   secondary,
   danger,
