@@ -1,17 +1,9 @@
+import { pick } from 'es-toolkit';
 import { Tinypool } from 'tinypool';
-import type { VideoFile } from '../ffmpeg.js';
-import type { MediaSettings } from '../mediaSettings.js';
+import type { RecognitionRequest } from './recognizeText.js';
+import type { OcrSettings } from './tesseract.js';
 
 const RECOGNITION_TIMEOUT_MS = 300_000;
-
-export interface RecognitionRequest {
-  media: { imageFile: Uint8Array } | { video: VideoFile };
-  /**
-   * `lines` locates lines of overlay and caption text and recognizes each. `whole_frame` leaves
-   * the layout to Tesseract, which is slower but reads shop signs.
-   */
-  method: 'lines' | 'whole_frame';
-}
 
 export interface TextRecognizer {
   /** Returns each distinct line of text once, in order of appearance. */
@@ -19,23 +11,34 @@ export interface TextRecognizer {
   close(): Promise<void>;
 }
 
-/** Recognizes text in a child process, which starts on the first request and stays loaded. */
-export function createTextRecognizer(settings: MediaSettings): TextRecognizer {
-  const languages = { codes: settings.OCR_LANGUAGES, dataDirectory: settings.OCR_DATA_DIRECTORY };
+function startPool(): Tinypool {
+  const pool = new Tinypool({
+    filename: new URL('./ocrProcess.js', import.meta.url).href,
+    runtime: 'child_process',
+    serialization: 'advanced',
+    env: process.env as Record<string, string>,
+    minThreads: 1,
+    maxThreads: 1,
+  });
+  // Emitted when the process dies between requests; the pool then replaces it.
+  return pool.on('error', (error: Error) => process.emitWarning(error));
+}
+
+/**
+ * Recognizes text in a child process, off the caller's event loop. The process starts on the first
+ * request, keeps OpenCV and Tesseract loaded, and serves one request at a time.
+ */
+export function createTextRecognizer(config: OcrSettings): TextRecognizer {
+  const settings = pick(config, ['OCR_LANGUAGES', 'OCR_DATA_DIRECTORY']);
   let pool: Tinypool | undefined;
 
   return {
-    async recognizeText(request) {
-      pool ??= new Tinypool({
-        filename: new URL('./ocrProcess.js', import.meta.url).href,
-        runtime: 'child_process',
-        serialization: 'advanced',
-        env: process.env as Record<string, string>,
-        minThreads: 1,
-        maxThreads: 1,
-      });
-      const signal = AbortSignal.timeout(RECOGNITION_TIMEOUT_MS);
-      return pool.run({ ...request, languages }, { signal });
+    recognizeText(request) {
+      pool ??= startPool();
+      return pool.run(
+        { settings, request },
+        { signal: AbortSignal.timeout(RECOGNITION_TIMEOUT_MS) },
+      );
     },
     close: async () => pool?.destroy(),
   };

@@ -4,8 +4,12 @@ import { MediaError } from '../../clues/mediaError.js';
 import type { MediaSettings } from '../../clues/mediaSettings.js';
 import type { TextRecognizer } from '../../clues/ocr/textRecognizer.js';
 import type { Queryable } from '../../db/client.js';
+import { sanitizeText } from '../../http/schemas.js';
 import { matchClues } from '../../matching/matchClues.js';
 import type { MatchResult } from '../../matching/matchResult.js';
+
+/** Twice YouTube's limit for a description, and about 10 minutes of subtitles. */
+const MAX_CLUE_LENGTH = 10_000;
 
 export const EMPTY_CLUES: Clues = { caption: '', transcript: '', ocrText: '', locationHints: [] };
 
@@ -41,11 +45,20 @@ export function isDecisive(match: MatchResult): boolean {
   return hasConfidentMention(match) && match.mentions.length >= (match.announcedPlaceCount ?? 0);
 }
 
-export function findMentions(
-  { db, savedCities }: AnalysisContext,
-  clues: Clues,
-): Promise<MatchResult> {
+/** Returns `text` in a form and length that can be stored with its source. */
+export function limitClueText(text: string): string {
+  return sanitizeText(text.slice(0, MAX_CLUE_LENGTH));
+}
+
+function findMentions({ db, savedCities }: AnalysisContext, clues: Clues): Promise<MatchResult> {
   return matchClues(db, clues, { savedCities });
+}
+
+export async function matchInitialClues(
+  context: AnalysisContext,
+  clues: Clues,
+): Promise<MatchedClues> {
+  return { clues, match: await findMentions(context, clues), failedChannels: [] };
 }
 
 /**

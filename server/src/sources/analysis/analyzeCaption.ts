@@ -1,15 +1,13 @@
 import type { Clues } from '../../clues/clues.js';
 import { createThumbnail } from '../../clues/thumbnails.js';
 import type { VideoMetadata } from '../../clues/videoFetcher.js';
-import { findMentions, settleThumbnail, type Analysis, type AnalysisContext } from './analysis.js';
-
-/** Twice YouTube's limit for a description, and about 10 minutes of subtitles. */
-const MAX_TEXT_LENGTH = 10_000;
-
-/** PostgreSQL's jsonb accepts neither NUL nor a lone surrogate. */
-function sanitizeText(text: string): string {
-  return text.slice(0, MAX_TEXT_LENGTH).replaceAll('\0', '').toWellFormed();
-}
+import {
+  limitClueText,
+  matchInitialClues,
+  settleThumbnail,
+  type Analysis,
+  type AnalysisContext,
+} from './analysis.js';
 
 /** Matches what a platform tells about a post, without the video itself. */
 export async function analyzeCaption(
@@ -17,16 +15,16 @@ export async function analyzeCaption(
   metadata: VideoMetadata,
 ): Promise<Analysis> {
   const clues: Clues = {
-    caption: sanitizeText(metadata.caption),
-    transcript: sanitizeText(metadata.subtitles),
+    caption: limitClueText(metadata.caption),
+    transcript: limitClueText(metadata.subtitles),
     transcriptOrigin: metadata.subtitles ? 'subtitles' : undefined,
     ocrText: '',
-    locationHints: metadata.locationHints.map(sanitizeText),
-    creatorHandle: metadata.creatorHandle,
+    locationHints: metadata.locationHints.map(limitClueText),
+    creatorHandle: metadata.creatorHandle && limitClueText(metadata.creatorHandle),
   };
-  const [match, thumbnail] = await Promise.all([
-    findMentions(context, clues),
+  const [result, thumbnail] = await Promise.all([
+    matchInitialClues(context, clues),
     metadata.cover && settleThumbnail(context, createThumbnail(metadata.cover)),
   ]);
-  return { clues, match, thumbnail, failedChannels: [] };
+  return { ...result, thumbnail };
 }

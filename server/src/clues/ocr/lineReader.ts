@@ -1,0 +1,87 @@
+import { PSM } from 'tesseract.js';
+import { getCoveredFraction } from './boxes.js';
+import type { TextLine } from './fitTextLine.js';
+import type { Frame } from './frames.js';
+import { extractLineImage } from './lineImage.js';
+import { locateTextLines } from './locateTextLines.js';
+import { joinWords, type Reading } from './readings.js';
+import type { RecognizeWords } from './tesseract.js';
+import { joinWrappedLines } from './textBlocks.js';
+
+/** Tried in order: the usual case, then thin strokes, then a background nearly the ink's luma. */
+const ATTEMPTS = [
+  { cutoff: 0.32, layout: PSM.SINGLE_LINE },
+  { cutoff: 0.55, layout: PSM.RAW_LINE },
+  { cutoff: 0.15, layout: PSM.SINGLE_LINE },
+];
+const CERTAIN_CONFIDENCE = 85;
+const MIN_CONFIDENCE = 50;
+const MAX_LINES_PER_FRAME = 80;
+/** Compression changes a pixel by less than this. */
+const MAX_LUMA_NOISE = 45;
+const MAX_CHANGED_FRACTION = 0.25;
+const MIN_SAME_LINE_COVERAGE = 0.9;
+/** An uncertain line is read again, because the background behind it has moved. */
+const MAX_READ_COUNT = 2;
+
+interface RecognizedLine {
+  line: TextLine;
+  reading: Reading;
+  /** The number of frames in which Tesseract has read this line. */
+  readCount: number;
+}
+
+async function recognizeLine(
+  recognizeWords: RecognizeWords,
+  frame: Frame,
+  line: TextLine,
+): Promise<Reading> {
+  let best: Reading = { text: '', confidence: 0 };
+  for (const { cutoff, layout } of ATTEMPTS) {
+    const words = await recognizeWords(extractLineImage(frame, line, cutoff), layout);
+    const reading = joinWords(words.flat());
+    if (reading.confidence > best.confidence) best = reading;
+    if (best.confidence >= CERTAIN_CONFIDENCE) break;
+  }
+  return best;
+}
+
+/** Whether each glyph of `line` has the same outline pixels in both frames. */
+function isUnchanged(line: TextLine, frame: Frame, previousFrame: Frame): boolean {
+  const hasChanged = (offset: number): boolean =>
+    Math.abs((frame.pixels[offset] ?? 0) - (previousFrame.pixels[offset] ?? 0)) > MAX_LUMA_NOISE;
+  return line.glyphs.every(
+    ({ outline }) => outline.filter(hasChanged).length < MAX_CHANGED_FRACTION * outline.length,
+  );
+}
+
+/** Returns a function that reads consecutive frames, and reuses the readings of unchanged lines. */
+export function createLineReader(
+  recognizeWords: RecognizeWords,
+): (frame: Frame) => Promise<Reading[]> {
+  let previous: { frame: Frame; lines: RecognizedLine[] } | undefined;
+
+  async function readLine(frame: Frame, line: TextLine): Promise<RecognizedLine> {
+    const known =
+      previous && isUnchanged(line, frame, previous.frame)
+        ? previous.lines.find(
+            other => getCoveredFraction(line, other.line) > MIN_SAME_LINE_COVERAGE,
+          )
+        : undefined;
+    if (
+      known &&
+      (known.reading.confidence >= CERTAIN_CONFIDENCE || known.readCount >= MAX_READ_COUNT)
+    )
+      return known;
+    const reading = await recognizeLine(recognizeWords, frame, line);
+    return { line, reading, readCount: (known?.readCount ?? 0) + 1 };
+  }
+
+  return async frame => {
+    const locatedLines = locateTextLines(frame).slice(0, MAX_LINES_PER_FRAME);
+    const lines = await Promise.all(locatedLines.map(line => readLine(frame, line)));
+    previous = { frame, lines };
+    const legibleLines = lines.filter(({ reading }) => reading.confidence >= MIN_CONFIDENCE);
+    return joinWrappedLines(legibleLines, frame.width);
+  };
+}

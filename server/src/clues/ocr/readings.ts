@@ -1,0 +1,60 @@
+import { dropRightWhile, dropWhile, orderBy, sumBy } from 'es-toolkit';
+import { distance } from 'fastest-levenshtein';
+import type { Word } from './tesseract.js';
+
+const NON_ALPHANUMERIC = /[^\p{L}\p{N}]/gu;
+const SPACE_BETWEEN_IDEOGRAPHS =
+  /(?<=[\p{scx=Han}\p{scx=Hira}\p{scx=Kana}]) (?=[\p{scx=Han}\p{scx=Hira}\p{scx=Kana}])/gu;
+const LEADING_SYMBOLS = /^[^\p{L}\p{N}\p{Sc}@#]+/u;
+const MAX_SPECK_LENGTH = 2;
+const MIN_SHORT_WORD_CONFIDENCE = 50;
+/** Two readings of one text differ in at most this fraction of their characters. */
+const MAX_EDIT_RATE = 0.2;
+
+/** Recognized text, with a confidence from 0 to 100. */
+export type Reading = Word;
+
+export function getComparisonKey(text: string): string {
+  return text.toLowerCase().replace(NON_ALPHANUMERIC, '');
+}
+
+/** Whether `word` is what Tesseract makes of an emoji, an icon or a piece of background. */
+function isSpeck({ text, confidence }: Word): boolean {
+  const { length } = getComparisonKey(text);
+  return length === 0 || (length <= MAX_SPECK_LENGTH && confidence < MIN_SHORT_WORD_CONFIDENCE);
+}
+
+export function joinReadings(readings: Reading[]): Reading {
+  const length = sumBy(readings, ({ text }) => text.length);
+  return {
+    text: readings
+      .map(({ text }) => text)
+      .join(' ')
+      .replace(SPACE_BETWEEN_IDEOGRAPHS, ''),
+    confidence: sumBy(readings, ({ text, confidence }) => (text.length / length) * confidence),
+  };
+}
+
+/** Joins the words of a line, without the specks at its ends. */
+export function joinWords(words: Word[]): Reading {
+  const { text, confidence } = joinReadings(dropRightWhile(dropWhile(words, isSpeck), isSpeck));
+  return { text: text.replace(LEADING_SYMBOLS, ''), confidence };
+}
+
+/** Ranks the readings of one text: the complete and certain one first. */
+export function getReadingScore({ text, confidence }: Reading): number {
+  return getComparisonKey(text).length * confidence;
+}
+
+/** Returns the best reading of each distinct text, in the order of `readings`. */
+export function removeRepeatedReadings(readings: Reading[]): Reading[] {
+  const keptByKey = new Map<string, Reading>();
+  for (const reading of orderBy(readings, [getReadingScore], ['desc'])) {
+    const key = getComparisonKey(reading.text);
+    const isRepeated = [...keptByKey.keys()].some(
+      keptKey => distance(key, keptKey) <= MAX_EDIT_RATE * key.length,
+    );
+    if (!isRepeated) keptByKey.set(key, reading);
+  }
+  return orderBy([...keptByKey.values()], [reading => readings.indexOf(reading)], ['asc']);
+}
