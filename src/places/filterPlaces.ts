@@ -22,12 +22,18 @@ function foldText(text: string): string {
 function getSearchText(place: Place): string {
   let searchText = searchTextsByPlace.get(place);
   if (searchText === undefined) {
-    const { name, cuisine, note, address, neighborhood, city, sources } = place;
-    const ownText = foldText([name, cuisine, note, address, neighborhood, city].join(' '));
-    searchText = [ownText, ...sources.map(source => source.keywords)].join(' ');
+    const { name, cuisine, note, address, neighborhood, city } = place;
+    searchText = foldText([name, cuisine, note, address, neighborhood, city].join(' '));
     searchTextsByPlace.set(place, searchText);
   }
   return searchText;
+}
+
+function containsTerm(place: Place, term: string): boolean {
+  return (
+    getSearchText(place).includes(term) ||
+    place.sources.some(source => source.keywords.includes(term))
+  );
 }
 
 /** Keeps the order of `places`. Every term of `query` must occur, in any field and any order. */
@@ -42,7 +48,7 @@ export function filterPlaces(
       (!visitState || place.visitState === visitState) &&
       (!city || place.city === city) &&
       (!allowedIds || allowedIds.has(place.id)) &&
-      terms.every(term => getSearchText(place).includes(term)),
+      terms.every(term => containsTerm(place, term)),
   );
 }
 

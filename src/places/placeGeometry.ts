@@ -2,6 +2,7 @@ import type { Coordinates, Region } from '../services/map';
 
 /** About 17 km each way at the equator. */
 const CITY_SPAN_DEGREES = 0.3;
+const NEIGHBOR_COUNT = 15;
 
 /** From 0 to 180, the short way around the globe. */
 function getLongitudeDistance(first: Coordinates, second: Coordinates): number {
@@ -34,6 +35,12 @@ export function selectAroundFirst<Point extends Coordinates>(points: Point[]): P
     latDelta: CITY_SPAN_DEGREES,
     lonDelta: CITY_SPAN_DEGREES,
   });
+}
+
+/** The first of `points` and its nearest neighbors: few enough to appear as separate pins. */
+export function selectNearestToFirst<Point extends Coordinates>(points: Point[]): Point[] {
+  if (!points[0]) return [];
+  return sortByDistance(selectAroundFirst(points), points[0]).slice(0, NEIGHBOR_COUNT);
 }
 
 /** Nearest first, by the equirectangular approximation, which is enough to rank. */

@@ -10,9 +10,9 @@ const PORTLAND_SLUGS = splitSlugs(`
   orange-canoe smash-alley-burgers baan-mali foghorn-oyster-bar trattoria-nebbia brisket-foundry
   silver-otter-coffee cloudberry-creamery seoul-ember zaytoun-table chez-odile biscuit-wagon
   hazelnut-hearth mariscos-la-gaviota waffle-lighthouse tin-raven-roasters juniper-moth
-  moss-and-marrow marigold-tiffin pho-song-xanh purple-barn-pizza pie-almanac sichuan-firefly
-  green-acorn-kitchen rye-rabbit-deli gelato-stellina lemongrass-tiger ninth-bridge-brewing
-  udon-harbor drizzle-donuts falafel-orbit arepa-luna copper-heron midnight-turnip
+  moss-and-marrow marigold-tiffin pho-song-xanh purple-barn-pizza pie-almanac
+  rye-rabbit-deli gelato-stellina ninth-bridge-brewing
+  drizzle-donuts arepa-luna midnight-turnip
 `);
 
 const TOKYO_SLUGS = splitSlugs(`
@@ -26,10 +26,44 @@ const TOKYO_SLUGS = splitSlugs(`
 /** Newest first. */
 export const DEMO_PLACE_SLUGS = [...PORTLAND_SLUGS, ...TOKYO_SLUGS];
 
+/** Food carts that the index lacks, pinned by hand. */
+export const UNINDEXED_PLACES = [
+  { name: 'Bao Bicycle', cuisine: 'dumplings', lat: 45.5292, lon: -122.6585, visitState: 'want' },
+  {
+    name: 'Blue Tarp Tamales',
+    cuisine: 'mexican',
+    lat: 45.5075,
+    lon: -122.6655,
+    visitState: 'want',
+  },
+  {
+    name: 'Dockside Skewers',
+    cuisine: 'yakitori',
+    lat: 45.5272,
+    lon: -122.6692,
+    visitState: 'want',
+  },
+  {
+    name: 'Half Moon Crêpes',
+    cuisine: 'dessert',
+    lat: 45.5068,
+    lon: -122.6552,
+    visitState: 'visited',
+  },
+  { name: 'Khao Soi Window', cuisine: 'thai', lat: 45.5238, lon: -122.6505, visitState: 'visited' },
+  {
+    name: 'Second Shift Pizza',
+    cuisine: 'pizza',
+    lat: 45.5098,
+    lon: -122.6752,
+    visitState: 'want',
+  },
+] as const;
+
 export const VISITED_SLUGS = splitSlugs(`
   luigis maison-pluie cellar-finch smash-alley-burgers baan-mali trattoria-nebbia
   silver-otter-coffee seoul-ember biscuit-wagon tin-raven-roasters pho-song-xanh pie-almanac
-  rye-rabbit-deli gelato-stellina ninth-bridge-brewing drizzle-donuts arepa-luna copper-heron
+  rye-rabbit-deli gelato-stellina ninth-bridge-brewing drizzle-donuts
   ramen-kogarashi curry-kohaku coffee-amayadori
 `);
 

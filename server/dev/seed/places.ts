@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { subDays } from 'date-fns';
+import { subDays, subYears } from 'date-fns';
 import type { Queryable } from '../../src/db/client.js';
 import { places, placeSources } from '../../src/db/schema/places.js';
 import { sources } from '../../src/db/schema/sources.js';
@@ -12,6 +12,7 @@ import {
   DEMO_LISTS,
   DEMO_PLACE_SLUGS,
   NOTES_BY_SLUG,
+  UNINDEXED_PLACES,
   VISITED_SLUGS,
 } from './demoPlaces.js';
 
@@ -55,7 +56,14 @@ export async function seedPlaces(db: Queryable, userId: string): Promise<void> {
       createdAt: subDays(new Date(), (DEMO_PLACE_SLUGS.indexOf(slug) + 1) * DAYS_BETWEEN_PLACES),
     };
   });
-  await db.insert(places).values(demoPlaces);
+  const unindexedPlaces = UNINDEXED_PLACES.map(place => ({
+    ...place,
+    id: randomUUID(),
+    userId,
+    city: 'Portland',
+    createdAt: subYears(new Date(), 1),
+  }));
+  await db.insert(places).values([...demoPlaces, ...unindexedPlaces]);
 
   for (const place of demoPlaces.toReversed()) {
     const caption = CAPTIONS_BY_SLUG[place.slug];

@@ -8,6 +8,7 @@ import { TabHeader } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { spacing } from '../../styles/tokens';
+import { GuideCatalog } from '../guides/GuideCatalog';
 import { ListFormSheet } from './components/ListFormSheet';
 import { ListGrid } from './components/ListGrid';
 
@@ -37,10 +38,11 @@ export function ListsScreen(): ReactElement {
             { value: 'guides', label: t('lists.guides') },
           ]}
           value={segment}
-          onChange={setSegment}
+          onChange={value => setSegment(value)}
         />
       </View>
       {segment === 'lists' && <ListGrid onCreateList={() => setIsFormOpen(true)} />}
+      {segment === 'guides' && <GuideCatalog />}
       {isFormOpen && (
         <ListFormSheet
           onSubmit={fields => navigation.navigate('ListDetail', { listId: createList(fields).id })}

@@ -7,7 +7,7 @@ import { usePlaces } from '../../api/places/placeQueries';
 import type { List, Place } from '../../api/schema';
 import { IconButton } from '../../components/common/IconButton';
 import { SyncBanner } from '../../components/layout/SyncBanner';
-import { filterByRegion, selectAroundFirst, sortByDistance } from '../../places/placeGeometry';
+import { filterByRegion, selectNearestToFirst, sortByDistance } from '../../places/placeGeometry';
 import { useStyles, useTheme, type Theme } from '../../styles/theme';
 import { ClusteredMap } from './components/ClusteredMap';
 import { EmptyMapPanel } from './components/EmptyMapPanel';
@@ -48,7 +48,7 @@ export function MapScreen(): ReactElement {
   const places = placesQuery.data ?? NO_PLACES;
   const lists = useLists().data ?? NO_LISTS;
   const { filter, setFilter, matchingPlaces } = useMapFilter(places, lists);
-  const viewport = useMapViewport(selectAroundFirst(places), CONTROLS_FRACTION);
+  const viewport = useMapViewport(selectNearestToFirst(places), CONTROLS_FRACTION);
   const userLocation = useUserLocation();
   const [selectedPlaceId, setSelectedPlaceId] = useState<string | null>(null);
   const [isSheetExpanded, setIsSheetExpanded] = useState(false);
@@ -89,7 +89,7 @@ export function MapScreen(): ReactElement {
 
   usePlaceFocus(places, focusedPlaces => {
     changeFilter({});
-    showPlaces(focusedPlaces);
+    showPlaces(selectNearestToFirst(focusedPlaces));
   });
 
   const emptyReason = matchingPlaces.length === 0 ? 'noMatches' : 'noneInView';
@@ -124,19 +124,21 @@ export function MapScreen(): ReactElement {
           <SyncBanner />
         </View>
       </View>
-      <IconButton
-        variant="floating"
-        icon={userLocation.position ? 'navigate' : 'navigate-outline'}
-        accessibilityLabel={t('map.locate')}
-        isDisabled={userLocation.isLocating}
-        onPress={locateUser}
-        style={[
-          styles.locateButton,
-          places.length > 0
-            ? { bottom: collapsedHeight + spacing.lg }
-            : { top: controlsHeight + spacing.sm },
-        ]}
-      />
+      {!selectedPlace && (
+        <IconButton
+          variant="floating"
+          icon={userLocation.position ? 'navigate' : 'navigate-outline'}
+          accessibilityLabel={t('map.locate')}
+          isDisabled={userLocation.isLocating}
+          onPress={locateUser}
+          style={[
+            styles.locateButton,
+            places.length > 0
+              ? { bottom: collapsedHeight + spacing.lg }
+              : { top: controlsHeight + spacing.sm },
+          ]}
+        />
+      )}
       {places.length === 0 && <EmptyMapPanel placesQuery={placesQuery} />}
       {selectedPlace && (
         <PlaceSheet place={selectedPlace} onClose={() => setSelectedPlaceId(null)} />

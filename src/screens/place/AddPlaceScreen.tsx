@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorCode } from '../../api/errors';
 import { useCreatePlace, usePlaces } from '../../api/places/placeQueries';
 import { showToast } from '../../components/layout/Toast';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -19,9 +18,6 @@ export function AddPlaceScreen(): ReactElement {
       onSuccess(place, newPlace) {
         navigation.replace('PlaceDetail', { placeId: place.id });
         showToast({ message: t(place.id === newPlace.id ? 'place.saved' : 'place.alreadySaved') });
-      },
-      onError(error) {
-        if (getErrorCode(error) === 'plan_required') navigation.navigate('Paywall');
       },
     });
   }

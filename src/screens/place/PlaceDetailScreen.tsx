@@ -24,6 +24,8 @@ import { VenueFacts } from './components/VenueFacts';
 import { VisitStateToggle } from './components/VisitStateToggle';
 import { useNoteForm } from './hooks/useNoteForm';
 
+/** A longer name would take more than two lines in the title style. */
+const MAX_TITLE_LENGTH = 34;
 const MAP_HEIGHT = 278;
 /** The scroll offset at which the details reach the toolbar. */
 const DETAILS_SCROLL_OFFSET = 130;
@@ -104,7 +106,10 @@ function PlaceDetail({
           <SyncBanner />
           <View style={styles.details}>
             <View style={styles.heading}>
-              <Text role="heading" variant="title">
+              <Text
+                role="heading"
+                variant={place.name.length > MAX_TITLE_LENGTH ? 'section' : 'title'}
+              >
                 {place.name}
               </Text>
               <Text color="textMuted" selectable>

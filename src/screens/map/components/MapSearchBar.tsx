@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../../components/common/Icon';
 import { IconButton } from '../../../components/common/IconButton';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useStyles, useTheme, type Theme } from '../../../styles/theme';
 
 const MAX_QUERY_LENGTH = 100;
+const MIN_WIDTH_FOR_LONG_PLACEHOLDER = 375;
 
 interface Props {
   query: string;
@@ -19,12 +20,14 @@ export function MapSearchBar({ query, onChangeQuery, onSubmit }: Props): ReactEl
   const { colors, scheme } = useTheme();
   const styles = useStyles(createStyles);
   const navigation = useAppNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_LONG_PLACEHOLDER;
   return (
     <View style={styles.bar}>
       <Icon name="search" />
       <TextInput
         aria-label={t('map.search')}
-        placeholder={t('map.search')}
+        placeholder={t(isNarrow ? 'lists.detail.searchAll' : 'map.search')}
         placeholderTextColor={colors.textMuted}
         selectionColor={colors.accent}
         keyboardAppearance={scheme}

@@ -1,5 +1,5 @@
-import BottomSheet, { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
-import { FlashList } from '@shopify/flash-list';
+import BottomSheet, { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { getDistance } from 'geolib';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,11 +8,12 @@ import type { Place } from '../../../api/schema';
 import { Icon } from '../../../components/common/Icon';
 import { Text } from '../../../components/common/Text';
 import { Touchable } from '../../../components/common/Touchable';
+import { useBackHandler } from '../../../hooks/useBackHandler';
 import { useFormatters } from '../../../i18n/formatters';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { sortByDistance } from '../../../places/placeGeometry';
 import type { Coordinates } from '../../../services/map';
-import { sizes, spacing } from '../../../styles/tokens';
+import { useStyles, type Theme } from '../../../styles/theme';
 import { PlaceRow } from '../../place/components/PlaceRow';
 import { MAP_SHEET_PROPS } from './mapSheetProps';
 
@@ -50,7 +51,8 @@ export function PlaceListSheet(props: Props): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const navigation = useAppNavigation();
-  const SheetScrollView = useBottomSheetScrollableCreator();
+  const styles = useStyles(createStyles);
+  useBackHandler(() => onExpandedChange(false), useIsFocused() && isExpanded);
   const snapPoints = useMemo(() => [collapsedHeight, '100%'], [collapsedHeight]);
   const origin = userPosition ?? mapCenter;
   const sortedPlaces = useMemo(
@@ -93,7 +95,7 @@ export function PlaceListSheet(props: Props): ReactElement {
           </Touchable>
         )}
       </View>
-      <FlashList
+      <BottomSheetFlatList
         data={sortedPlaces}
         keyExtractor={place => place.id}
         renderItem={({ item: place }) => (
@@ -104,29 +106,32 @@ export function PlaceListSheet(props: Props): ReactElement {
           />
         )}
         ListEmptyComponent={props.emptyState}
-        renderScrollComponent={SheetScrollView}
-        maintainVisibleContentPosition={{ disabled: true }}
+        // The rows change after every pan, so few are kept mounted.
+        windowSize={3}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.list}
+        style={styles.list}
+        contentContainerStyle={styles.rows}
       />
     </BottomSheet>
   );
 }
 
-const styles = StyleSheet.create({
-  header: {
-    marginTop: -spacing.xs,
-    paddingHorizontal: spacing.lg,
-    flexDirection: 'row',
-    gap: spacing.md,
-  },
-  control: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-  },
-  title: { flex: 1 },
-  list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-});
+const createStyles = ({ colors, sizes, spacing }: Theme) =>
+  StyleSheet.create({
+    header: {
+      marginTop: -spacing.xs,
+      paddingHorizontal: spacing.lg,
+      flexDirection: 'row',
+      gap: spacing.md,
+    },
+    control: {
+      minHeight: sizes.touchTarget,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.xs,
+    },
+    title: { flex: 1 },
+    list: { backgroundColor: colors.surface },
+    rows: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  });
