@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { TRANSCRIPT_ORIGINS } from '../clues/clues.js';
 import type { Database } from '../db/client.js';
 import { matchClues } from '../matching/matchClues.js';
+import { importDistricts } from '../venues/import/districts.js';
 import { finishImport } from '../venues/import/finishImport.js';
 import { importGazetteer } from '../venues/import/gazetteer.js';
 import { importAreas } from '../venues/import/importAreas.js';
@@ -31,6 +32,7 @@ type Importer = (input: string, listener: ImportListener) => Promise<{ skipped: 
 async function importInputs(db: Database, inputs: string[], importInput: Importer): Promise<void> {
   console.error('Loading the city gazetteer');
   await importGazetteer(db);
+  await importDistricts(db);
   try {
     for (const input of inputs) {
       console.error(`Reading ${input}`);

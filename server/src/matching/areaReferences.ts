@@ -2,10 +2,10 @@ import { groupBy } from 'es-toolkit';
 import type { Queryable } from '../db/client.js';
 import type { Area } from '../db/schema/venues.js';
 import { findAreasByKeys, getProminence, MAX_AREA_WORD_COUNT } from '../venues/areas.js';
-import { hasSyllabicScript, listNgrams, normalizeName } from '../venues/names.js';
+import { doRangesOverlap, hasSyllabicScript, listNgrams, normalizeName } from '../venues/names.js';
 import { findRegions, isInRegion, type Region } from '../venues/regions.js';
 import { isOrdinaryWord } from '../venues/vocabulary.js';
-import { getTextAfter, getTextBefore, PIN } from './cues.js';
+import { getTextAfter, getTextBefore, PINNED_LINE_PATTERN } from './cues.js';
 import { isTag, type Span } from './extractSpans.js';
 import { AREA_ABBREVIATIONS, isTopicWord } from './lexicon.js';
 import type { Post } from './post.js';
@@ -16,7 +16,6 @@ const MIN_LARGE_CITY_POPULATION = 250_000;
 const MIN_KEY_LENGTH = 4;
 const MAX_ADDRESS_TAIL_LENGTH = 25;
 const SYLLABIC_PREFIX_LENGTHS = [2, 3];
-const PINNED_LINE_PATTERN = new RegExp(`${PIN}[^\n#]*$`, 'iu');
 const LOCATIVE_PATTERN = /\b(?:in|in the|downtown)[^\p{L}\d\n]{1,6}$/iu;
 /** The state or country after a city, as in "Portland, Maine" or "Austin TX". */
 const QUALIFIER_PATTERN =
@@ -64,16 +63,17 @@ function listAreaKeys(post: Post, span: Span): string[] {
 
 function getPositionVote(post: Post, span: Span): number {
   if (span.form === 'hashtag' || span.form === 'handle') return AREA_VOTES[span.form];
-  if (span.getFeatures().insideAddress || ATTRIBUTIVE_PATTERN.test(getTextAfter(post, span)))
-    return 0;
+  const isStreetName = post.addresses.some(address => doRangesOverlap(address, span));
+  if (isStreetName || ATTRIBUTIVE_PATTERN.test(getTextAfter(post, span))) return 0;
   const before = getTextBefore(post, span);
-  const followsAddress = post.addresses.some(
-    ({ end }) => end <= span.start && span.start - end <= MAX_ADDRESS_TAIL_LENGTH,
-  );
-  if (span.channel === 'locationTag' || followsAddress || PINNED_LINE_PATTERN.test(before)) {
-    if (followsAddress || span.form === 'name') return AREA_VOTES.locationLine;
-  }
-  return LOCATIVE_PATTERN.test(before) ? AREA_VOTES.locative : AREA_VOTES.prose;
+  const followsAddress =
+    post.addresses.some(
+      ({ end }) => end <= span.start && span.start - end <= MAX_ADDRESS_TAIL_LENGTH,
+    ) || post.blockAddresses.some(address => doRangesOverlap(address, span));
+  const isLocationLine = span.channel === 'locationTag' || PINNED_LINE_PATTERN.test(before);
+  if (followsAddress || (isLocationLine && span.form === 'name')) return AREA_VOTES.locationLine;
+  if (LOCATIVE_PATTERN.test(before)) return AREA_VOTES.locative;
+  return span.getFeatures().lowerCase ? AREA_VOTES.lowerCaseProse : AREA_VOTES.prose;
 }
 
 function findQualifiers(post: Post, span: Span): Region[] {

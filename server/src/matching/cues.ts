@@ -5,19 +5,23 @@ import type { Features } from './weights.js';
 
 const CONTEXT_LENGTH = 60;
 
-export const PIN = String.raw`(?:📍|📌|🏠|🏡|🗺|🚩|(?:\b(?:location|where|name|restaurant|place|spot|venue|address|adresse)|店名|店舗名|場所|住所|상호|위치|주소) ?[:：】])`;
+const PIN = String.raw`(?:📍|📌|🏠|🏡|🗺|🚩|(?:\b(?:location|where|name|restaurant|place|spot|venue|address|adresse)|店名|店舗名|場所|住所|상호|위치|주소) ?[:：】])`;
+export const PINNED_LINE_PATTERN = new RegExp(`${PIN}[^\n#]*$`, 'iu');
 const PUNCTUATION = String.raw`[^\p{L}\d\n]`;
 
 /** Patterns of the text that precedes a span. */
 const BEFORE = {
   pin: new RegExp(`${PIN}${PUNCTUATION}{0,8}$|店舗?名[^\n]{0,14}】\\s*$`, 'iu'),
   lineStart: new RegExp(`\n${PUNCTUATION}{0,12}$`, 'u'),
-  listMarker: new RegExp(
-    String.raw`(?:(?<![\d$.:])\d{1,2}(?:[.)]|\uFE0F?\u20E3)|[①-⑳•▪◦]|\n ?[-*–])${PUNCTUATION}{0,4}$`,
+  itemNumber: new RegExp(
+    String.raw`(?:(?<![\d$£€.:/])\d{1,2}(?:[.)]|\uFE0F?\u20E3)|[①-⑳])${PUNCTUATION}{0,4}$`,
     'u',
   ),
-  openingBracket: /[【「『《[“"]\s?$/u,
-  introduction: /(?:\b(?:at|called|named|chez|bei)|@) (?:the )?[“"]?$/i,
+  bullet: new RegExp(`(?:[•▪◦]|\n ?[-*–])${PUNCTUATION}{0,4}$`, 'u'),
+  // A parenthesis after Japanese or Korean text holds the name in Latin letters.
+  openingBracket: /[【「『《[]\s?$|[^\0-\u2fff] ?[(（]$/u,
+  introduction: /(?:\b(?<!located )(?:at|called|named|chez|bei)|@) (?:the )?[“"]?$/i,
+  locative: /\b(?:in|heart of) (?:the )?$/i,
   preposition:
     /\b(?:from|to|by|try|tried|trying|visit|visited|visiting|out|is|its|it['’]s) (?:the )?$/i,
   context:
@@ -27,7 +31,7 @@ const BEFORE = {
 /** Patterns of the text that follows a span. */
 const AFTER = {
   lineEnd: new RegExp(`^${PUNCTUATION}{0,12}\n`, 'u'),
-  closingBracket: /^\s?[】」』》\]”"]/u,
+  closingBracket: /^\s?[】」』》\])）]/u,
   predicate:
     /^(?:['’]s)?,? (?:is|has|serves|offers|opened|just|located|in|on|brings|specializes)\b/i,
   price: /^[ (/:–-]{1,4}[$£€¥]\d/,
@@ -43,34 +47,36 @@ export function getTextAfter(post: Post, { end }: TextRange): string {
   return post.text.slice(end, end + CONTEXT_LENGTH);
 }
 
-function isBesideAddress(post: Post, range: TextRange): boolean {
-  return post.addresses.some(address => {
-    if (doRangesOverlap(address, range)) return false;
-    const gap = post.text.slice(
-      Math.min(address.end, range.end),
-      Math.max(address.start, range.start),
-    );
-    const canBeLocality = range.start > address.start && post.text[range.start] !== '@';
-    return !canBeLocality && AFTER.addressGap.test(gap);
-  });
+function isBesideAddress(post: Post, range: TextRange, address: TextRange): boolean {
+  // Apart from a handle, what follows an address is its locality.
+  const canBeLocality = range.start > address.start && post.text[range.start] !== '@';
+  if (canBeLocality || doRangesOverlap(address, range)) return false;
+  const gap = post.text.slice(
+    Math.min(address.end, range.end),
+    Math.max(address.start, range.start),
+  );
+  return AFTER.addressGap.test(gap);
 }
 
 export function detectCues(post: Post, range: TextRange): Features {
   const before = getTextBefore(post, range);
   const after = getTextAfter(post, range);
+  const addresses = [...post.addresses, ...post.blockAddresses];
   const isAtLineStart = BEFORE.lineStart.test(before);
   return {
-    pinned: BEFORE.pin.test(before) || isBesideAddress(post, range),
-    listItem: BEFORE.listMarker.test(before),
+    pinned:
+      BEFORE.pin.test(before) || addresses.some(address => isBesideAddress(post, range, address)),
+    listItem: BEFORE.itemNumber.test(before) || BEFORE.bullet.test(before),
+    numbered: BEFORE.itemNumber.test(before),
     bracketed: BEFORE.openingBracket.test(before) && AFTER.closingBracket.test(after),
+    atLineStart: isAtLineStart,
     wholeLine: isAtLineStart && AFTER.lineEnd.test(after),
     introduced: BEFORE.introduction.test(before),
     afterPreposition: BEFORE.preposition.test(before),
+    afterLocative: BEFORE.locative.test(before),
     beforePredicate: AFTER.predicate.test(after),
     beforePrice: AFTER.price.test(after),
     namedAsContext: BEFORE.context.test(before),
-    insideAddress: post.addresses.some(
-      ({ start, end }) => start <= range.start && range.start < end,
-    ),
+    insideAddress: addresses.some(({ start, end }) => start <= range.start && range.start < end),
   };
 }

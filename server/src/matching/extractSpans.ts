@@ -1,5 +1,11 @@
 import { once, uniqBy } from 'es-toolkit';
-import { hasSyllabicScript, listNgrams, splitWords, type TextRange } from '../venues/names.js';
+import {
+  getMatchRange,
+  hasSyllabicScript,
+  listNgrams,
+  splitWords,
+  type TextRange,
+} from '../venues/names.js';
 import { getWordCount } from '../venues/vocabulary.js';
 import { detectCues } from './cues.js';
 import { findProperNouns, splitPhrases, type Word } from './phrases.js';
@@ -14,7 +20,8 @@ const MIN_FUNCTION_WORD_COUNT = 8000;
 const HANDLE = String.raw`(?<![\p{L}\d])@[\p{L}\d_](?:[\p{L}\d_.]{0,28}[\p{L}\d_])?`;
 const HASHTAG = String.raw`[#＃][\p{L}\p{M}\d_]{1,60}`;
 const LINK = String.raw`(?:https?://|www\.)\S+`;
-const TAG_PATTERN = new RegExp(`${HANDLE}|${HASHTAG}|${LINK}`, 'gu');
+const PRICE_OR_RATING = String.raw`[$£€¥]\d[\d.,]*|\d[\d.]{0,3}/\d+`;
+const NON_PROSE_PATTERN = new RegExp(`${HANDLE}|${HASHTAG}|${LINK}|${PRICE_OR_RATING}`, 'gu');
 /** TikTok writes a tagged account's display name, which can go on for several words. */
 const DISPLAY_NAME_PATTERN = /^@\p{Lu}/u;
 
@@ -34,15 +41,16 @@ export function isTag(span: Span): boolean {
 }
 
 function extractTagSpans(post: Post): Span[] {
-  return [...post.text.matchAll(TAG_PATTERN)]
+  return [...post.text.matchAll(NON_PROSE_PATTERN)]
     .filter(([tag]) => /^[@#＃]/.test(tag))
-    .map(({ 0: tag, index: start }) => {
-      const range = { start, end: start + tag.length };
+    .map(match => {
+      const [tag] = match;
+      const range = getMatchRange(match);
       const form = tag.startsWith('@') ? 'handle' : 'hashtag';
       const words = splitWords(tag).flatMap(segmentTag);
       const getFeatures = (): Features =>
         form === 'hashtag'
-          ? { hashtag: true }
+          ? { hashtag: true, firstHashtag: range.start === post.text.indexOf('#') }
           : {
               ...detectCues(post, range),
               handle: true,
@@ -51,7 +59,7 @@ function extractTagSpans(post: Post): Span[] {
       return {
         ...range,
         form,
-        channel: getChannelAt(post, start),
+        channel: getChannelAt(post, range.start),
         words,
         getFeatures: once(getFeatures),
       };
@@ -76,7 +84,8 @@ function extractPhraseSpans(post: Post, phrase: Word[]): Span[] {
       delimited: form === 'name',
       locationTag: channel === 'locationTag',
       onScreen: channel === 'ocr',
-      spoken: channel === 'speech' || channel === 'subtitles',
+      subtitles: channel === 'subtitles',
+      recognizedSpeech: channel === 'speech',
       lowerCase: words.every(
         ({ isCapitalized, word }) => !isCapitalized && !hasSyllabicScript(word),
       ),
@@ -106,11 +115,11 @@ function extractPhraseSpans(post: Post, phrase: Word[]): Span[] {
 
 /** Step 1: every handle, hashtag, delimited name and short run of words in the post. */
 export function extractSpans(post: Post): Span[] {
-  const prose = post.text.replace(TAG_PATTERN, tag =>
+  const prose = post.text.replace(NON_PROSE_PATTERN, tag =>
     DISPLAY_NAME_PATTERN.test(tag) ? tag : '|'.repeat(tag.length),
   );
   return [
     ...extractTagSpans(post),
-    ...splitPhrases(prose).flatMap(phrase => extractPhraseSpans(post, phrase)),
+    ...splitPhrases({ ...post, text: prose }).flatMap(phrase => extractPhraseSpans(post, phrase)),
   ];
 }

@@ -1,10 +1,12 @@
-import { sumBy } from 'es-toolkit';
+import { round } from 'es-toolkit';
+import { getDistanceMeters } from '../venues/geo.js';
 import { doRangesOverlap } from '../venues/names.js';
-import { isNamedBy, type ScoredVenue } from './scoreVenues.js';
-import { THRESHOLDS } from './weights.js';
+import { isNamedBy, type ScoredVenue } from './scoredVenue.js';
+import { convertToConfidence, THRESHOLDS } from './weights.js';
 
 const MAX_CANDIDATE_COUNT = 3;
 const MAX_MENTION_COUNT = 30;
+const SAME_VENUE_RADIUS_METERS = 50;
 
 /** The venues that compete for one name or address in the post. */
 export interface VenueGroup {
@@ -13,8 +15,12 @@ export interface VenueGroup {
   candidates: { externalRef: string; confidence: number }[];
 }
 
-function getProbability({ score }: ScoredVenue): number {
-  return 1 / (1 + Math.exp(-score));
+/** One publisher can list a venue twice, for two permits or for a node and its building. */
+function isSameVenue(first: ScoredVenue, second: ScoredVenue): boolean {
+  return (
+    first.coreName === second.coreName &&
+    getDistanceMeters(first.venue, second.venue) <= SAME_VENUE_RADIUS_METERS
+  );
 }
 
 function areRivals(leader: ScoredVenue, other: ScoredVenue): boolean {
@@ -30,27 +36,27 @@ function areRivals(leader: ScoredVenue, other: ScoredVenue): boolean {
     : Boolean(leader.features.sameAddress && other.features.sameAddress);
 }
 
+/** Speech recognition mishears too often, and an address alone outlives its tenants. */
+function isVerifiable({ spans, features }: ScoredVenue): boolean {
+  const isContradicted =
+    features.differentAddress || (features.outsideArea === 1 && !features.sameAddress);
+  return !isContradicted && spans.some(span => span.channel !== 'speech');
+}
+
 function createGroup(leader: ScoredVenue, rivals: ScoredVenue[]): VenueGroup {
-  const members = [leader, ...rivals];
-  const totalOdds = sumBy(members, ({ score }) => Math.exp(score));
-  // Speech recognition mishears too often, and an address outlives its tenants.
-  const canBeConfident =
-    leader.spans.some(span => span.channel !== 'speech') && leader.features.outsideArea !== 1;
+  const isTied = ({ score }: ScoredVenue): boolean =>
+    leader.score - score < THRESHOLDS.tieScoreMargin;
+  const canBeConfident = isVerifiable(leader) && !rivals.some(isTied);
   const maxConfidence = canBeConfident
     ? THRESHOLDS.maxConfidence
-    : THRESHOLDS.maxUnverifiedConfidence;
-  const candidates = members.slice(0, MAX_CANDIDATE_COUNT).map(member => {
-    // Rivals divide only what exceeds the threshold, so that a chain stays a Mention.
-    const probability = Math.min(maxConfidence, getProbability(member));
-    const excess = Math.max(0, probability - THRESHOLDS.mention);
-    const confidence = probability - excess * (1 - Math.exp(member.score) / totalOdds);
-    return { externalRef: member.venue.externalRef, confidence: Math.ceil(confidence * 100) / 100 };
+    : THRESHOLDS.maxUncertainConfidence;
+  const scale = Math.min(1, maxConfidence / convertToConfidence(leader.score));
+  const candidates = [leader, ...rivals].slice(0, MAX_CANDIDATE_COUNT).map(member => {
+    const confidence =
+      convertToConfidence(member.score) * scale * (isTied(member) ? 1 : THRESHOLDS.runnerUpFactor);
+    return { externalRef: member.venue.externalRef, confidence: round(confidence, 2) };
   });
-  const isUnrivaled = rivals.every(
-    rival => leader.score - rival.score >= THRESHOLDS.rivalScoreMargin,
-  );
-  const isConfident =
-    isUnrivaled && candidates.some(({ confidence }) => confidence >= THRESHOLDS.confident);
+  const isConfident = candidates.some(({ confidence }) => confidence >= THRESHOLDS.confident);
   return { leader, isConfident, candidates };
 }
 
@@ -58,11 +64,11 @@ function createGroup(leader: ScoredVenue, rivals: ScoredVenue[]): VenueGroup {
 export function groupMentions(scoredVenues: ScoredVenue[]): VenueGroup[] {
   const groups: { leader: ScoredVenue; rivals: ScoredVenue[] }[] = [];
   for (const scored of scoredVenues) {
-    const probability = getProbability(scored);
-    if (probability < THRESHOLDS.candidate) break;
     const group = groups.find(({ leader }) => areRivals(leader, scored));
+    if (group && isSameVenue(group.leader, scored)) continue;
     if (group) group.rivals.push(scored);
-    else if (probability > THRESHOLDS.mention) groups.push({ leader: scored, rivals: [] });
+    else if (round(convertToConfidence(scored.score), 2) > THRESHOLDS.mention)
+      groups.push({ leader: scored, rivals: [] });
   }
   const getOffset = ({ spans, addressRanges }: ScoredVenue): number =>
     (spans[0] ?? addressRanges[0])?.start ?? 0;

@@ -1,7 +1,13 @@
 // The vocabulary of food posts, which the frequency list of spoken English makes look rare.
 import { sumBy } from 'es-toolkit';
 import { CITY_ABBREVIATIONS } from '../venues/cityAbbreviations.js';
-import { createWordSet, getWordRarity, isGenericWord } from '../venues/vocabulary.js';
+import {
+  createWordSet,
+  FOOD_WORDS,
+  getWordRarity,
+  isGenericWord,
+  VENUE_TYPE_WORDS,
+} from '../venues/vocabulary.js';
 
 const TOPIC_WORD_RARITY = 1.5;
 
@@ -13,12 +19,29 @@ export const HANDLE_AFFIXES = createWordSet(`
   group hospitality hq us usa uk ca canada au jp japan kr korea fr s
 `);
 
-const TOPIC_WORDS = createWordSet(`
-  foodie foodies eats bites recs review reviews blog blogger vlog guide critic porn gram insta
-  instagram tiktok youtube facebook google yelp michelin reel reels fyp viral trending mukbang asmr
-  hidden gem gems vibe vibes spot spots lover lovers finds yummy yum tasty delish delicious craving
-  cravings gourmet authentic homemade signature fusion rooftop speakeasy brunch menu chef chefs
-  tasting feast snack snacks appetizer appetizers combo platter flavor flavors flavour flavours
+/** Lower-case words inside a capitalized name, as in "House of Noodles". */
+export const CONNECTING_WORDS = createWordSet(
+  'and n of the on by de du des la le di da del e y et no to',
+);
+
+/** Words in the names of sights, streets and buildings. */
+export const LANDMARK_WORDS = createWordSet(`
+  hotel resort mall centre center plaza building station airport museum gallery temple shrine church
+  castle palace tower bridge park gardens beach island lake road street avenue district university
+`);
+
+const SOCIAL_MEDIA_WORDS = createWordSet(`
+  recs review reviews blog blogger vlog guide critic porn gram insta
+  instagram tiktok youtube facebook google yelp reel reels fyp viral trending asmr user
+  hidden gem gems vibe vibes spot spots lover lovers finds authentic signature rooftop
+  fest festival hotel mall
+`);
+
+const MENU_WORDS = createWordSet(`
+  foodie foodies eats bites
+  yummy yum tasty delish delicious craving cravings gourmet homemade fusion speakeasy michelin
+  mukbang menu chef chefs meal dish dishes drinks tasting feast snack snacks appetizer appetizers
+  combo platter flavor flavors flavour flavours
   crispy crunchy creamy cheesy juicy spicy savory savoury grilled roasted smoked steamed braised
   truffle garlic ginger chili chilli pepper basil sesame saffron cinnamon vanilla caramel pistachio
   almond coconut mango lemon lime yuzu peach strawberry banana avocado tomato onion mushroom potato
@@ -28,8 +51,16 @@ const TOPIC_WORDS = createWordSet(`
   wonton congee mala satay laksa biryani masala tandoori naan dosa momo momos chai hummus
   quesadilla empanada empanadas churros ceviche paella margherita carbonara lasagna gnocchi risotto
   spaghetti focaccia panini tiramisu cannoli crepe crepes brioche baguette sourdough toast frites
-  tartare cappuccino smoothie martini margarita spritz skewer skewers hotdog dimsum
+  tartare cappuccino smoothie martini margarita spritz skewer skewers 
+  hookah cacio bolognese arancini ravioli
+  食べ 放題 定食 海鮮 ステーキ ハンバーグ オムライス スイーツ パン ケーキ 抹茶 たこ焼き お好み焼き 디저트 돈까스 파스타
 `);
+
+const TOPIC_WORDS = new Set([...SOCIAL_MEDIA_WORDS, ...MENU_WORDS]);
+
+export function isFoodWord(word: string): boolean {
+  return MENU_WORDS.has(word) || FOOD_WORDS.has(word) || VENUE_TYPE_WORDS.has(word);
+}
 
 export function isTopicWord(word: string): boolean {
   return TOPIC_WORDS.has(word) || isGenericWord(word);

@@ -15,17 +15,16 @@ import {
   createPhoneticKeys,
   type VenueKey,
 } from '../venues/venueKeys.js';
-import { removeAreaWords } from './compareNames.js';
+import { removeRuns } from './alignNames.js';
 import { isTag, type Span } from './extractSpans.js';
 import { getNameRarity, HANDLE_AFFIXES, isTopicWord } from './lexicon.js';
-import { MAPS_LINK_RADIUS_METERS } from './locationFeatures.js';
+import { MAPS_LINK_RADIUS_METERS } from './addressFeatures.js';
 import type { MatchContext } from './matchContext.js';
 import type { Post } from './post.js';
-import { listReferenceKeys } from './resolveAreas.js';
 
 const SCOPED_LIMIT_PER_KEY = 25;
 const GLOBAL_LIMIT_PER_KEY = 6;
-const MAX_SAVED_CITY_COUNT = 3;
+const MAX_SCOPE_COUNT = 3;
 const MIN_NAME_RARITY = 3;
 const MIN_PART_RARITY = 3;
 const MIN_FRAGMENT_PART_RARITY = 5.4;
@@ -35,6 +34,8 @@ const MIN_PREFIX_LENGTH = 3;
 export interface Lead {
   venue: VenueSummary;
   spans: Span[];
+  /** Whether an address or a maps link led to it. */
+  isFoundByPosition: boolean;
 }
 
 /** A tag's word boundaries are a guess, so the name may end at any of its letters. */
@@ -56,7 +57,7 @@ function isIntroduced(span: Span): boolean {
 
 /** The likelier a span is to be a name, the more ways in which the indexed name may differ. */
 function listSpanKeys(span: Span, areaKeys: Set<string>): VenueKey[] {
-  const words = removeAreaWords(span.words, areaKeys);
+  const words = removeRuns(span.words, areaKeys);
   const isIdentifying = ({ kind, key }: VenueKey): boolean =>
     kind !== 'part' || (getNameRarity([key]) >= MIN_PART_RARITY && !areaKeys.has(key));
   const nameKeys = [...createNameKeys(span.words), ...createNameKeys(words)];
@@ -71,7 +72,7 @@ function listSpanKeys(span: Span, areaKeys: Set<string>): VenueKey[] {
       ...createPartKeys(words),
       ...createPhoneticKeys(words),
       ...(isTag(span) ? listPrefixKeys(span) : []),
-    ].filter(isIdentifying);
+    ].filter(key => isIdentifying(key) || (isTag(span) && key.key === words.join('')));
   }
   const rarity = getNameRarity(words);
   if (words.every(isTopicWord) || (rarity < MIN_NAME_RARITY && words.length === 1)) return [];
@@ -91,9 +92,8 @@ async function findVenuesAtMapsLink(db: Queryable, { mapsLocation }: Post): Prom
 /** Step 3: the venues that share a key with a span or an address of the post. */
 export async function lookUpVenues(
   db: Queryable,
-  { post, spans, metros, savedCities }: MatchContext,
+  { post, spans, metros, savedCities, areaKeys }: MatchContext,
 ): Promise<Lead[]> {
-  const areaKeys = listReferenceKeys(metros);
   const spanKeys = spans.flatMap(span =>
     listSpanKeys(span, areaKeys).map(key => ({ ...key, span })),
   );
@@ -101,9 +101,11 @@ export async function lookUpVenues(
   const isNameOrHandle = ({ form }: Span): boolean => form === 'name' || form === 'handle';
 
   const centers: Coordinates[] =
-    metros.length > 0 ? metros.map(({ area }) => area) : savedCities.slice(0, MAX_SAVED_CITY_COUNT);
-  const globalKeys = spanKeys.filter(
-    ({ kind, span }) => metros.length === 0 || (kind === 'name' && isNameOrHandle(span)),
+    metros.length > 0 ? metros.map(({ area }) => area).filter(area => area.isCovered) : savedCities;
+  const globalKeys = spanKeys.filter(({ kind, span }) =>
+    kind === 'name'
+      ? metros.length === 0 || isNameOrHandle(span)
+      : metros.length === 0 && span.form !== 'hashtag',
   );
   const hits = [
     ...(await findVenuesAtMapsLink(db, post)),
@@ -112,7 +114,7 @@ export async function lookUpVenues(
       limitPerKey: GLOBAL_LIMIT_PER_KEY,
     })),
   ];
-  for (const center of centers) {
+  for (const center of centers.slice(0, MAX_SCOPE_COUNT)) {
     const keys = [...spanKeys, ...addressKeys];
     hits.push(
       ...(await findVenuesByKeys(db, {
@@ -133,6 +135,7 @@ export async function lookUpVenues(
       venue.keys.length === 0 || addressKeys.some(({ key }) => keys.includes(key));
     return {
       venue,
+      isFoundByPosition,
       spans: uniq([...keyedSpans, ...(isFoundByPosition ? spans.filter(isNameOrHandle) : [])]),
     };
   });

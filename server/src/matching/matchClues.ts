@@ -6,12 +6,13 @@ import { getVenuesByExternalRefs } from '../venues/lookup.js';
 import { extractSpans } from './extractSpans.js';
 import { groupMentions, type VenueGroup } from './groupMentions.js';
 import { lookUpVenues } from './lookUpVenues.js';
+import { createMatchContext, type MatchContext } from './matchContext.js';
 import type { MatchResult, Mention } from './matchResult.js';
 import { createPost, type Post } from './post.js';
 import { parseAnnouncedPlaceCount } from './postType.js';
 import { resolveAreas } from './resolveAreas.js';
 import { scoreVenues } from './scoreVenues.js';
-import { suggestName } from './suggestName.js';
+import { formatSuggestedName } from './suggestName.js';
 
 export interface MatchOptions {
   /** The cities of the user's places: a weak prior when the clues name no area. */
@@ -46,6 +47,15 @@ function listMatchedTexts(post: Post, groups: VenueGroup[]): string[] {
   return uniq(ranges.map(({ start, end }) => post.text.slice(start, end)));
 }
 
+function suggestName(
+  { post, likeliestName, areaKeys }: MatchContext,
+  mentions: Mention[],
+): string | null {
+  const venueName = mentions[0]?.candidates[0]?.name ?? null;
+  if (!likeliestName || mentions[0]?.isConfident) return venueName;
+  return formatSuggestedName(post, likeliestName, areaKeys) || venueName;
+}
+
 /** Finds the restaurants that `clues` refer to. docs/matching.md explains the steps. */
 export async function matchClues(
   db: Queryable,
@@ -55,14 +65,15 @@ export async function matchClues(
   const post = createPost(clues);
   const spans = extractSpans(post);
   const metros = await resolveAreas(db, post, spans);
-  const context = { post, spans, metros, savedCities };
+  const context = createMatchContext({ post, spans, metros, savedCities });
   const leads = await lookUpVenues(db, context);
   const groups = groupMentions(scoreVenues(context, leads));
+  const mentions = await loadMentions(db, groups);
   return {
     status: getStatus(groups),
-    mentions: await loadMentions(db, groups),
+    mentions,
     matchedTexts: listMatchedTexts(post, groups),
-    suggestedName: suggestName(context),
+    suggestedName: suggestName(context, mentions),
     area: metros[0] ? pick(metros[0].area, ['name', 'lat', 'lon', 'isCovered']) : null,
     announcedPlaceCount: parseAnnouncedPlaceCount(post.text),
   };

@@ -1,11 +1,11 @@
 import { hasSyllabicScript, tokenizeText, type Token } from '../venues/names.js';
 import { createWordSet } from '../venues/vocabulary.js';
+import { CONNECTING_WORDS } from './lexicon.js';
+import type { Post } from './post.js';
 
 /** What may stand between two words of one name. */
 const WORD_GAP_PATTERN = /^(?:[ \u00A0\u3000]{0,2}|[-.·・]| ?\+ ?|['’] | ['’])$/;
 const ABBREVIATIONS = createWordSet('st mr mrs ms dr mt no');
-/** Lower-case words inside a capitalized name, as in "House of Prime Rib". */
-const CONNECTING_WORDS = createWordSet('and n of the on by de du des la le di da del e y et no to');
 
 export interface Word extends Token {
   isCapitalized: boolean;
@@ -26,14 +26,15 @@ function splitAt<Item>(
   return groups;
 }
 
-/** Splits `text` at punctuation, emoji, line breaks and changes of script. */
-export function splitPhrases(text: string): Word[][] {
+/** Splits `text` at punctuation, emoji, line breaks, changes of script and street addresses. */
+export function splitPhrases({ text, addresses }: Pick<Post, 'text' | 'addresses'>): Word[][] {
   const words = tokenizeText(text).map(token => ({
     ...token,
     isCapitalized: /^\d|\p{Lu}/u.test(text.slice(token.start, token.end)),
   }));
   return splitAt(words, (previous, word) => {
     if (hasSyllabicScript(previous.word) !== hasSyllabicScript(word.word)) return true;
+    if (addresses.some(({ start }) => start === word.start)) return true;
     const gap = text.slice(previous.end, word.start);
     return !WORD_GAP_PATTERN.test(gap) && !(gap === '. ' && ABBREVIATIONS.has(previous.word));
   });

@@ -1,5 +1,6 @@
 import type { Clues } from '../clues/clues.js';
 import {
+  findBlockAddresses,
   parsePostcodes,
   parseStreetAddresses,
   parseStreets,
@@ -7,7 +8,7 @@ import {
   type StreetAddress,
 } from '../venues/addresses.js';
 import { parseMapsLinkCoordinates, type MapsLocation } from '../venues/mapsLinks.js';
-import { normalizeName } from '../venues/names.js';
+import { normalizeName, type TextRange } from '../venues/names.js';
 
 /** The platforms limit a caption to 5,000 characters or fewer. */
 const MAX_CHANNEL_LENGTH = 8000;
@@ -19,6 +20,7 @@ export interface Post {
   text: string;
   sections: { channel: Channel; start: number }[];
   addresses: StreetAddress[];
+  blockAddresses: TextRange[];
   streets: string[];
   postcodes: Postcode[];
   mapsLocation: MapsLocation | null;
@@ -43,6 +45,7 @@ export function createPost(clues: Clues): Post {
     text,
     sections,
     addresses: parseStreetAddresses(text),
+    blockAddresses: findBlockAddresses(text),
     streets: parseStreets(text),
     postcodes: parsePostcodes(text),
     mapsLocation,

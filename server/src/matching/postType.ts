@@ -1,5 +1,13 @@
+import type { Span } from './extractSpans.js';
+import { isFoodWord } from './lexicon.js';
+
+const MIN_FOOD_HASHTAG_SHARE = 0.25;
 const RECIPE_PATTERN =
-  /recipe|ingredients ?:|\b(?:tbsp|tsp|tablespoons?|teaspoons?|preheat|how to make|let['’]s make|at home|homecook|recette|rezept|receta)|レシピ|레시피/i;
+  /(?<!(?:family|secret|traditional|original|old|authentic|their|our|['’]s) )recipe|ingredients ?:|\b(?:tbsp|tsp|tablespoons?|teaspoons?|preheat|how to make|let['’]s make|at home|homecook|recette|rezept|receta)|レシピ|레시피/i;
+
+/** Emoji of food and drink, and the characters for "eat" and "taste". */
+const FOOD_SYMBOL_PATTERN =
+  /[\u{1F32D}-\u{1F330}\u{1F345}-\u{1F37F}\u{1F942}-\u{1F944}\u{1F950}-\u{1F96F}\u{1F9C0}-\u{1F9CB}☕食味맛]/u;
 
 const NUMBER_WORDS = 'two three four five six seven eight nine ten'.split(' ');
 const SMALLEST_NUMBER_WORD = 2;
@@ -15,6 +23,17 @@ const PLACE_COUNT_PATTERNS = [
 
 export function isRecipe(text: string): boolean {
   return RECIPE_PATTERN.test(text);
+}
+
+/** A few hashtags do not suffice, because food creators put theirs under travel posts too. */
+export function isAboutFood(text: string, spans: Span[]): boolean {
+  const foodSpans = spans.filter(span => span.words.some(isFoodWord));
+  const hashtagCount = spans.filter(span => span.form === 'hashtag').length;
+  return (
+    FOOD_SYMBOL_PATTERN.test(text) ||
+    foodSpans.some(span => span.form !== 'hashtag') ||
+    foodSpans.length >= Math.floor(hashtagCount * MIN_FOOD_HASHTAG_SHARE)
+  );
 }
 
 /** The number in "top 5" or "4 taco spots". */

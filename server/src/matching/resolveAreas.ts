@@ -8,8 +8,9 @@ import type { Span } from './extractSpans.js';
 import type { Post } from './post.js';
 import { AREA_VOTES } from './weights.js';
 
-const MAX_METRO_COUNT = 3;
+const MAX_METRO_COUNT = 8;
 const MAX_REFERENCE_COUNT = 100;
+const AREA_GAP_PATTERN = /^(?:[ ,(|·–—-]{0,3}|,? (?:located )?in (?:the )?)$/i;
 
 export interface AreaVote {
   span: Span;
@@ -64,7 +65,12 @@ export async function resolveAreas(db: Queryable, post: Post, spans: Span[]): Pr
   return metros;
 }
 
-/** The normalized names by which the post refers to areas. */
-export function listReferenceKeys(metros: Metro[]): Set<string> {
-  return new Set(metros.flatMap(({ votes }) => votes.map(({ key }) => key)));
+/** Whether an area ends or follows `span`, as in "Kumo Ramen, Portland" or "Kumo Ramen in Buckman". */
+export function isBeforeArea(post: Post, metros: Metro[], span: Span): boolean {
+  const followsSpan = ({ span: areaSpan }: AreaVote): boolean =>
+    areaSpan.start > span.start &&
+    areaSpan.end >= span.end &&
+    areaSpan.form !== 'hashtag' &&
+    AREA_GAP_PATTERN.test(post.text.slice(span.end, areaSpan.start));
+  return metros.some(({ votes }) => votes.some(followsSpan));
 }

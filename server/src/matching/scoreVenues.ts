@@ -1,68 +1,90 @@
-import { compact, maxBy, orderBy, uniq } from 'es-toolkit';
-import type { VenueSummary } from '../venues/lookup.js';
-import { doRangesOverlap, type TextRange } from '../venues/names.js';
-import { listNameVariants } from '../venues/venueKeys.js';
-import { compareNames, removeAreaWords } from './compareNames.js';
+import { orderBy, uniq } from 'es-toolkit';
+import { getDistanceMeters } from '../venues/geo.js';
+import { doRangesOverlap, splitWords } from '../venues/names.js';
+import { listNameVariants, removeGenericWords } from '../venues/venueKeys.js';
+import { compareAddresses } from './addressFeatures.js';
+import { compareAreas } from './areaFeatures.js';
+import { compareNames } from './compareNames.js';
 import { isTag, type Span } from './extractSpans.js';
-import { compareAddresses, compareAreas } from './locationFeatures.js';
 import type { Lead } from './lookUpVenues.js';
 import type { MatchContext } from './matchContext.js';
-import { isRecipe } from './postType.js';
-import { listReferenceKeys } from './resolveAreas.js';
+import { addPostFeatures } from './postFeatures.js';
+import { isBeforeArea } from './resolveAreas.js';
+import { isMarked, type ScoredVenue } from './scoredVenue.js';
 import { sumWeights, THRESHOLDS, type Features } from './weights.js';
 
-const MIN_VENUE_LIST_LENGTH = 3;
-
-export interface ScoredVenue {
-  venue: VenueSummary;
+interface SpanMatch {
+  span: Span;
   features: Features;
-  /** The log-odds that the post is about this venue. */
   score: number;
-  /** The spans that name it, best first. */
-  spans: Span[];
-  addressRanges: TextRange[];
-  areaRanges: TextRange[];
+}
+
+/** Whether a match is close enough to count as one more occurrence of the name. */
+function isRepetition({ features }: SpanMatch): boolean {
+  const isPartial =
+    features.addedFirstWord || features.omittedFirstWord || features.endOfLongerName;
+  const isVague =
+    features.topicWordsOnly || features.areaAndTopicOnly || features.omittedWordElsewhere;
+  return !isPartial && !isVague && !features.insideAddress;
+}
+
+function describeMatch({ post, metros }: MatchContext, span: Span, comparison: Features): Features {
+  const features = { ...span.getFeatures(), ...comparison };
+  const { delimited, introduced, afterPreposition, wholeLine, listItem, atLineStart } = features;
+  features.beforeArea = isBeforeArea(post, metros, span);
+  features.onScreenLabel =
+    features.onScreen &&
+    delimited &&
+    (wholeLine || listItem || (atLineStart && features.beforeArea));
+  features.spokenIntroduction =
+    features.recognizedSpeech && (introduced || afterPreposition || features.beforeArea);
+  features.areaNameOnly ||=
+    !isTag(span) && metros.some(({ votes }) => votes.some(vote => vote.span === span));
+  // An ordinary word is no coincidence when it is the whole of a handle or of a pinned name.
+  const isExplicit =
+    features.handle || features.onScreenLabel || (delimited && (isMarked(features) || introduced));
+  features.explicitCommonName =
+    isExplicit && features.exactName ? 1 - Number(features.nameRarity) : 0;
+  return features;
 }
 
 /** The lead's spans that resemble a name of its venue, best first. */
-function matchSpans(
-  { venue, spans }: Lead,
-  areaKeys: Set<string>,
-): { span: Span; features: Features }[] {
+function matchSpans(context: MatchContext, { venue, spans }: Lead): SpanMatch[] {
   const variants = listNameVariants(venue);
   const matches = spans.flatMap(span => {
-    const comparisons = variants.map(({ words, isSecondary }) => {
-      const comparison = compareNames(span, words, areaKeys);
-      return comparison && { ...comparison, secondaryName: isSecondary };
-    });
-    const comparison = maxBy(compact(comparisons), sumWeights);
-    return comparison ? { span, features: { ...span.getFeatures(), ...comparison } } : [];
+    const comparison = compareNames(span, variants, context);
+    if (!comparison) return [];
+    const features = describeMatch(context, span, comparison);
+    return { span, features, score: sumWeights(features) };
   });
-  return orderBy(matches, [({ features }) => sumWeights(features)], ['desc']);
+  return orderBy(matches, ['score'], ['desc']).filter(
+    (match, index) => index === 0 || isRepetition(match),
+  );
 }
 
-function scoreLead(context: MatchContext, lead: Lead, areaKeys: Set<string>): ScoredVenue {
+function scoreLead(context: MatchContext, lead: Lead): ScoredVenue | undefined {
   const { venue } = lead;
-  const matches = matchSpans(lead, areaKeys).filter(
-    ({ features }, index) =>
-      index === 0 ||
-      !(features.addedFirstWord || features.omittedFirstWord || features.topicWordsOnly),
-  );
+  const matches = matchSpans(context, lead);
+  const [bestMatch] = matches;
+  if (!lead.isFoundByPosition && !(bestMatch && bestMatch.score > THRESHOLDS.possibleNameScore))
+    return undefined;
+
   const spans = matches.map(({ span }) => span);
   const sourceCount = uniq(spans.map(span => (isTag(span) ? span.form : span.channel))).length;
-  const address = compareAddresses(context.post, venue);
+  const address = compareAddresses(context, venue);
   const area = compareAreas(context, venue, spans);
   const features: Features = {
-    ...(matches[0]?.features ?? { unnamed: true }),
+    ...(bestMatch?.features ?? { unnamed: true }),
     ...address.features,
     ...area.features,
     namedAsContext:
-      matches.some(match => match.features.namedAsContext) && !matches[0]?.features.pinned,
-    secondSource: sourceCount >= 2,
-    thirdSource: sourceCount >= 3,
+      matches.some(match => match.features.namedAsContext) && !bestMatch?.features.pinned,
+    repeated: !!bestMatch && spans.some(span => !doRangesOverlap(span, bestMatch.span)),
+    severalSources: sourceCount > 1,
   };
   return {
     venue,
+    coreName: removeGenericWords(splitWords(venue.name)).join(''),
     features,
     score: sumWeights(features),
     spans,
@@ -71,58 +93,17 @@ function scoreLead(context: MatchContext, lead: Lead, areaKeys: Set<string>): Sc
   };
 }
 
-export function isNamedBy({ spans }: ScoredVenue, range: TextRange): boolean {
-  return spans.some(span => doRangesOverlap(span, range));
-}
-
-function isMarked({ pinned, locationTag }: Features): boolean {
-  return Boolean(pinned || locationTag);
-}
-
-/** The items of one list are written alike. */
-function getLayout({ features }: ScoredVenue): string {
-  return (
-    (['pinned', 'listItem', 'handle', 'hashtag', 'onScreen'] as const).find(
-      name => features[name],
-    ) ?? 'prose'
-  );
-}
-
 /** Step 4: scores each venue on its own evidence, then against the rest of the post. Best first. */
 export function scoreVenues(context: MatchContext, leads: Lead[]): ScoredVenue[] {
-  const areaKeys = listReferenceKeys(context.metros);
-  const scoredVenues = leads.map(lead => scoreLead(context, lead, areaKeys));
-  const likelyVenues = scoredVenues.filter(({ score }) => score > THRESHOLDS.likelyScore);
-  const leader = maxBy(likelyVenues, ({ score }) => score);
-  const listedVenues = likelyVenues.filter(
-    ({ features }) => features.listItem || features.wholeLine,
+  const scoredVenues = addPostFeatures(
+    context,
+    leads.flatMap(lead => scoreLead(context, lead) ?? []),
   );
-  const isVenueList =
-    uniq(listedVenues.map(({ spans }) => spans[0]?.start)).length >= MIN_VENUE_LIST_LENGTH;
-  const markedSpans = context.spans.filter(
-    span =>
-      span.form !== 'fragment' &&
-      isMarked(span.getFeatures()) &&
-      !span.getFeatures().insideAddress &&
-      removeAreaWords(span.words, areaKeys).length > 0,
+  // Among equally likely branches, the one nearest to the center is the best guess.
+  const center = context.metros[0]?.area ?? context.savedCities[0];
+  return orderBy(
+    scoredVenues,
+    ['score', ({ venue }) => (center ? getDistanceMeters(venue, center) : venue.externalRef)],
+    ['desc', 'asc'],
   );
-  const recipe = isRecipe(context.post.text);
-
-  const rescoredVenues = scoredVenues.map(scored => {
-    const [span] = scored.spans;
-    const isExplicit = isMarked(scored.features) || scored.features.sameAddress;
-    const features: Features = {
-      ...scored.features,
-      recipe: recipe && !isExplicit,
-      inVenueList: isVenueList && (scored.features.listItem || scored.features.wholeLine),
-      otherNameMarked:
-        !isExplicit &&
-        markedSpans.length > 0 &&
-        !markedSpans.some(marked => isNamedBy(scored, marked)),
-      unlikeLeader:
-        !!leader && !!span && !isNamedBy(leader, span) && getLayout(leader) !== getLayout(scored),
-    };
-    return { ...scored, features, score: sumWeights(features) };
-  });
-  return orderBy(rescoredVenues, ['score', ({ venue }) => venue.externalRef], ['desc', 'asc']);
 }

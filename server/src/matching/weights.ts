@@ -1,27 +1,35 @@
 /** The log-odds of a venue about which nothing is known. */
-const PRIOR_SCORE = -7;
+const PRIOR_SCORE = -8;
 
 /** What each feature adds to the log-odds that a post is about a venue. */
 const WEIGHTS = {
   // The span's form and channel
   handle: 2.6,
-  hashtag: 0.6,
-  delimited: 0.8,
-  locationTag: 2.5,
-  onScreen: 1.2,
-  spoken: 1.5,
+  hashtag: 0.4,
+  delimited: 1.3,
+  locationTag: 2.1,
+  onScreen: 0.6,
+  subtitles: 1,
+  recognizedSpeech: -1,
+  spokenIntroduction: 2.5,
+  onScreenLabel: 1.5,
   lowerCase: -1.5,
   startOfLongerName: -0.8,
   endOfLongerName: -1.5,
   creatorHandle: -3,
 
   // The text around the span
-  pinned: 2.5,
-  listItem: 0.2,
+  pinned: 2.1,
+  listItem: -0.3,
+  numbered: 1,
+  firstHashtag: 1,
   bracketed: 1,
-  wholeLine: 0.3,
+  atLineStart: 0.3,
+  wholeLine: 0,
+  beforeArea: 1,
   introduced: 1.6,
   afterPreposition: 0.6,
+  afterLocative: -2,
   beforePredicate: 0.7,
   beforePrice: -2,
   namedAsContext: -4,
@@ -32,9 +40,17 @@ const WEIGHTS = {
   topicWordsOnly: -1.5,
   severalWords: 0.8,
   exactName: 1,
-  spellingVariant: -1,
+  inflected: -0.5,
+  misspelled: -1.2,
+  addedFoodWord: -0.8,
   editRate: -4,
-  soundsAlike: 1.5,
+  misheard: 1.5,
+  misread: 1.2,
+  shortName: -0.7,
+  areaNameOnly: -3,
+  areaAndTopicOnly: -1.5,
+  explicitCommonName: 2,
+  omittedWordElsewhere: 0,
   addedWords: -0.8,
   addedFirstWord: -1.2,
   omittedWords: -0.8,
@@ -55,18 +71,32 @@ const WEIGHTS = {
   inArea: 1,
   inNamedCity: 1.3,
   outsideArea: -4,
+  handleOfOtherArea: -2,
   inSavedCity: 1.2,
-  nearDistrict: 1.8,
+  nearDistrict: 1.3,
   farFromDistrict: -0.5,
   districtInName: 0.7,
 
   // The rest of the post
-  secondSource: 1,
-  thirdSource: 0.5,
-  inVenueList: 1.5,
+  repeated: 0.8,
+  notAboutFood: -2.2,
+  nearOtherMention: 1.5,
+  severalSources: 0.6,
+  likeliestName: 1,
+  outranked: -0.8,
+  crowdedName: -1.5,
+  inVenueList: 2.8,
   otherNameMarked: -2,
-  unlikeLeader: -2,
+  nearerRival: -1.2,
+  closerNamedRival: -0.8,
+  unlikeLeader: -1.2,
   recipe: -3,
+
+  // A name that the index lacks
+  spelledOutHandle: 3,
+  hasLandmarkWord: -2,
+  hasTypeWord: 0.8,
+  ordinaryWordsOnly: -1.2,
 };
 
 /** A flag counts as 0 or 1. */
@@ -74,14 +104,19 @@ export type Features = Partial<Record<keyof typeof WEIGHTS, number | boolean>>;
 
 export const THRESHOLDS = {
   // Confidences
-  candidate: 0.1,
   mention: 0.4,
   confident: 0.75,
-  maxUnverifiedConfidence: 0.7,
+  maxUncertainConfidence: 0.7,
+  runnerUpFactor: 0.5,
   maxConfidence: 0.99,
   // Log-odds
-  likelyScore: 0.5,
-  rivalScoreMargin: 1,
+  possibleNameScore: -9,
+  possibleScore: -6,
+  likelyScore: -1.5,
+  suggestionScore: -7,
+  tieScoreMargin: 1,
+  mentionScore: -2,
+  confidentScore: 0.6,
 };
 
 /** How much one reference to an area counts, by where it stands. */
@@ -91,11 +126,21 @@ export const AREA_VOTES = {
   handle: 2.5,
   prose: 1.5,
   hashtag: 1,
+  lowerCaseProse: 0.7,
   maxHashtagTotal: 4,
   smallAreaFactor: 0.5,
   lesserNamesakeFactor: 0.5,
   hashtagProximityFactor: 0.5,
 };
+
+const getLogOdds = (probability: number): number => Math.log(probability / (1 - probability));
+
+/** The logistic curve that maps `mentionScore` and `confidentScore` to their confidences. */
+export function convertToConfidence(score: number): number {
+  const { mention, confident, mentionScore, confidentScore } = THRESHOLDS;
+  const slope = (getLogOdds(confident) - getLogOdds(mention)) / (confidentScore - mentionScore);
+  return 1 / (1 + Math.exp(-getLogOdds(mention) - slope * (score - mentionScore)));
+}
 
 export function sumWeights(features: Features): number {
   let score = PRIOR_SCORE;

@@ -1,4 +1,4 @@
-import { doRangesOverlap, splitWords, type TextRange } from './names.js';
+import { doRangesOverlap, getMatchRange, splitWords, type TextRange } from './names.js';
 import { createWordSet } from './vocabulary.js';
 
 /** House numbers this close are taken for one building, which can have several entrances. */
@@ -29,6 +29,10 @@ const STREET_PATTERN = new RegExp(
   String.raw`(?<![\p{L}\d])[\p{L}\d]{2,20}(?= (?:${TRAILING_TYPES})${WORD_END})|(?<=\bon )\p{L}{4,20}`,
   'giu',
 );
+
+/** From a floor, a block number or a ward to the end of the address, as written in Japan. */
+const BLOCK_ADDRESS_PATTERN =
+  /(?:〒|\bB?\d{1,2}F\b|\b\d{1,2}[ -]?ch[oō]me|\d{1,2}丁目|(?<![\d-])\d{1,2}[-−]\d{1,3}[-−]\d{1,2}\b|(?:\b\d[\d-]{0,6} (?:\w{2,20},? ){0,2})?\b\w{3,20}-(?:cho|machi|ku|shi|gu)\b)[^\n#@(（|｜\p{Extended_Pictographic}]{0,100}/giu;
 
 /** British and Canadian postcodes, each of which covers a few buildings. */
 const PRECISE_POSTCODE_PATTERN =
@@ -66,7 +70,7 @@ export function parseStreetAddresses(text: string): StreetAddress[] {
   const addresses: StreetAddress[] = [];
   for (const match of STREET_ADDRESS_PATTERNS.flatMap(pattern => [...text.matchAll(pattern)])) {
     const { number = '', street = '' } = match.groups ?? {};
-    const range = { start: match.index, end: match.index + match[0].length };
+    const range = getMatchRange(match);
     if (addresses.some(address => doRangesOverlap(address, range))) continue;
     addresses.push({ ...range, number, street: normalizeStreet(street) });
   }
@@ -78,12 +82,16 @@ export function parseStreets(text: string): string[] {
   return [...text.matchAll(STREET_PATTERN)].map(([streetName]) => normalizeStreet(streetName));
 }
 
+/** The addresses that have blocks instead of streets. Few venues have one to compare with. */
+export function findBlockAddresses(text: string): TextRange[] {
+  return [...text.matchAll(BLOCK_ADDRESS_PATTERN)].map(getMatchRange);
+}
+
 export function parsePostcodes(text: string): Postcode[] {
   return [PRECISE_POSTCODE_PATTERN, DISTRICT_POSTCODE_PATTERN].flatMap(pattern =>
-    [...text.matchAll(pattern)].map(({ 0: code, index }) => ({
-      start: index,
-      end: index + code.length,
-      code: code.replace(' ', ''),
+    [...text.matchAll(pattern)].map(match => ({
+      ...getMatchRange(match),
+      code: match[0].replace(' ', ''),
       isPrecise: pattern === PRECISE_POSTCODE_PATTERN,
     })),
   );

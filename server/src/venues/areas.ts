@@ -1,10 +1,9 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import { orderBy, uniq } from 'es-toolkit';
 import type { Queryable } from '../db/client.js';
-import { areaKeys, areas, type Area } from '../db/schema/venues.js';
-import type { Circle, Coordinates } from './geo.js';
-import { findVenuesNear } from './lookup.js';
-import { listNgrams, normalizeName, splitWords } from './names.js';
+import { areaKeys, areas, venues, type Area } from '../db/schema/venues.js';
+import { buildBoxCondition, buildDistanceOrder, type Circle, type Coordinates } from './geo.js';
+import { listNgramKeys, normalizeName, splitWords } from './names.js';
 import { findRegions, isInRegion } from './regions.js';
 import { createTypoKeys } from './venueKeys.js';
 
@@ -54,7 +53,7 @@ function isQualified({ key, area }: AreaHit, keys: string[], hits: AreaHit[]): b
 export async function resolveArea(db: Queryable, text: string): Promise<Area | null> {
   const words = splitWords(text);
   const wholeKey = words.join('');
-  const keys = listNgrams(words, MAX_AREA_WORD_COUNT).map(ngram => ngram.join(''));
+  const keys = listNgramKeys(words, MAX_AREA_WORD_COUNT);
   let hits = await findAreasByKeys(db, keys);
   const canHaveTypo =
     wholeKey.length >= MIN_TYPO_KEY_LENGTH && wholeKey.length <= MAX_TYPO_KEY_LENGTH;
@@ -77,6 +76,27 @@ export async function listVenueNames(
   center: Coordinates,
   limit: number,
 ): Promise<string[]> {
-  const nearbyVenues = await findVenuesNear(db, getMetroScope(center), limit);
-  return uniq(nearbyVenues.map(venue => venue.name));
+  const rows = await db
+    .select({ name: venues.name })
+    .from(venues)
+    .where(buildBoxCondition(venues, getMetroScope(center)))
+    .orderBy(buildDistanceOrder(venues, center))
+    .limit(limit);
+  return uniq(rows.map(({ name }) => name));
+}
+
+/** The name as people say it: "New York" for "New York City". */
+export function getShortName({ name }: Pick<Area, 'name'>): string {
+  return name.replace(/(?<= \S+) City$|,.*/, '');
+}
+
+/** The short names of the cities that have venues, by descending population. */
+export async function listCoveredCityNames(db: Queryable, limit: number): Promise<string[]> {
+  const cities = await db
+    .select({ name: areas.name })
+    .from(areas)
+    .where(and(eq(areas.kind, 'city'), eq(areas.isCovered, true)))
+    .orderBy(desc(areas.population))
+    .limit(limit);
+  return uniq(cities.map(getShortName));
 }

@@ -30,11 +30,16 @@ export function hasSyllabicScript(text: string): boolean {
   return SYLLABIC_PATTERN.test(text);
 }
 
+export function getMatchRange(match: RegExpExecArray): TextRange {
+  return { start: match.index, end: match.index + match[0].length };
+}
+
 export function doRangesOverlap(first: TextRange, second: TextRange): boolean {
   return first.start < second.end && second.start < first.end;
 }
 
 function normalizeWord(rawWord: string): string {
+  if (/^[a-z\d]+$/i.test(rawWord)) return rawWord.toLowerCase();
   const word = rawWord.normalize('NFKC');
   if (word === '&') return 'and';
   if (hasSyllabicScript(word)) return toHiragana(word, { convertLongVowelMark: false });
@@ -75,4 +80,17 @@ export function listNgrams<Item>(items: Item[], maxLength: number): Item[][] {
       .slice(start, start + maxLength)
       .map((_, offset) => items.slice(start, start + offset + 1)),
   );
+}
+
+/** Every run of up to `maxLength` consecutive `words`, written without spaces. */
+export function listNgramKeys(words: string[], maxLength: number): string[] {
+  const keys: string[] = [];
+  for (let start = 0; start < words.length; start += 1) {
+    let key = '';
+    for (const word of words.slice(start, start + maxLength)) {
+      key += word;
+      keys.push(key);
+    }
+  }
+  return keys;
 }

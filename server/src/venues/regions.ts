@@ -17,14 +17,18 @@ export interface Region {
   regionCode?: string;
 }
 
+const COUNTRY_NAME_TABLES = ['en', 'ja', 'ko'].map(
+  locale => new Intl.DisplayNames(locale, { type: 'region' }),
+);
+
+export function listCountryNames(countryCode: string): string[] {
+  const names = COUNTRY_NAME_TABLES.flatMap(table => table.of(countryCode) ?? []);
+  return [...names, ...(INFORMAL_COUNTRY_NAMES[countryCode] ?? [])];
+}
+
 const getRegionsByKey = once(() => {
-  const countryNames = new Intl.DisplayNames('en', { type: 'region' });
-  const entries = allCountries.flatMap(([officialName, countryCode, states]) => {
-    const names = [
-      countryCode,
-      countryNames.of(countryCode) ?? officialName,
-      ...(INFORMAL_COUNTRY_NAMES[countryCode] ?? []),
-    ];
+  const entries = allCountries.flatMap(([, countryCode, states]) => {
+    const names = [countryCode, ...listCountryNames(countryCode)];
     const stateEntries = states.flatMap(([stateName, stateCode]) => {
       // GeoNames uses the postal codes of states only in the United States.
       const regionCode = countryCode === 'US' ? stateCode : undefined;

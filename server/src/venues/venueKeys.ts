@@ -2,7 +2,7 @@ import { doubleMetaphone } from 'double-metaphone';
 import { uniq, uniqBy } from 'es-toolkit';
 import type { venueKeyKind, VenueRow } from '../db/schema/venues.js';
 import { listAddressKeys } from './addresses.js';
-import { hasSyllabicScript, listNgrams, splitWords } from './names.js';
+import { hasSyllabicScript, listNgramKeys, splitWords } from './names.js';
 import { isGenericWord, OPTIONAL_WORDS } from './vocabulary.js';
 
 const MIN_PHONETIC_KEY_LENGTH = 3;
@@ -63,10 +63,13 @@ export function createNameKeys(words: string[]): VenueKey[] {
 
 /** Single words, adjacent pairs and the identifying words, which find a name that differs. */
 export function createPartKeys(words: string[]): VenueKey[] {
-  const parts = [...listNgrams(removeOptionalWords(words), 2), removeGenericWords(words)];
+  const parts = [
+    ...listNgramKeys(removeOptionalWords(words), 2),
+    removeGenericWords(words).join(''),
+  ];
   return createKeys(
     'part',
-    parts.map(part => part.join('')).filter(key => key.length > 1),
+    parts.filter(key => key.length > 1),
   );
 }
 

@@ -27,7 +27,7 @@ export const VENUE_TYPE_WORDS = createWordSet(`
   delicatessen bakery bakehouse bakeshop boulangerie patisserie pasticceria gelateria creamery
   kitchen grill grille eatery cuisine steakhouse lounge brewery brewing roasters roastery buffet
   canteen izakaya shop store house market truck takeaway takeout express food foods dining catering
-  imbiss backerei honten
+  imbiss backerei honten menya shokudo sakaba kissa kissaten kafe resutoran sigdang bonjeom
   店 本店 支店 屋 食堂 居酒屋 酒場 喫茶 カフェ レストラン バー 料理 専門 麺屋 餐厅 餐廳
   식당 본점 카페 레스토랑 맛집
 `);
@@ -35,7 +35,7 @@ export const VENUE_TYPE_WORDS = createWordSet(`
 /** Dishes, drinks, meals and cuisines. */
 export const FOOD_WORDS = createWordSet(`
   pizza pasta burger burgers sushi omakase ramen udon soba tempura tonkatsu katsu yakitori yakiniku
-  wagyu noodle noodles dumpling dumplings gyoza bao hotpot pho curry rice tofu taco tacos burrito
+  wagyu hotdog hotdogs dimsum bubbletea noodle noodles dumpling dumplings gyoza bao hotpot pho curry rice tofu taco tacos burrito
   birria tapas kebab kabob doner shawarma falafel gyros bbq barbecue barbeque steak beef pork
   chicken wings fried fries chips fish seafood lobster crab oyster oysters sandwich sandwiches
   salad soup bagel bagels bread croissant pastry pastries cake cakes cheesecake cookie cookies

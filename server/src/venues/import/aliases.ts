@@ -14,8 +14,9 @@ const HANGUL_PATTERN = /\p{sc=Hangul}/u;
 /** Captions write "Tōkyō" and "rāmen" without their long vowels. */
 const LONG_VOWEL_PATTERN = /(?<=o)[ou]|(?<=u)u|(?<=a)a|(?<=e)e/g;
 const INSTAGRAM_HANDLE_PATTERN = /^(?:.*instagram\.com\/|@)?([\w.]{3,30})\/?(?:\?.*)?$/;
-/** The first label of a home page's host. A URL with a path is often a directory's listing. */
-const HOME_PAGE_PATTERN = /^https?:\/\/(?:www\.)?([a-z][a-z\d-]{4,62})\.[a-z.]+\/?$/i;
+/** The label of a home page's domain. A subdomain or a path is often a directory's listing. */
+const HOME_PAGE_PATTERN =
+  /^https?:\/\/(?:www\.)?([a-z][a-z\d-]{4,62})(?:\.[a-z]{2,3})?\.[a-z]+\/?$/i;
 
 /** Loaded on first use: the IPADIC dictionary takes about a second and 300 MB. */
 const loadJapaneseTokenizer = once(async () => {

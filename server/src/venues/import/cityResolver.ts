@@ -1,6 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import type { Queryable } from '../../db/client.js';
 import type { Area } from '../../db/schema/venues.js';
+import { getShortName } from '../areas.js';
 import { findCitiesAround, selectCity } from '../cities.js';
 import type { AreaRecord } from './records.js';
 
@@ -21,7 +22,10 @@ export function createCityResolver(db: Queryable): CityResolver {
     const tile = `${record.lat.toFixed(1)},${record.lon.toFixed(1)}`;
     const cities = citiesByTile.get(tile) ?? (await findCitiesAround(db, record));
     citiesByTile.set(tile, cities);
-    const statedNames = [record.city, `${record.city} City`];
-    return cities.find(city => statedNames.includes(city.name)) ?? selectCity(cities, record);
+    const isStated = (city: Area): boolean =>
+      !!record.city &&
+      city.name.startsWith(record.city) &&
+      [city.name, getShortName(city)].includes(record.city);
+    return cities.find(isStated) ?? selectCity(cities, record);
   };
 }

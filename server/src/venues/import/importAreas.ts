@@ -1,7 +1,8 @@
+import transliterate from 'any-ascii';
 import type { Queryable } from '../../db/client.js';
 import { normalizeName } from '../names.js';
 import { createCityResolver, type CityResolver } from './cityResolver.js';
-import { formatNameCase } from './displayCase.js';
+import { formatNameCase } from '../displayCase.js';
 import { runWithInputFile } from './inputFile.js';
 import { readNdjsonRows } from './ndjson.js';
 import {
@@ -13,8 +14,18 @@ import {
 } from './records.js';
 import { saveAreas, type NewArea } from './saveAreas.js';
 
-/** Separates the members of a combined district, as in "Castro/Upper Market". */
-const NAME_SEPARATOR_PATTERN = /\/| - /;
+/** Separates the members of a combined district: "Castro/Upper Market", "Midtown-Murray Hill". */
+const NAME_SEPARATOR_PATTERN = /\/| - |(?<=[^-]{6})-(?=[^-]{6})/;
+
+/** The words for "quarter" that posts omit. */
+const QUARTER_PATTERN = /^Quartier (?:de la |de l'|des |du |de |d')?|(?<=[가-힣]{2})동(?:\d가)?$/;
+
+function listShortNames(name: string): string[] {
+  const names = name.replace(QUARTER_PATTERN, '').split(NAME_SEPARATOR_PATTERN);
+  return /[가-힣]/.test(name)
+    ? names.flatMap(shortName => [shortName, transliterate(shortName)])
+    : names;
+}
 
 export async function saveNeighborhoods(
   db: Queryable,
@@ -29,7 +40,7 @@ export async function saveNeighborhoods(
       id: `${city?.id ?? record.city}:${normalizeName(name)}`,
       kind: 'neighborhood',
       name: formatNameCase(name),
-      altNames: [...altNames, ...name.split(NAME_SEPARATOR_PATTERN)],
+      altNames: [...altNames, ...listShortNames(name)],
       city: city?.name ?? record.city,
       countryCode: city?.countryCode ?? null,
       regionCode: city?.regionCode ?? null,

@@ -5,7 +5,7 @@ import { publishers } from '../../db/schema/venues.js';
 import { getPublisherId } from '../attributions.js';
 import { listAliases } from './aliases.js';
 import { createCityResolver, type CityResolver } from './cityResolver.js';
-import { formatAddressCase, formatNameCase } from './displayCase.js';
+import { formatAddressCase, formatNameCase } from '../displayCase.js';
 import { saveNeighborhoods } from './importAreas.js';
 import { runWithInputFile } from './inputFile.js';
 import type { NewVenue } from './mergeVenues.js';

@@ -1,0 +1,83 @@
+import { minBy, orderBy, sumBy, uniqBy } from 'es-toolkit';
+import { getMetroScope } from '../venues/areas.js';
+import { getDistanceMeters, isInCircle } from '../venues/geo.js';
+import type { VenueSummary } from '../venues/lookup.js';
+import { doRangesOverlap, normalizeName } from '../venues/names.js';
+import type { Span } from './extractSpans.js';
+import type { MatchContext } from './matchContext.js';
+import { sumVotes, type AreaVote, type Metro } from './resolveAreas.js';
+import type { Evidence } from './scoredVenue.js';
+import { AREA_VOTES, type Features } from './weights.js';
+
+/** A district that starts this many characters after a name, or fewer, belongs to that name. */
+const MAX_DISTRICT_OFFSET = 40;
+
+/** From 1 at the center of a named neighborhood or suburb to 0 at twice its radius. */
+function getProximity(venue: VenueSummary, { area, span }: AreaVote): number {
+  const proximity = Math.max(0, 1 - getDistanceMeters(venue, area) / (2 * area.radiusMeters));
+  return span.form === 'hashtag' ? proximity * AREA_VOTES.hashtagProximityFactor : proximity;
+}
+
+function compareDistricts(metro: Metro, venue: VenueSummary, nameSpans: Span[]): Features {
+  const votes = metro.votes.filter(
+    ({ area }) => area.id !== metro.area.id || area.kind === 'neighborhood',
+  );
+  const adjacentVotes = votes.filter(({ span }) =>
+    nameSpans.some(
+      name =>
+        name.form !== 'hashtag' &&
+        name.start <= span.start &&
+        span.start - name.end <= MAX_DISTRICT_OFFSET,
+    ),
+  );
+  const relevantVotes = adjacentVotes.length > 0 ? adjacentVotes : votes;
+  const districts = uniqBy(orderBy(relevantVotes, ['vote'], ['desc']), ({ key }) => key);
+  const proximity = sumBy(districts, vote => getProximity(venue, vote));
+  const venueKey = normalizeName([venue.name, ...venue.aliases].join(' '));
+  return {
+    nearDistrict: proximity / Math.sqrt(Math.max(1, districts.length)),
+    farFromDistrict: proximity === 0 && districts.some(({ span }) => span.form !== 'hashtag'),
+    districtInName: districts.some(({ key }) => venueKey.includes(key)),
+  };
+}
+
+/** Compares the venue's position with the areas that the post names. */
+export function compareAreas(
+  { metros, savedCities }: MatchContext,
+  venue: VenueSummary,
+  nameSpans: Span[],
+): Evidence {
+  const containingMetros = metros.filter(({ area }) => isInCircle(venue, getMetroScope(area)));
+  const ownMetro = minBy(containingMetros, ({ area }) => getDistanceMeters(venue, area));
+  // "Seoul" in "Seoul Kitchen" is not a statement about where the venue is.
+  const isInName = ({ key, span }: AreaVote): boolean =>
+    nameSpans.some(name => doRangesOverlap(name, span)) && normalizeName(venue.name).includes(key);
+  const otherVotes = metros
+    .filter(metro => metro !== ownMetro)
+    .map(({ votes }) => votes.filter(vote => !isInName(vote)));
+  const otherTotal = Math.max(0, ...otherVotes.map(sumVotes));
+  const ownTotal = sumVotes(ownMetro?.votes ?? []);
+  const maxTotal = Math.max(ownTotal, otherTotal, AREA_VOTES.hashtag);
+  const outsideArea = Math.max(0, otherTotal - ownTotal) / maxTotal;
+  if (!ownMetro) {
+    const inSavedCity =
+      otherTotal === 0 && savedCities.some(city => isInCircle(venue, getMetroScope(city)));
+    return { features: { outsideArea, inSavedCity }, ranges: [] };
+  }
+
+  const agreeingVotes = ownMetro.votes.filter(
+    ({ area }) => area.city === venue.city || isInCircle(venue, area),
+  );
+  return {
+    features: {
+      inArea: ownTotal / maxTotal,
+      outsideArea,
+      inNamedCity: agreeingVotes.length > 0,
+      handleOfOtherArea: otherVotes
+        .flat()
+        .some(({ span, vote }) => span === nameSpans[0] && vote === AREA_VOTES.handle),
+      ...compareDistricts(ownMetro, venue, nameSpans),
+    },
+    ranges: agreeingVotes.map(({ span }) => span),
+  };
+}

@@ -1,0 +1,113 @@
+import { maxBy, partition, uniq } from 'es-toolkit';
+import { getMetroScope } from '../venues/areas.js';
+import { isInCircle } from '../venues/geo.js';
+import { removeRuns } from './alignNames.js';
+import type { Span } from './extractSpans.js';
+import type { MatchContext } from './matchContext.js';
+import { isAboutFood, isRecipe } from './postType.js';
+import { addFeatures, isMarked, isNamedBy, type ScoredVenue } from './scoredVenue.js';
+import { THRESHOLDS, type Features } from './weights.js';
+
+const MIN_VENUE_LIST_LENGTH = 3;
+const MIN_PROXIMITY_LEAD = 0.15;
+/** With this many different names around one word, the word identifies none of them. */
+const CROWDED_NAME_COUNT = 5;
+const LAYOUTS = ['pinned', 'listItem', 'handle', 'onScreen', 'introduced', 'bracketed'] as const;
+
+/** The items of one list are written alike. */
+function haveSameLayout(first: ScoredVenue, second: ScoredVenue): boolean {
+  const isShared = (name: keyof Features): boolean =>
+    !!first.features[name] && !!second.features[name];
+  return (
+    LAYOUTS.some(isShared) ||
+    (isShared('wholeLine') &&
+      isShared('delimited') &&
+      first.features.listItem === second.features.listItem)
+  );
+}
+
+function isVerbatim({ features }: ScoredVenue): boolean {
+  return !!features.exactName && !features.inflected;
+}
+
+/** The names that the post presents as its location, whether or not the index has them. */
+function listMarkedSpans({ spans, areaKeys }: MatchContext): Span[] {
+  return spans.filter(span => {
+    if (span.form === 'fragment') return false;
+    const features = span.getFeatures();
+    return (
+      isMarked(features) && !features.insideAddress && removeRuns(span.words, areaKeys).length > 0
+    );
+  });
+}
+
+/** `rivals` are the venues that the same span may name, `scored` among them. */
+function compareWithRivals(scored: ScoredVenue, rivals: ScoredVenue[]): Features {
+  const betterRivals = rivals.filter(rival => rival.score > scored.score);
+  const getProximity = ({ features }: ScoredVenue): number => Number(features.nearDistrict ?? 0);
+  const isPartial =
+    scored.features.omittedWords || scored.features.addedWords || scored.features.conflictingWords;
+  const nameCount = isPartial ? uniq(rivals.map(({ coreName }) => coreName)).length : 0;
+  return {
+    nearerRival: betterRivals.some(
+      rival => getProximity(rival) - getProximity(scored) >= MIN_PROXIMITY_LEAD,
+    ),
+    closerNamedRival: !isVerbatim(scored) && betterRivals.some(isVerbatim),
+    crowdedName: Math.min(1, Math.max(0, nameCount - 1) / CROWDED_NAME_COUNT),
+  };
+}
+
+/** `others` are the likely venues that other spans name. */
+function compareWithOthers(
+  { post, metros }: MatchContext,
+  scored: ScoredVenue,
+  others: ScoredVenue[],
+): Features {
+  const peers = others.filter(other => haveSameLayout(other, scored));
+  const leader = maxBy(
+    others.filter(({ features }) => !features.hashtag),
+    ({ score }) => score,
+  );
+  const isOutranked = !!leader && (leader.score > scored.score || !!scored.features.hashtag);
+  const addressedCount = others.filter(other => other.features.sameAddress).length;
+  const areAddressesTaken =
+    peers.length > 0 && addressedCount >= Math.max(1, post.addresses.length);
+  return {
+    differentAddress: scored.features.differentAddress && !areAddressesTaken,
+    inVenueList:
+      uniq(peers.map(({ spans }) => spans[0]?.start)).length + 1 >= MIN_VENUE_LIST_LENGTH,
+    nearOtherMention:
+      metros.length === 0 &&
+      peers.some(peer => isInCircle(scored.venue, getMetroScope(peer.venue))),
+    outranked: isOutranked,
+    unlikeLeader: isOutranked && !haveSameLayout(leader, scored),
+  };
+}
+
+/** Adds the features that depend on the type of post and on the other venues that it may name. */
+export function addPostFeatures(context: MatchContext, scoredVenues: ScoredVenue[]): ScoredVenue[] {
+  const namedVenues = scoredVenues.filter(({ spans }) => spans.length > 0);
+  const markedSpans = listMarkedSpans(context);
+  const recipe = isRecipe(context.post.text);
+  const notAboutFood = !isAboutFood(context.post.text, context.spans);
+
+  return scoredVenues
+    .filter(({ score }) => score > THRESHOLDS.possibleScore)
+    .map(scored => {
+      const [span] = scored.spans;
+      const [rivals, others] = partition(namedVenues, other => !!span && isNamedBy(other, span));
+      const likelyOthers = others.filter(({ score }) => score > THRESHOLDS.likelyScore);
+      const isExplicit =
+        isMarked(scored.features) ||
+        (!!span && scored.features.sameAddress) ||
+        markedSpans.some(marked => isNamedBy(scored, marked));
+      return addFeatures(scored, {
+        ...compareWithRivals(scored, rivals),
+        ...compareWithOthers(context, scored, likelyOthers),
+        recipe: recipe && !isExplicit,
+        notAboutFood,
+        otherNameMarked: markedSpans.length > 0 && !isExplicit,
+        likeliestName: !!context.likeliestName && isNamedBy(scored, context.likeliestName),
+      });
+    });
+}
