@@ -13,14 +13,15 @@ import type {
 } from '@modelcontextprotocol/sdk/shared/auth.js';
 import { expect, type Page } from '@playwright/test';
 import { test as baseTest, getLastEmail } from './fixtures';
+import type { TestUser } from './users';
 
 interface Assistant {
   /** The browser tab in which the assistant opens the consent page. */
   consentPage: Page;
   /** Runs discovery and registration, and opens the consent page. */
-  requestAccess(): Promise<void>;
-  /** Also gives consent as `email`, and returns the authorized client. */
-  connect(email: string): Promise<Client>;
+  requestAccess(user: TestUser): Promise<void>;
+  /** Also gives consent as `user`, and returns the authorized client. */
+  connect(user: TestUser): Promise<Client>;
 }
 
 const CLIENT_INFO = { name: 'Trip Bot', version: '1.0.0' };
@@ -57,26 +58,28 @@ function createAuthProvider(redirectUrl: string, consentPage: Page): OAuthClient
 
 function createAssistant(redirectUrl: string, consentPage: Page): Assistant {
   const authProvider = createAuthProvider(redirectUrl, consentPage);
-  const createTransport = () =>
-    new StreamableHTTPClientTransport(new URL('/mcp', process.env.E2E_SERVER_URL), {
-      authProvider,
-    });
 
-  async function requestAccess(): Promise<void> {
-    await expect(new Client(CLIENT_INFO).connect(createTransport())).rejects.toThrow(
-      UnauthorizedError,
-    );
+  /** Uses the address that the app shows to `user`. */
+  async function createTransport({ api }: TestUser): Promise<StreamableHTTPClientTransport> {
+    const { mcpUrl } = (await api.get('/assistant/connections')).data;
+    return new StreamableHTTPClientTransport(new URL(mcpUrl), { authProvider });
   }
 
-  async function connect(email: string): Promise<Client> {
-    await requestAccess();
+  async function requestAccess(user: TestUser): Promise<void> {
+    const transport = await createTransport(user);
+    await expect(new Client(CLIENT_INFO).connect(transport)).rejects.toThrow(UnauthorizedError);
+  }
+
+  async function connect(user: TestUser): Promise<Client> {
+    const { email } = user;
+    await requestAccess(user);
     await consentPage.getByLabel('The email you use in Bitepin').fill(email);
     await consentPage.getByRole('button', { name: 'Email me a code' }).click();
     await consentPage.getByLabel('Code').fill(String((await getLastEmail(email)).code));
     await consentPage.getByRole('button', { name: 'Allow Trip Bot' }).click();
     await consentPage.waitForURL(url => url.href.startsWith(redirectUrl));
 
-    const transport = createTransport();
+    const transport = await createTransport(user);
     await transport.finishAuth(String(new URL(consentPage.url()).searchParams.get('code')));
     const client = new Client(CLIENT_INFO);
     await client.connect(transport);

@@ -73,6 +73,7 @@ export function renderEmailPage(view: ConsentView): Page {
         value="${email}"
         aria-invalid="${Boolean(error)}"
         aria-describedby="error"
+        ${error ? html`autofocus` : null}
       />
       ${renderError(view)}
     </div>
@@ -92,7 +93,7 @@ export function renderCodePage(view: ConsentView): Page {
       <div class="tiles">${renderIconTile('mail')}</div>
       <h1>${text.codeTitle}</h1>
       <p class="muted">
-        ${isCodeResent ? text.newCodeSentTo : text.codeSentTo} <strong>${email}</strong>
+        ${isCodeResent ? text.newCodeSentTo : text.codeSentTo}<br /><strong>${email}</strong>
       </p>
     </div>
     <input type="hidden" name="email" value="${email}" />
@@ -104,6 +105,7 @@ export function renderCodePage(view: ConsentView): Page {
         class="code"
         inputmode="numeric"
         autocomplete="one-time-code"
+        placeholder="••••••"
         autofocus
         aria-invalid="${Boolean(error)}"
         aria-describedby="error"

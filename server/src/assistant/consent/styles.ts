@@ -2,7 +2,7 @@ export const CONSENT_STYLES = `
 body { max-width: 452px; }
 .narrow { margin-top: min(2vh, 32px); }
 h1 { font-size: 26px; }
-.heading { gap: 8px; }
+.heading { gap: 8px; text-wrap: balance; }
 .tiles { display: flex; align-items: center; gap: 12px; margin-bottom: 8px; }
 .tiles hr { width: 36px; border: 0; border-top: 4px dotted var(--accent); }
 .tile {
@@ -25,7 +25,9 @@ h1 { font-size: 26px; }
 .permissions .muted .tile { background: var(--surface-muted); color: var(--text-muted); }
 .notice { padding: 12px 16px; border-radius: 16px; background: var(--surface-muted); color: var(--text-muted); font-size: 13px; }
 strong { color: var(--text); }
-input[aria-invalid='true'] { border-color: var(--danger); }
+input::placeholder { color: var(--text-muted); }
+input:focus-visible { outline-color: var(--accent); outline-offset: -2px; }
+input[aria-invalid='true'] { border-color: var(--danger); outline-color: var(--danger); }
 input.code { font-size: 26px; font-weight: 800; letter-spacing: 0.3em; text-align: center; text-indent: 0.3em; }
 .button { padding-block: 8px; text-align: center; }
 .links { display: flex; flex-wrap: wrap; justify-content: center; gap: 0 8px; }

@@ -20,17 +20,17 @@ const english = {
   allow: (clientName: string) => `Allow ${clientName}`,
   resendCode: 'Send a new code',
   changeEmail: 'Change email',
-  invalidRequestTitle: "This link can't connect",
+  invalidRequestTitle: 'This link can’t connect',
   invalidRequestHint: 'Go back to your assistant, remove Bitepin and add it again.',
   technicalDetails: 'Technical details',
   errors: {
     invalid_email: 'Enter an email address like you@example.com.',
     incomplete_code: 'Enter all 6 digits.',
-    wrong_code: "That code isn't right. Check the email and try again.",
+    wrong_code: 'That code isn’t right. Check the email and try again.',
     expired_code: 'That code has expired. Send a new one.',
     account_locked: 'Too many wrong tries. Wait 10 minutes, then send a new code.',
     rate_limited: 'Too many tries. Wait a few minutes and try again.',
-    email_unavailable: "We couldn't send the email. Try again in a moment.",
+    email_unavailable: 'We couldn’t send the email. Try again in a moment.',
   },
 };
 

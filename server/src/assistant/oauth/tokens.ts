@@ -26,15 +26,13 @@ export async function insertTokens(
   connectionId: string,
   tokens: NewToken[],
 ): Promise<void> {
-  await db
-    .insert(assistantTokens)
-    .values(
-      tokens.map(({ value, ...fields }) => ({
-        ...fields,
-        connectionId,
-        tokenHash: hashToken(value),
-      })),
-    );
+  await db.insert(assistantTokens).values(
+    tokens.map(({ value, ...fields }) => ({
+      ...fields,
+      connectionId,
+      tokenHash: hashToken(value),
+    })),
+  );
 }
 
 export async function findToken(
