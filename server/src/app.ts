@@ -62,6 +62,10 @@ export async function buildApp(
   app.setNotFoundHandler(request => {
     throw new ApiError('not_found', `No ${request.method} route matches the path`);
   });
+  // Otherwise a connection whose request is in progress at shutdown stays open for 72 s after it.
+  app.addHook('preClose', async () => {
+    app.server.keepAliveTimeout = 1;
+  });
   await app.register(helmet);
   await addHooks?.(app);
   requireAuthentication(app, dependencies.db);

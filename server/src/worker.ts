@@ -1,6 +1,7 @@
 import { findMissingExecutables } from './clues/executables.js';
 import { createYtDlpVideoFetcher } from './clues/fetching/ytDlpVideoFetcher.js';
 import { createTextRecognizer } from './clues/ocr/textRecognizer.js';
+import { deleteStaleTemporaryDirectories } from './clues/temporaryDirectory.js';
 import { parseWorkerConfig } from './config.js';
 import { startWorker } from './jobs/startWorker.js';
 import { openResources, runService } from './operations/lifecycle.js';
@@ -12,6 +13,7 @@ await runService(async () => {
     throw new Error(`Executables not found: ${missingExecutables.join(', ')}`);
   }
 
+  await deleteStaleTemporaryDirectories();
   const { logger, db, fileStore } = await openResources(config);
   const textRecognizer = createTextRecognizer(config);
   const videoFetcher = createYtDlpVideoFetcher(config);

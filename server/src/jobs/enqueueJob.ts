@@ -11,6 +11,7 @@ export interface JobPayloads {
   recover_stalled_sources: object;
   admit_queued_sources: object;
   delete_expired_records: object;
+  delete_temporary_directories: object;
   delete_orphaned_files: object;
 }
 

@@ -13,6 +13,7 @@ const CRONTAB = `
 * * * * * recover_stalled_sources ?max=1&priority=-1
 * * * * * admit_queued_sources ?max=1
 17 * * * * delete_expired_records ?max=1
+29 * * * * delete_temporary_directories ?max=1
 43 3 * * * delete_orphaned_files ?max=1
 `;
 

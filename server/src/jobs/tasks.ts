@@ -1,5 +1,7 @@
 import type { JobHelpers, Task } from 'graphile-worker';
+import { deleteExpiredAssistantRecords } from '../assistant/cleanup.js';
 import { deleteExpiredAuthRecords } from '../auth/cleanup.js';
+import { deleteStaleTemporaryDirectories } from '../clues/temporaryDirectory.js';
 import { redactQueryError } from '../db/queryErrors.js';
 import type { WorkerDependencies } from '../dependencies.js';
 import { deleteOrphanedFiles, purgeFiles, purgeUserFiles } from '../files/fileDeletion.js';
@@ -35,7 +37,11 @@ export function createTasks(dependencies: WorkerDependencies): Record<JobName, T
     ),
     recover_stalled_sources: createTask(() => recoverStalledSources(db)),
     admit_queued_sources: createTask(() => admitSourcesOfAllUsers(db)),
-    delete_expired_records: createTask(() => deleteExpiredAuthRecords(db)),
+    delete_expired_records: createTask(async () => {
+      await deleteExpiredAuthRecords(db);
+      await deleteExpiredAssistantRecords(db);
+    }),
+    delete_temporary_directories: createTask(deleteStaleTemporaryDirectories),
     delete_orphaned_files: createTask(() => deleteOrphanedFiles(db)),
   };
 }

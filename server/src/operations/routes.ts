@@ -7,20 +7,26 @@ const healthSchema = z.object({ status: z.literal('ok') });
 
 /** Fastify also answers HEAD on both routes. */
 export const healthRoutes: RoutePlugin = async (app, { db }) => {
-  const routeOptions = { config: { isPublic: true }, logLevel: 'warn' } as const;
   app.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'no-store');
   });
 
   app.get(
     '/health',
-    { ...routeOptions, schema: { operationId: 'getHealth', response: { 200: healthSchema } } },
+    {
+      config: { isPublic: true },
+      logLevel: 'silent',
+      schema: { operationId: 'getHealth', response: { 200: healthSchema } },
+    },
     async () => ({ status: 'ok' as const }),
   );
 
   app.get(
     '/ready',
-    { ...routeOptions, schema: { operationId: 'getReadiness', response: { 200: healthSchema } } },
+    {
+      config: { isPublic: true },
+      schema: { operationId: 'getReadiness', response: { 200: healthSchema } },
+    },
     async request => {
       await checkDatabase(db).catch((error: Error) => {
         request.log.error(error);

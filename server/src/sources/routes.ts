@@ -50,14 +50,13 @@ export const sourceRoutes: RoutePlugin = async (app, dependencies) => {
       schema: {
         operationId: 'listSources',
         querystring: z.object({ cursor: z.string().regex(CURSOR_PATTERN).optional() }),
-        response: { 200: sourcePageSchema, 304: noContentSchema },
+        response: { 200: sourcePageSchema, 304: z.undefined().describe('Not modified') },
       },
     },
     async ({ user, query, headers }, reply) => {
       const etag = `W/"${user.id}.${user.sourcesVersion}"`;
       const cacheHeaders = { etag, 'cache-control': 'private, no-cache' };
-      if (headers['if-none-match'] === etag)
-        return reply.status(304).headers(cacheHeaders).send(null);
+      if (headers['if-none-match'] === etag) return reply.status(304).headers(cacheHeaders).send();
 
       const page = await listSources(db, user.id, query.cursor);
       return reply.headers(cacheHeaders).send(page);
