@@ -1,5 +1,6 @@
 import { hash } from '@node-rs/argon2';
 import { getUser, updateUser } from '../account/users.js';
+import { revokeAssistantConnections } from '../assistant/connections.js';
 import type { Queryable } from '../db/client.js';
 import type { UserRow } from '../db/schema/users.js';
 import type { AuthenticatedUser } from './authentication.js';
@@ -19,6 +20,7 @@ export async function setPassword(
   return db.transaction(async tx => {
     const user = await updateUser(tx, caller.id, { passwordHash });
     await revokeOtherTokens(tx, caller.id, caller.tokenHash);
+    await revokeAssistantConnections(tx, caller.id);
     return user;
   });
 }

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { getUser } from '../../src/account/users.js';
 import { issueToken } from '../../src/auth/tokens.js';
+import { connectAssistant, getMcpStatus } from '../assistant/oauthFlow.js';
 import { createUser, sendRequest } from '../support/testApp.js';
 import { db } from '../support/testDatabase.js';
 import {
@@ -61,6 +62,15 @@ it("revokes every token but the caller's", async () => {
 
   expect((await sendRequest(user, 'GET', '/account')).statusCode).toBe(200);
   expect((await sendRequest(otherDevice, 'GET', '/account')).statusCode).toBe(401);
+});
+
+it('disconnects assistants', async () => {
+  const user = await createUser();
+  const { accessToken } = await connectAssistant(user);
+
+  await changePassword(user);
+
+  expect(await getMcpStatus(accessToken)).toBe(401);
 });
 
 it('keeps the password when the code is wrong', async () => {
