@@ -1,0 +1,179 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { createFakeBilling } from '../../../../dev/fakeBilling';
+import { buildSource } from '../../../../test/support/buildSource';
+import { createErrorResponse } from '../../../../test/support/fakeApi';
+import { renderApp } from '../../../../test/support/renderApp';
+import { createServerBilling } from '../../../billing/serverBilling';
+
+const NO_PLAN = { planTier: 'none', planExpiresAt: null, hasActivePlan: false };
+const YEARLY_PLAN = { planTier: 'yearly', hasActivePlan: true };
+const RECEIPT_ROUTE = 'POST /billing/receipts';
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+function activatePlan({ api, account }) {
+  api.routes['GET /account'] = { ...account, ...YEARLY_PLAN };
+}
+
+/** Opens the Paywall from the Add button. The fake API grants the yearly plan for any receipt. */
+async function openPaywall(options = {}) {
+  const app = await renderApp({ account: NO_PLAN, ...options });
+  app.api.routes[RECEIPT_ROUTE] ??= () => activatePlan(app);
+  fireEvent.press(screen.getByRole('tab', { name: 'Inbox' }));
+  await screen.findByRole('button', { name: 'See plans' });
+  await pressButton('Add a place');
+  await screen.findByRole('radio', { name: /Yearly/ });
+  return app;
+}
+
+it("formats prices for the device's region", async () => {
+  const getDeviceLocale = () => ({ languageTag: 'en-CA', timeZone: 'America/Los_Angeles' });
+
+  await openPaywall({ services: { getDeviceLocale } });
+
+  expect(
+    screen.getByRole('radio', { name: 'Yearly, US$39.99 a year, 300 videos a month, Save 52%' }),
+  ).toBeChecked();
+});
+
+it('reports the receipt of the selected plan', async () => {
+  const { api } = await openPaywall();
+
+  fireEvent.press(screen.getByRole('radio', { name: /Weekly/ }));
+  await pressButton('Continue with Weekly');
+
+  await waitFor(() => expect(api.findRequests(RECEIPT_ROUTE)[0].body.receipt).toMatch(/:weekly:/));
+});
+
+it('continues the interrupted action after a purchase', async () => {
+  await openPaywall();
+
+  await pressButton('Continue with Yearly');
+
+  expect(await screen.findByLabelText('Video link')).toBeOnTheScreen();
+});
+
+it('discards the interrupted action when the Paywall is closed', async () => {
+  await openPaywall();
+  await pressButton('Close');
+
+  await pressButton('See plans');
+  await pressButton('Continue with Yearly');
+
+  await screen.findByText('Your yearly plan is active');
+  expect(screen.queryByLabelText('Video link')).toBeNull();
+});
+
+it.each([
+  { failure: 'cancelled', expectedText: 'Purchase cancelled' },
+  { failure: 'unavailable', expectedText: 'Purchases aren’t available' },
+  { failure: 'refused', expectedText: 'Payment declined' },
+])('describes the billing failure $failure', async ({ failure, expectedText }) => {
+  await openPaywall({
+    services: { createBilling: client => createFakeBilling(client, () => failure) },
+  });
+
+  await pressButton('Continue with Yearly');
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('does not call the store while offline', async () => {
+  const purchase = jest.fn();
+  const { api } = await openPaywall({
+    services: { createBilling: client => ({ ...createFakeBilling(client), purchase }) },
+  });
+  api.isReachable = false;
+
+  await pressButton('Continue with Yearly');
+
+  await screen.findByText(/Connect to the internet/);
+  expect(purchase).not.toHaveBeenCalled();
+});
+
+it('offers no second purchase while a receipt is unsent', async () => {
+  await openPaywall({ routes: { [RECEIPT_ROUTE]: createErrorResponse(500, 'internal_error') } });
+
+  await pressButton('Continue with Yearly');
+
+  await screen.findByText('Your purchase is safe');
+  expect(screen.queryByRole('button', { name: 'Continue with Yearly' })).toBeNull();
+});
+
+it('sends an unsent receipt again after a restart', async () => {
+  const { api, restartApp } = await openPaywall({
+    routes: { [RECEIPT_ROUTE]: createErrorResponse(500, 'internal_error') },
+  });
+  await pressButton('Continue with Yearly');
+  await screen.findByText('Your purchase is safe');
+  const [{ body }] = api.findRequests(RECEIPT_ROUTE);
+  api.requests.length = 0;
+
+  await restartApp();
+
+  await waitFor(() => expect(api.findRequests(RECEIPT_ROUTE)).toMatchObject([{ body }]));
+});
+
+it('tells the user when the server refuses a receipt', async () => {
+  await openPaywall({ routes: { [RECEIPT_ROUTE]: createErrorResponse(422, 'purchase_refused') } });
+
+  await pressButton('Continue with Yearly');
+
+  expect(await screen.findByText('We couldn’t verify that purchase.')).toBeOnTheScreen();
+});
+
+describe('with the release Billing', () => {
+  const options = {
+    services: { createBilling: createServerBilling },
+    routes: {
+      'GET /billing/plans': {
+        plans: [{ id: 'yearly', monthlyVideoLimit: 300, price: { amount: 30, currency: 'EUR' } }],
+      },
+      'GET /billing/entitlements': { planId: 'yearly', unlockedGuideIds: [] },
+    },
+  };
+
+  it('says that purchases are unavailable', async () => {
+    await openPaywall(options);
+
+    await pressButton('Continue with Yearly');
+
+    expect(await screen.findByText('Purchases aren’t available')).toBeOnTheScreen();
+  });
+
+  it("restores an operator's grant", async () => {
+    activatePlan(await openPaywall(options));
+
+    await pressButton('Restore purchases');
+
+    expect(await screen.findByLabelText('Video link')).toBeOnTheScreen();
+  });
+});
+
+it('sends a share that was answered with 402 again after a purchase', async () => {
+  const app = await renderApp();
+  const { api, account, services } = app;
+  api.routes['POST /sources'] = () => {
+    api.routes['GET /account'] = { ...account, hasActivePlan: false };
+    api.routes['POST /sources'] = ({ body }) => buildSource({ id: body.id });
+    return createErrorResponse(402, 'plan_required');
+  };
+  api.routes[RECEIPT_ROUTE] = () => activatePlan(app);
+  services.shareReceiver.deliverShare({ id: randomUUID(), kind: 'text', text: buildSource().url });
+  await screen.findByText('Your plan has ended');
+
+  await pressButton('Continue with Yearly');
+
+  await waitFor(() => expect(api.findRequests('POST /sources')).toHaveLength(2));
+});
+
+it("sends the device's time zone when the account has another", async () => {
+  const { api } = await renderApp({ account: { timeZone: 'Europe/Madrid' } });
+
+  await waitFor(() =>
+    expect(api.findRequests('PATCH /account')[0].body).toEqual({ timeZone: 'America/Los_Angeles' }),
+  );
+});
