@@ -30,7 +30,14 @@ export function buildTokyoPlan(year: number): TripPlan {
       {
         date: `${year}-04-03`,
         stops: [
-          buildVenueStop('maison-pluie', '07:30', 'Pastries for the flight'),
+          {
+            ...BLANK_STOP,
+            name: 'Leave the cat with Sam',
+            time: '07:30',
+            lat: 45.5122,
+            lon: -122.6258,
+          },
+          { ...BLANK_STOP, name: 'Pick up yen', time: '08:15', lat: 45.5592, lon: -122.6612 },
           { ...BLANK_STOP, name: 'Portland airport', time: '09:00', lat: 45.5887, lon: -122.5931 },
         ],
       },
@@ -45,7 +52,7 @@ export function buildTokyoPlan(year: number): TripPlan {
       {
         date: `${year}-04-05`,
         stops: [
-          buildVenueStop('kissa-aoi', '09:00', 'Thick toast and coffee'),
+          buildVenueStop('kissa-aoi', '09:00', 'Toast and coffee'),
           { ...BLANK_STOP, name: 'Riverside market', time: '11:00', lat: 35.6712, lon: 139.7809 },
           buildVenueStop('sushi-hayate', '13:00', 'Counter for two'),
           buildVenueStop('yakitori-tomoshibi', '19:00', 'Cash only'),

@@ -88,6 +88,7 @@ export const tripWriteHandlers: WriteHandlers<TripWrite> = {
   attachDocument: {
     describe: ({ name }) => t('trips.writes.add', { name }),
     async send({ tripId, newId, name, file }, context) {
+      context.reportProgress(0);
       await uploadFile(newId, file, context);
       await context.client.post(`/trips/${tripId}/documents`, { id: newId, fileKey: newId, name });
       // The queue removes `file` next; the copy saves downloading it again.

@@ -20,6 +20,7 @@ import { OfflineBadge } from './components/OfflineBadge';
 import { TripLoader } from './components/TripLoader';
 
 const SEGMENTS = ['days', 'bookings'] as const;
+type Segment = (typeof SEGMENTS)[number];
 
 export function TripDetailScreen({ route }: StaticScreenProps<{ tripId: string }>): ReactElement {
   return <TripLoader tripId={route.params.tripId}>{trip => <TripDetail trip={trip} />}</TripLoader>;
@@ -28,15 +29,15 @@ export function TripDetailScreen({ route }: StaticScreenProps<{ tripId: string }
 function TripDetail({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('days');
+  const [segment, setSegment] = useState<Segment>('days');
   const [chosenDate, setChosenDate] = useState<string>();
   const defaultDate = today > trip.endDate ? trip.startDate : today;
   const selectedDate = clampDate(chosenDate ?? defaultDate, trip);
 
   return (
-    <Screen isScrollable={false} header={<TripHeader trip={trip} selectedDate={selectedDate} />}>
+    <Screen isScrollable={false} header={<TripHeader trip={trip} />}>
       <View style={styles.segments}>
-        <SegmentedControl
+        <SegmentedControl<Segment>
           segments={SEGMENTS.map(value => ({ value, label: t(`trips.detail.${value}`) }))}
           value={segment}
           onChange={setSegment}
@@ -51,10 +52,10 @@ function TripDetail({ trip }: { trip: Trip }): ReactElement {
   );
 }
 
-function TripHeader({ trip, selectedDate }: { trip: Trip; selectedDate: string }): ReactElement {
+function TripHeader({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { formatCalendarDate, formatDateRange } = useCalendarFormatters();
+  const { formatDateRange } = useCalendarFormatters();
   const offlineStatus = useOfflineStatus(trip);
   const { id: tripId, title } = trip;
 
@@ -62,12 +63,6 @@ function TripHeader({ trip, selectedDate }: { trip: Trip; selectedDate: string }
     <ItemMenu
       name={title}
       actions={[
-        {
-          label: t('trips.day.addStops'),
-          description: formatCalendarDate(selectedDate, 'weekdayMonthDay'),
-          icon: 'add',
-          onPress: () => navigation.navigate('AddStops', { tripId, date: selectedDate }),
-        },
         {
           label: t('trips.editor.editTitle'),
           icon: 'pencil-outline',

@@ -5,7 +5,7 @@ const METERS_PER_DEGREE = 111_195;
 const METERS_PER_MILE = 1_609.344;
 const METERS_PER_KILOMETER = 1_000;
 /** Keeps pins clear of the edges, the north arrow and the scale bar. */
-const MARGIN_POINTS = 48;
+const MARGIN_POINTS = { horizontal: 52, vertical: 36 };
 /** The closest zoom, at which the scale bar is still 0.1 mi or more. */
 const MIN_METERS_PER_POINT = 2.5;
 const MAX_SCALE_BAR_POINTS = 90;
@@ -45,8 +45,12 @@ export function layOutDayMap<Stop extends Coordinates>(
   });
   const metersPerPoint = Math.max(
     MIN_METERS_PER_POINT,
-    ...offsets.map(({ eastMeters }) => Math.abs(eastMeters) / (width / 2 - MARGIN_POINTS)),
-    ...offsets.map(({ northMeters }) => Math.abs(northMeters) / (height / 2 - MARGIN_POINTS)),
+    ...offsets.map(
+      ({ eastMeters }) => Math.abs(eastMeters) / (width / 2 - MARGIN_POINTS.horizontal),
+    ),
+    ...offsets.map(
+      ({ northMeters }) => Math.abs(northMeters) / (height / 2 - MARGIN_POINTS.vertical),
+    ),
   );
   const unitMeters = usesMetricSystem ? METERS_PER_KILOMETER : METERS_PER_MILE;
   const meters =

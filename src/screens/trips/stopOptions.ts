@@ -19,7 +19,7 @@ type StopLocation = Omit<TripStop, 'id' | 'name' | 'time' | 'note'>;
 export interface StopOption {
   key: string;
   name: string;
-  subtitle: string;
+  subtitle: string | null;
   /** Null for plain text. */
   thumbnail: ThumbnailContent | null;
   location: StopLocation;

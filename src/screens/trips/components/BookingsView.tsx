@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Trip } from '../../../api/schema';
 import { Button } from '../../../components/common/Button';
 import { Notice } from '../../../components/common/Notice';
@@ -15,6 +16,7 @@ import { TripScrollView } from './TripScrollView';
 
 export function BookingsView({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const navigation = useAppNavigation();
   const { id: tripId, flights, hotels } = trip;
   const refusedFlights = useRefusedFlights(tripId);
@@ -24,7 +26,7 @@ export function BookingsView({ trip }: { trip: Trip }): ReactElement {
     navigation.navigate('HotelEditor', { tripId, hotelId });
 
   return (
-    <TripScrollView>
+    <TripScrollView bottomInset={insets.bottom}>
       {refusedFlights.map(({ entryId, flight }) => (
         <Notice
           key={entryId}

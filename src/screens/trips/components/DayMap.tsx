@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import type { TripDay } from '../../../api/schema';
 import { MapSnippet } from '../../../components/common/MapSnippet';
 import { Touchable } from '../../../components/common/Touchable';
@@ -9,10 +9,17 @@ import { useIsOnline } from '../../../offline/connectivity';
 import { createStopMarker, listLocatedStops } from '../stops';
 import { OfflineDayMap } from './OfflineDayMap';
 
+const WINDOW_HEIGHT_FRACTION = 0.225;
+const MIN_HEIGHT = 160;
+
 export function DayMap({ tripId, day }: { tripId: string; day: TripDay }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
+  const mapSize = {
+    height: Math.round(useWindowDimensions().height * WINDOW_HEIGHT_FRACTION),
+    minHeight: MIN_HEIGHT,
+  };
   const stops = listLocatedStops(day.stops);
   if (stops.length === 0) return null;
 
@@ -22,12 +29,10 @@ export function DayMap({ tripId, day }: { tripId: string; day: TripDay }): React
       onPress={() => navigation.navigate('DayMap', { tripId, date: day.date })}
     >
       {isOnline ? (
-        <MapSnippet markers={stops.map(createStopMarker)} route={stops} style={styles.map} />
+        <MapSnippet markers={stops.map(createStopMarker)} route={stops} style={mapSize} />
       ) : (
-        <OfflineDayMap stops={stops} style={styles.map} />
+        <OfflineDayMap stops={stops} style={mapSize} />
       )}
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({ map: { height: 210, marginBottom: 4 } });

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { TripDay } from '../../../api/schema';
 import { Button } from '../../../components/common/Button';
 import { EmptyState } from '../../../components/common/EmptyState';
@@ -13,6 +14,7 @@ import { TripScrollView } from './TripScrollView';
 
 export function DayPage({ tripId, day }: { tripId: string; day: TripDay }): ReactElement {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const navigation = useAppNavigation();
   const [isReordering, setIsReordering] = useState(false);
   const addAction = {
@@ -29,16 +31,13 @@ export function DayPage({ tripId, day }: { tripId: string; day: TripDay }): Reac
   }
 
   return (
-    <TripScrollView>
-      <DayMap tripId={tripId} day={day} />
-      {isReordering ? (
-        <>
+    <>
+      <TripScrollView>
+        <DayMap tripId={tripId} day={day} />
+        {isReordering ? (
           <ReorderableStops tripId={tripId} day={day} />
-          <Button label={t('common.done')} onPress={() => setIsReordering(false)} />
-        </>
-      ) : (
-        <>
-          {day.stops.map((stop, index) => (
+        ) : (
+          day.stops.map((stop, index) => (
             <StopCard
               key={stop.id}
               tripId={tripId}
@@ -46,26 +45,37 @@ export function DayPage({ tripId, day }: { tripId: string; day: TripDay }): Reac
               number={index + 1}
               previousStop={day.stops[index - 1]}
             />
-          ))}
-          <View style={styles.buttons}>
-            <Button {...addAction} icon="add" style={styles.button} />
-            {day.stops.length > 1 && (
-              <Button
-                variant="secondary"
-                icon="swap-vertical"
-                label={t('trips.day.reorder')}
-                onPress={() => setIsReordering(true)}
-                style={styles.button}
-              />
-            )}
-          </View>
-        </>
-      )}
-    </TripScrollView>
+          ))
+        )}
+      </TripScrollView>
+      <View style={[styles.footer, { marginBottom: insets.bottom }]}>
+        {isReordering ? (
+          <Button
+            label={t('common.done')}
+            onPress={() => setIsReordering(false)}
+            style={styles.primaryButton}
+          />
+        ) : (
+          <Button {...addAction} icon="add" style={styles.primaryButton} />
+        )}
+        {!isReordering && day.stops.length > 1 && (
+          <Button
+            variant="secondary"
+            label={t('trips.day.reorder')}
+            onPress={() => setIsReordering(true)}
+          />
+        )}
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
-  button: { flexGrow: 1 },
+  footer: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  primaryButton: { flex: 1 },
 });

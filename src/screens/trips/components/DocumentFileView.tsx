@@ -1,7 +1,8 @@
+import { ImageZoom } from '@likashefqet/react-native-image-zoom';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { UNPERSISTED_QUERY_OPTIONS } from '../../../api/queryClient';
 import type { TripDocument } from '../../../api/schema';
@@ -43,10 +44,11 @@ export function DocumentFileView({ document, localPath }: Props): ReactElement |
       {isPdf(document) ? (
         <PdfView uri={uri} onError={() => setIsUnreadable(true)} style={styles.viewer} />
       ) : (
-        <Image
+        <ImageZoom
+          isDoubleTapEnabled
           accessible
           accessibilityLabel={document.name}
-          source={{ uri }}
+          uri={uri}
           resizeMode="contain"
           onError={() => setIsUnreadable(true)}
           style={styles.viewer}
@@ -57,4 +59,6 @@ export function DocumentFileView({ document, localPath }: Props): ReactElement |
 }
 
 const createStyles = ({ colors }: Theme) =>
-  StyleSheet.create({ viewer: { flex: 1, backgroundColor: colors.surfaceMuted } });
+  StyleSheet.create({
+    viewer: { flex: 1, overflow: 'hidden', backgroundColor: colors.surfaceMuted },
+  });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorCode, getErrorMessage } from '../../../api/errors';
+import { getErrorMessage } from '../../../api/errors';
 import { usePlaces } from '../../../api/places/placeQueries';
 import type { TripStop } from '../../../api/schema';
 import { useSaveStopAsPlace } from '../../../api/trips/tripQueries';
@@ -37,10 +37,7 @@ function BookmarkButton({ tripId, stop }: Props): ReactElement {
   function saveStop(): void {
     saveStopAsPlace.mutate(stop.id, {
       onSuccess: () => showToast({ message: t('trips.stop.saved') }),
-      onError(error) {
-        if (getErrorCode(error) === 'plan_required') navigation.navigate('Paywall');
-        else showToast({ message: getErrorMessage(error), isError: true });
-      },
+      onError: error => showToast({ message: getErrorMessage(error), isError: true }),
     });
   }
 

@@ -58,4 +58,4 @@ export function StopCard({ tripId, stop, number, previousStop, actions }: Props)
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingVertical: 6, paddingHorizontal: 12 } });
+const styles = StyleSheet.create({ card: { paddingHorizontal: 12 } });

@@ -1,18 +1,21 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServerTrips } from '../../../api/trips/tripQueries';
 import { useRefreshControl } from '../../../components/layout/useRefreshControl';
 import { spacing } from '../../../styles/tokens';
 
+interface Props {
+  bottomInset?: number;
+  children: ReactNode;
+}
+
 /** The scrolling part of a trip's screen, with pull to refresh. */
-export function TripScrollView({ children }: { children: ReactNode }): ReactElement {
-  const insets = useSafeAreaInsets();
+export function TripScrollView({ bottomInset = 0, children }: Props): ReactElement {
   const refreshControl = useRefreshControl(useServerTrips().refetch);
   return (
     <ScrollView
       refreshControl={refreshControl}
-      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+      contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.sm }]}
     >
       {children}
     </ScrollView>

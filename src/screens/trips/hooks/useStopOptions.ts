@@ -1,10 +1,10 @@
-import { getDistance } from 'geolib';
 import { useMemo } from 'react';
 import { useDebounce } from 'use-debounce';
 import { usePlaces } from '../../../api/places/placeQueries';
 import type { Place, Trip } from '../../../api/schema';
 import { useVenueSearch } from '../../../api/venues';
 import { filterPlaces } from '../../../places/filterPlaces';
+import { sortByDistance } from '../../../places/placeGeometry';
 import type { Coordinates } from '../../../services/map';
 import {
   createPlaceOption,
@@ -30,12 +30,8 @@ function rankPlaces(
   origin: Coordinates | undefined,
   destination: string | null,
 ): Place[] {
-  if (!origin)
-    return [...new Set([...filterPlaces(places, { query: destination ?? '' }), ...places])];
-  return places
-    .map(place => ({ place, distanceMeters: getDistance(origin, place) }))
-    .sort((first, second) => first.distanceMeters - second.distanceMeters)
-    .map(({ place }) => place);
+  if (origin) return sortByDistance(places, origin);
+  return [...new Set([...filterPlaces(places, { query: destination ?? '' }), ...places])];
 }
 
 /** The saved places, and the other venues of the index, that match `query`. */

@@ -11,11 +11,10 @@ const COVER_TILE_COUNT = 3;
 const GENERIC_FOOD_ART = selectFoodArt();
 const TRAVEL_TILES: ThumbnailContent[] = [{ art: 'airplane' }, { art: 'luggage' }, { art: 'map' }];
 
-/** Distinct pictures of the trip's food, from its fullest day first, filled up with travel art. */
+/** Distinct pictures of the trip's food, filled up with travel art. */
 function selectCoverTiles(trip: Trip, places?: Place[]): ThumbnailContent[] {
-  const days = [...trip.days].sort((first, second) => second.stops.length - first.stops.length);
   const tiles: ThumbnailContent[] = [];
-  for (const stop of listStops({ days })) {
+  for (const stop of listStops(trip)) {
     if (tiles.length === COVER_TILE_COUNT) break;
     const place = findSavedPlace(stop, places);
     const tile: ThumbnailContent = place

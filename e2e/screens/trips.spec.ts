@@ -1,0 +1,198 @@
+import { randomUUID } from 'node:crypto';
+import { addCalendarDays, getToday } from '../../src/dates/calendarDates';
+import { createUser, expect, test } from '../support/fixtures';
+import {
+  fillFields,
+  getButton,
+  openBookings,
+  openTrip,
+  pressCalendarDay,
+  selectDay,
+} from '../support/tripSteps';
+
+const TRIPS_URL = '**/trips';
+const LONG_NAME = 'La Muy Antigua Taberna de los Hermanos Fernández del Mercado';
+
+test('the trips list', async ({ page, phone, captureScreen }) => {
+  await phone.launchApp(await createUser({ state: 'demo' }));
+  await page.getByRole('tab', { name: 'Trips' }).click();
+  await expect(page.getByText('Ready offline')).toBeVisible();
+  await captureScreen('trips');
+
+  await getButton(page, 'Add a trip').click();
+  await captureScreen('trips-add-sheet');
+});
+
+test('the trips list without data', async ({ page, phone, captureScreen }) => {
+  await page.route(TRIPS_URL, () => undefined);
+  await phone.launchApp(await createUser());
+  await page.getByRole('tab', { name: 'Trips' }).click();
+  await captureScreen('trips-loading');
+
+  await page.route(TRIPS_URL, route =>
+    route.fulfill({ status: 500, json: { code: 'internal_error' } }),
+  );
+  await phone.restartApp();
+  await page.getByRole('tab', { name: 'Trips' }).click();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen('trips-error');
+});
+
+test('a new trip', async ({ page, phone, captureScreen }) => {
+  await phone.launchApp(await createUser());
+  await page.getByRole('tab', { name: 'Trips' }).click();
+  await expect(page.getByText('Where to next?')).toBeVisible();
+  await captureScreen('trips-empty');
+
+  await getButton(page, 'New trip').click();
+  await getButton(page, 'Create trip').click();
+  await captureScreen('trip-editor-errors');
+
+  await fillFields(page, { 'Trip name': 'Lisbon with Ana', City: 'Lisbon' });
+  await getButton(page, 'Next month').click();
+  await pressCalendarDay(page, 11);
+  await pressCalendarDay(page, 19);
+  await captureScreen('trip-editor');
+
+  await getButton(page, 'Create trip').click();
+  await captureScreen('trip-day-empty');
+
+  await getButton(page, 'Add stops').click();
+  await captureScreen('trip-add-stops-empty');
+
+  await getButton(page, 'Back').click();
+  await openBookings(page);
+  await captureScreen('trip-bookings-empty');
+});
+
+test("a trip's days", async ({ page, phone, captureScreen }) => {
+  await phone.launchApp(await createUser({ state: 'demo' }));
+  await openTrip(page, 'Tokyo in spring');
+  await selectDay(page, 3);
+  await captureScreen('trip-days');
+
+  await getButton(page, 'Open the day’s map').click();
+  await captureScreen('trip-day-map');
+
+  await phone.setOffline(true);
+  await expect(page.getByTestId('offline-day-map').last()).toBeVisible();
+  await captureScreen('trip-day-map-offline');
+
+  await getButton(page, 'Back').click();
+  await captureScreen('trip-days-offline');
+
+  await phone.setOffline(false);
+  await getButton(page, 'Reorder').click();
+  await getButton(page, 'Move Sushi Hayate earlier').click();
+  await getButton(page, 'Sort by time').scrollIntoViewIfNeeded();
+  await captureScreen('trip-reorder');
+});
+
+test('adding and editing stops', async ({ page, phone, captureScreen }) => {
+  await phone.launchApp(await createUser({ state: 'demo' }));
+  await openTrip(page, 'Tokyo in spring');
+  await selectDay(page, 2);
+  await getButton(page, /^1\. Pick up transit cards/).click();
+  await captureScreen('trip-stop-editor');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, /^2\. Udon Shirakumo/).click();
+  await getButton(page, /^Change location/).click();
+  await expect(getButton(page, /^Udon Shirakumo/)).toBeVisible();
+  await captureScreen('trip-stop-location');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Remove stop').click();
+  await captureScreen('trip-stop-removed');
+
+  await getButton(page, 'Add stops').click();
+  await page.getByRole('checkbox', { name: 'Kissa Aoi' }).click();
+  await captureScreen('trip-add-stops');
+
+  await fillFields(page, { 'Search or type any stop': 'Sushi' });
+  await expect(page.getByText('More places')).toBeVisible();
+  await captureScreen('trip-add-stops-search');
+
+  await phone.setOffline(true);
+  await fillFields(page, { 'Search or type any stop': 'Ramen' });
+  await expect(page.getByText('Can’t search for more places')).toBeVisible();
+  await captureScreen('trip-add-stops-offline');
+});
+
+test('shortening and deleting a trip', async ({ page, phone, captureScreen }) => {
+  await phone.launchApp(await createUser({ state: 'demo' }));
+  await openTrip(page, 'Tokyo in spring');
+  await getButton(page, 'More actions').click();
+  await captureScreen('trip-menu');
+
+  await getButton(page, 'Edit trip').click();
+  await pressCalendarDay(page, 3);
+  await pressCalendarDay(page, 6);
+  await getButton(page, 'Save').click();
+  await captureScreen('trip-shorten');
+
+  await getButton(page, 'Shorten and move stops').click();
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'Delete trip').click();
+  await captureScreen('trip-delete');
+});
+
+test('a trip in progress, with long names', async ({ page, phone, captureScreen }) => {
+  const user = await createUser();
+  const id = randomUUID();
+  const startDate = addCalendarDays(getToday(), -2);
+  const location = { address: LONG_NAME, lat: 40.4154, lon: -3.7089 };
+  const moment = { date: startDate, time: '22:45' };
+  await user.api.post('/trips', {
+    id,
+    title: LONG_NAME,
+    startDate,
+    endDate: addCalendarDays(startDate, 13),
+  });
+  await user.api.post(`/trips/${id}/stops`, {
+    date: startDate,
+    stops: [
+      {
+        ...location,
+        id,
+        name: LONG_NAME,
+        note: LONG_NAME,
+        time: '22:45',
+        isApproximate: true,
+        externalRef: null,
+        placeId: null,
+      },
+    ],
+  });
+  await user.api.put(`/trips/${id}/hotels/${id}`, {
+    ...location,
+    hotelName: LONG_NAME,
+    checkIn: moment,
+    checkOut: { date: null, time: null },
+    note: 'Booking 88213',
+  });
+  await user.api.put(`/trips/${id}/flights/${id}`, {
+    carrier: LONG_NAME,
+    flightNo: 'IB 6402',
+    note: 'Seat 32A',
+    depart: { ...moment, airportCode: 'MEX' },
+    arrive: { date: addCalendarDays(startDate, 1), time: '16:20', airportCode: 'MAD' },
+  });
+  await phone.launchApp(user);
+  await page.getByRole('tab', { name: 'Trips' }).click();
+  await expect(page.getByText('Happening now')).toBeVisible();
+  await captureScreen('trips-long-names');
+
+  await openTrip(page, LONG_NAME);
+  await selectDay(page, 1);
+  await captureScreen('trip-days-long-names');
+
+  await openBookings(page);
+  await captureScreen('trip-bookings-long-names');
+
+  await phone.setOffline(true);
+  await user.api.delete(`/trips/${id}`);
+  await phone.setOffline(false);
+  await expect(page.getByText('No longer here')).toBeVisible();
+  await captureScreen('trip-missing');
+});

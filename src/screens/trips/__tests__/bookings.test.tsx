@@ -1,0 +1,266 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { buildDocument, buildTrip } from '../../../../test/support/buildTrip';
+import { createErrorResponse } from '../../../../test/support/fakeApi';
+import { createTestServices } from '../../../../test/support/testServices';
+import { pressButton, pressControl } from '../../../../test/support/pressControl';
+import {
+  fillFields,
+  openBookings,
+  openTripsTab,
+  setConnectivity,
+  waitForRequestBody,
+} from '../../../../test/support/tripScreens';
+import { PermissionDeniedError } from '../../../services/files';
+
+const PUT_FLIGHT = 'PUT /trips/:id/flights/:itemId';
+
+describe('flights', () => {
+  const flight = {
+    id: 'flight-1',
+    carrier: 'Pacific Air',
+    flightNo: 'PA 70',
+    depart: { airportCode: 'NRT', date: '2099-04-05', time: '19:53', timeZone: 'Asia/Tokyo' },
+    arrive: { airportCode: 'EWR', date: '2099-04-05', time: '18:59', timeZone: 'America/New_York' },
+    durationMinutes: 726,
+    note: '',
+  };
+  const trip = buildTrip({ flights: [flight] });
+  const answerWithDuration = durationMinutes => ({
+    routes: { 'POST /flight-schedule': ({ body }) => ({ ...body, durationMinutes }) },
+  });
+
+  it("shows each airport's local date and time", async () => {
+    await openBookings(trip);
+
+    expect(
+      await screen.findByLabelText(/NRT, 7:53\sPM, Sun, Apr 5, EWR, 6:59\sPM, Sun, Apr 5/),
+    ).toBeOnTheScreen();
+  });
+
+  it('shifts no date or time when another field is edited', async () => {
+    const { api } = await openBookings(trip, answerWithDuration(726));
+    await pressButton(/^Pacific Air/);
+
+    await fillFields({ Note: 'Seat 32A' });
+    await pressButton('Save');
+
+    expect(await waitForRequestBody(api, PUT_FLIGHT)).toMatchObject({
+      depart: { date: '2099-04-05', time: '19:53' },
+      arrive: { date: '2099-04-05', time: '18:59' },
+    });
+  });
+
+  it('does not save a flight that lands before it takes off', async () => {
+    const { api } = await openBookings(trip, answerWithDuration(-60));
+    await pressButton(/^Pacific Air/);
+
+    await pressButton('Save');
+
+    await waitFor(() => expect(screen.getByLabelText('Save')).toBeEnabled());
+    expect(await screen.findByText(/land before it takes off/)).toBeOnTheScreen();
+    expect(api.findRequests(PUT_FLIGHT)).toEqual([]);
+  });
+
+  it('reopens a flight that the server refused with what was typed', async () => {
+    await openBookings(buildTrip(), {
+      routes: { [PUT_FLIGHT]: createErrorResponse(400, 'validation_failed') },
+    });
+    await pressButton('Add a flight');
+    await fillFields({ From: 'pdx', To: 'hnd ', Airline: 'Pacific Air' });
+    await pressButton('Save');
+    await screen.findByText('The flight from PDX to HND wasn’t saved.');
+
+    await pressButton('Edit');
+
+    expect(await screen.findByLabelText('Airline')).toHaveDisplayValue('Pacific Air');
+  });
+});
+
+describe('hotels', () => {
+  let api;
+
+  beforeEach(async () => {
+    ({ api } = await openBookings(buildTrip()));
+    await pressButton('Add a hotel');
+    await fillFields({ 'Hotel name': 'Hotel Kawabe', 'Check-in time': '15.00' });
+  });
+
+  it("defaults to the trip's dates", async () => {
+    await pressButton('Save');
+
+    expect(await waitForRequestBody(api, 'PUT /trips/:id/hotels/:itemId')).toMatchObject({
+      checkIn: { date: '2099-04-03', time: '15:00' },
+      checkOut: { date: '2099-04-05', time: null },
+    });
+  });
+
+  it('rejects a check-in after the check-out', async () => {
+    await pressButton(/^Check-in date/);
+    await pressControl('checkbox', /April 9,/);
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Check-out can’t be before check-in.')).toBeOnTheScreen();
+  });
+});
+
+describe('documents', () => {
+  const DOCUMENT_PATH = 'trip-documents/file-1.pdf';
+  const document = buildDocument();
+  const trip = buildTrip({ documents: [document] });
+  const pickedFile = {
+    path: 'uploads/1.pdf',
+    name: 'Train.pdf',
+    mime: 'application/pdf',
+    sizeBytes: 1024,
+  };
+  let sizesByPath;
+  let fileStorage;
+  let options;
+
+  beforeEach(() => {
+    sizesByPath = new Map();
+    fileStorage = {
+      ...createTestServices().fileStorage,
+      getSizeBytes: async path => sizesByPath.get(path) ?? null,
+      listFiles: async () => [...sizesByPath.keys()],
+      download: jest.fn(async ({ path }) => sizesByPath.set(path, document.sizeBytes)),
+      remove: async path => sizesByPath.delete(path),
+    };
+    options = { services: { fileStorage } };
+  });
+
+  async function pickPdf({ services }, file) {
+    services.filePicker.pickPdf.mockResolvedValue(file);
+    await pressButton('Add a document');
+    await pressButton('Choose a PDF');
+  }
+
+  it('downloads the document of an upcoming trip once, to a relative path', async () => {
+    await openTripsTab([trip], options);
+
+    expect(await screen.findByText('Ready offline')).toBeOnTheScreen();
+    expect(fileStorage.download.mock.calls).toMatchObject([[{ path: DOCUMENT_PATH }]]);
+  });
+
+  it('is not ready offline while a download runs', async () => {
+    fileStorage.download.mockReturnValue(new Promise(() => {}));
+
+    await openTripsTab([trip], options);
+
+    expect(await screen.findByText('Downloading…')).toBeOnTheScreen();
+  });
+
+  it('removes a download of the wrong size', async () => {
+    fileStorage.download.mockImplementation(async ({ path }) => sizesByPath.set(path, 300));
+
+    await openBookings(trip, options);
+
+    await screen.findByText(/Download failed/);
+    expect(await screen.findByText('Not ready offline')).toBeOnTheScreen();
+    expect(sizesByPath.size).toBe(0);
+  });
+
+  it('downloads a stored file again when its size is wrong', async () => {
+    sizesByPath.set(DOCUMENT_PATH, 300);
+
+    await openTripsTab([trip], options);
+
+    await waitFor(() => expect(sizesByPath.get(DOCUMENT_PATH)).toBe(document.sizeBytes));
+  });
+
+  it('retries an interrupted download when the connection returns', async () => {
+    fileStorage.download.mockRejectedValueOnce(new Error('Connection reset'));
+    const { api } = await openBookings(trip, options);
+    await screen.findByText(/Download failed/);
+    setConnectivity(api, false);
+
+    setConnectivity(api, true);
+
+    expect(await screen.findByText('Ready offline')).toBeOnTheScreen();
+  });
+
+  it("downloads a past trip's document only when it is opened", async () => {
+    await openBookings(
+      buildTrip({ documents: [document], startDate: '2020-04-03', endDate: '2020-04-05' }),
+      options,
+    );
+
+    await pressButton(/^Boarding pass.*Not on this phone/);
+
+    expect(await screen.findByTestId('pdf')).toHaveProp(
+      'uri',
+      `file:///documents/${DOCUMENT_PATH}`,
+    );
+  });
+
+  it('removes the file of a document that no longer exists', async () => {
+    sizesByPath.set(DOCUMENT_PATH, document.sizeBytes);
+
+    await openTripsTab([buildTrip()], options);
+
+    await waitFor(() => expect(sizesByPath.size).toBe(0));
+  });
+
+  it('opens a document that was attached offline', async () => {
+    const app = await openBookings(buildTrip());
+    setConnectivity(app.api, false);
+    await pickPdf(app, pickedFile);
+
+    await pressButton(/^Train\.pdf/);
+
+    expect(await screen.findByTestId('pdf')).toHaveProp('uri', 'file:///documents/uploads/1.pdf');
+  });
+
+  it('refuses a file over 20 MB before the upload', async () => {
+    const app = await openBookings(buildTrip());
+
+    await pickPdf(app, { ...pickedFile, sizeBytes: 20 * 1024 ** 2 + 1 });
+
+    expect(await screen.findByText(/^File too large/)).toBeOnTheScreen();
+    expect(app.api.findRequests('POST /files')).toEqual([]);
+  });
+
+  it('offers Settings when access to photos is denied', async () => {
+    const { services } = await openBookings(buildTrip());
+    services.filePicker.pickImages.mockRejectedValue(new PermissionDeniedError());
+    await pressButton('Add a document');
+    await pressButton('Choose a photo');
+
+    await pressButton('Settings');
+
+    expect(services.externalApps.openSystemSettings).toHaveBeenCalled();
+  });
+
+  describe('in the menu of the viewer', () => {
+    let api;
+
+    beforeEach(async () => {
+      ({ api } = await openBookings(trip, options));
+      await pressButton(/^Boarding pass.*On this phone/);
+      await pressButton('More actions');
+    });
+
+    it('renames the document', async () => {
+      await pressButton('Rename');
+      await fillFields({ 'Document name': 'Flight out' });
+
+      await pressButton('Save');
+
+      expect(await waitForRequestBody(api, 'PATCH /trips/:id/documents/document-1')).toEqual({
+        name: 'Flight out',
+      });
+    });
+
+    it('deletes the document after a confirmation', async () => {
+      await pressButton('Delete document');
+      await screen.findByText('Delete “Boarding pass.pdf”?');
+
+      await pressButton('Delete document');
+
+      await waitFor(() =>
+        expect(api.findRequests('DELETE /trips/:id/documents/document-1')).toHaveLength(1),
+      );
+    });
+  });
+});
