@@ -1,6 +1,6 @@
 // Runs the steps of a release build that need neither Xcode nor the Android SDK.
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import { existsSync, mkdtempSync, readFileSync, readdirSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -27,7 +27,10 @@ function readJson(filePath) {
 }
 
 function runNode(...args) {
-  return execFileSync(process.execPath, args, { encoding: 'utf8', stdio: 'pipe' });
+  const { status, stdout, stderr } = spawnSync(process.execPath, args, { encoding: 'utf8' });
+  if (status !== 0)
+    throw new Error(`${args.join(' ')} exited with status ${status}:\n${stderr || stdout}`);
+  return stdout;
 }
 
 function listLinkedLibraries(platform) {

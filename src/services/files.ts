@@ -30,13 +30,15 @@ export interface FileStorage {
   createUploadBody(file: StoredFile): Promise<FormData>;
 }
 
+export const UNKNOWN_MIME = 'application/octet-stream';
+
 export class PermissionDeniedError extends Error {}
 
 /** Picked files are copied into `UPLOADS_DIRECTORY`. May reject with `PermissionDeniedError`. */
 export interface FilePicker {
   /**
    * Resolves to resized JPEG files, or to an empty array on cancel. A file that cannot be decoded
-   * is returned unchanged.
+   * is returned unchanged, with `UNKNOWN_MIME`.
    */
   pickImages(maxCount: number): Promise<StoredFile[]>;
   /** Resolves to null on cancel. */

@@ -3,6 +3,7 @@
 .leaflet-container,
 .basemap {
   position: absolute;
+  inset: 0;
   width: 100%;
   height: 100%;
   outline: none;

@@ -1,4 +1,9 @@
-import { PermissionDeniedError, type FilePicker } from '../../../src/services/files';
+import {
+  PermissionDeniedError,
+  UNKNOWN_MIME,
+  type StoredFile,
+  type FilePicker,
+} from '../../../src/services/files';
 import { useDeviceStore } from '../deviceStore';
 import { storeUpload } from './fileStorage';
 import { storeImage } from './storeImage';
@@ -12,17 +17,19 @@ function chooseFiles(attributes: { accept: string; multiple: boolean }): Promise
   });
 }
 
+function storePickedImage(file: File): Promise<StoredFile> {
+  return storeImage(file).catch(() =>
+    storeUpload(new Blob([file], { type: UNKNOWN_MIME }), file.name),
+  );
+}
+
 export const filePicker: FilePicker = {
   async pickImages(maxCount) {
     if (!useDeviceStore.getState().hasPhotoPermission) {
       throw new PermissionDeniedError('hasPhotoPermission is false');
     }
     const files = await chooseFiles({ accept: 'image/*', multiple: maxCount > 1 });
-    return Promise.all(
-      files
-        .slice(0, maxCount)
-        .map(file => storeImage(file).catch(() => storeUpload(file, file.name))),
-    );
+    return Promise.all(files.slice(0, maxCount).map(storePickedImage));
   },
   async pickPdf() {
     const [file] = await chooseFiles({ accept: 'application/pdf', multiple: false });

@@ -75,7 +75,7 @@ describe('pickImages', () => {
     writeDeviceFile(`${directories.caches}/corrupt.heic`, CORRUPT_IMAGE);
 
     expect(await filePicker.pickImages(10)).toMatchObject([
-      { name: 'corrupt.heic', mime: 'image/heic' },
+      { name: 'corrupt.heic', mime: 'application/octet-stream' },
       { name: 'a.jpg', mime: 'image/jpeg' },
     ]);
   });

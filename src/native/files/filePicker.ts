@@ -11,6 +11,7 @@ import { launchImageLibrary, type Asset } from 'react-native-image-picker';
 import { v4 as createUuid } from 'uuid';
 import {
   PermissionDeniedError,
+  UNKNOWN_MIME,
   UPLOADS_DIRECTORY,
   type FilePicker,
   type StoredFile,
@@ -28,14 +29,10 @@ async function storeUnchanged(fileUri: string, name: string, mime: string): Prom
   return { path, name, mime, sizeBytes: size };
 }
 
-function storeAsset({
-  uri = '',
-  fileName,
-  type = 'application/octet-stream',
-}: Asset): Promise<StoredFile> {
+function storeAsset({ uri = '', fileName }: Asset): Promise<StoredFile> {
   const id = createUuid();
   const name = fileName ?? id;
-  return storeImage(id, uri, name).catch(() => storeUnchanged(uri, name, type));
+  return storeImage(id, uri, name).catch(() => storeUnchanged(uri, name, UNKNOWN_MIME));
 }
 
 async function storePdf({ uri, name }: DocumentPickerResponse): Promise<StoredFile> {
