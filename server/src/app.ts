@@ -66,7 +66,8 @@ export async function buildApp(
   app.addHook('preClose', async () => {
     app.server.keepAliveTimeout = 1;
   });
-  await app.register(helmet);
+  // An opener policy would detach the consent page's pop-up from the assistant that opened it.
+  await app.register(helmet, { crossOriginOpenerPolicy: false });
   await addHooks?.(app);
   requireAuthentication(app, dependencies.db);
   await registerOpenApi(app);

@@ -4,6 +4,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
@@ -14,6 +15,8 @@ export function connectDatabase(databaseUrl: string, logger: Logger, poolSize?: 
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: poolSize,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
   // An 'error' event without a listener ends the process. The pool emits it for idle clients;
@@ -22,5 +25,16 @@ export function connectDatabase(databaseUrl: string, logger: Logger, poolSize?: 
     logger.warn(`PostgreSQL connection lost: ${error.message}`);
   pool.on('error', logConnectionError);
   pool.on('connect', client => client.on('error', logConnectionError));
-  return drizzle(pool, { casing: 'snake_case' });
+
+  const db = drizzle(pool, DRIZZLE_CONFIG);
+  // Drizzle never releases a client whose BEGIN fails, so lost connections would exhaust the pool.
+  db.transaction = async (action, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle(client, DRIZZLE_CONFIG).transaction(action, config);
+    } finally {
+      client.release();
+    }
+  };
+  return db;
 }

@@ -11,6 +11,8 @@ import { findFile, getFile, readFileContent, saveFile } from './files.js';
 import { MAX_FILE_BYTES, requireStorageSpace, validateUpload } from './uploads.js';
 
 const UPLOAD_RATE_LIMIT = { name: 'uploads_per_user', maxRequests: 300, windowSeconds: 600 };
+/** Leaves room for the multipart boundaries and headers. */
+const MAX_BODY_BYTES = MAX_FILE_BYTES + 64 * 1024;
 
 const storedFileSchema = z
   .object({ key: z.uuid(), mime: z.enum(FILE_MIMES), sizeBytes: z.int() })
@@ -20,15 +22,19 @@ function throwMalformedBodyError(error: Error): never {
   throw new ApiError('validation_failed', `Invalid multipart body: ${error.message}`);
 }
 
+function throwFileTooLargeError(): never {
+  throw new ApiError('file_too_large', `The file exceeds ${MAX_FILE_BYTES} bytes (20 MB)`);
+}
+
 async function readUpload(request: FastifyRequest): Promise<Buffer> {
+  if (Number(request.headers['content-length']) > MAX_BODY_BYTES) throwFileTooLargeError();
+
   const part = await request.file().catch(throwMalformedBodyError);
   if (part?.fieldname !== 'file') {
     throw new ApiError('validation_failed', 'The multipart body has no file field named "file"');
   }
   const content = await buffer(part.file).catch(throwMalformedBodyError);
-  if (part.file.truncated) {
-    throw new ApiError('file_too_large', `The file exceeds ${MAX_FILE_BYTES} bytes (20 MB)`);
-  }
+  if (part.file.truncated) throwFileTooLargeError();
   return content;
 }
 

@@ -41,7 +41,7 @@ async function superviseRunner(
   }
 }
 
-/** Each kind of analysis has its own runner, so that captions and screenshots never wait for video. */
+/** Each kind of analysis has its own runner, so that only videos queue behind videos. */
 export function startWorker(dependencies: WorkerDependencies): Worker {
   const { config, logger } = dependencies;
   const { analyze_video, analyze_screenshot, ...shortTasks } = createTasks(dependencies);

@@ -1,4 +1,4 @@
-import closeWithGrace from 'close-with-grace';
+import pTimeout from 'p-timeout';
 import type { Logger } from 'pino';
 import { parseFileStoreConfig, type ProcessConfig } from '../config.js';
 import { connectDatabase, type Database } from '../db/client.js';
@@ -35,17 +35,26 @@ export async function openResources(config: ProcessConfig): Promise<Resources> {
   return { logger, db, fileStore };
 }
 
+/** The listeners stay, because npm and the terminal each deliver the same Ctrl-C. */
+function waitForStopSignal(): Promise<NodeJS.Signals> {
+  return new Promise(resolve => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+}
+
 /**
- * Runs a service until SIGINT, SIGTERM or an uncaught error, then stops it and exits. When
- * `startService` rejects, prints the cause and exits with code 1.
+ * Runs a service until SIGINT or SIGTERM, then stops it and exits. The exit code is 1 after a
+ * failed start, an uncaught error or a shutdown timeout.
  */
 export async function runService(startService: () => Promise<Service>): Promise<void> {
   const service = await startService().catch((error: Error) => {
     console.error(redactQueryError(error).message);
     process.exit(1);
   });
-  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: service.logger }, async ({ err }) => {
-    if (err) service.logger.fatal(err);
-    await service.stop();
-  });
+  const exitWithError = (error: Error): never => {
+    service.logger.fatal(error);
+    process.exit(1);
+  };
+  process.on('uncaughtException', exitWithError);
+  waitForStopSignal()
+    .then(() => pTimeout(service.stop(), { milliseconds: SHUTDOWN_TIMEOUT_MS }))
+    .then(() => process.exit(0), exitWithError);
 }

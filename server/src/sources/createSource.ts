@@ -1,5 +1,5 @@
 import { subDays } from 'date-fns';
-import { and, eq, gt, inArray, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, or, type SQL } from 'drizzle-orm';
 import { lockUser } from '../account/users.js';
 import { requireActivePlan } from '../billing/plans.js';
 import { MediaError } from '../clues/mediaError.js';
@@ -27,15 +27,8 @@ interface SourceDraft {
 
 async function resolveLink(
   videoFetcher: VideoFetcher,
-  text: string,
+  link: VideoLink | ShortLink,
 ): Promise<VideoLink | ShortLink> {
-  const link = parseVideoLink(text);
-  if (!link) {
-    throw new ApiError(
-      'unsupported_link',
-      'url has no link to a TikTok, Instagram or YouTube post',
-    );
-  }
   if (link.videoId !== null) return link;
 
   try {
@@ -49,10 +42,20 @@ async function resolveLink(
 }
 
 async function createLinkDraft(videoFetcher: VideoFetcher, text: string): Promise<SourceDraft> {
-  const link = await resolveLink(videoFetcher, text);
-  const isSameVideo = link.videoId
-    ? and(eq(sources.platform, link.platform), eq(sources.videoId, link.videoId))
-    : and(isNull(sources.videoId), eq(sources.url, link.url));
+  const sharedLink = parseVideoLink(text);
+  if (!sharedLink) {
+    throw new ApiError(
+      'unsupported_link',
+      'url has no link to a TikTok, Instagram or YouTube post',
+    );
+  }
+  const link = await resolveLink(videoFetcher, sharedLink);
+  const isSameVideo = or(
+    and(isNull(sources.videoId), eq(sources.url, sharedLink.url)),
+    link.videoId
+      ? and(eq(sources.platform, link.platform), eq(sources.videoId, link.videoId))
+      : undefined,
+  );
   const isRecent = gt(sources.createdAt, subDays(new Date(), DUPLICATE_WINDOW_DAYS));
   return {
     // A link is quota-blocked until admitQueuedSources counts it.

@@ -49,6 +49,7 @@ describe('POST /files', () => {
 
   it.each([
     ['a file 1 byte over 20 MB', 'file_too_large', () => createPdf(MAX_FILE_BYTES + 1)],
+    ['a file of 21 MB', 'file_too_large', () => createPdf(21 * 1024 * 1024)],
     ['an empty file', 'unsupported_file_type', () => ''],
     ['an HTML page', 'unsupported_file_type', () => '<html><script>alert(1)</script>'],
     ['a GIF', 'unsupported_file_type', () => createImage(8, 8).gif().toBuffer()],

@@ -62,6 +62,15 @@ it('answers 503 to a code request while the SMTP server is down', async () => {
   expect([response.statusCode, response.json().code]).toEqual([503, 'email_unavailable']);
 });
 
+it('frees the pool slot of a connection that is lost before BEGIN', async () => {
+  const pool = db.$client;
+  pool.once('acquire', client => client.end());
+
+  await expect(db.transaction(vi.fn())).rejects.toThrow('begin');
+
+  expect(pool.idleCount).toBe(pool.totalCount);
+});
+
 describe('a failing file store', () => {
   /** Replaces the store's directory with a regular file while `action` runs. */
   async function runWithoutFileStore(action) {

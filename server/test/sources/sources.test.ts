@@ -2,8 +2,9 @@ import { addDays } from 'date-fns';
 import { randomUUID } from 'node:crypto';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { createSampleLink, createSampleShortLink } from '../../dev/samples/posts.js';
+import { MediaError } from '../../src/clues/mediaError.js';
 import { sources } from '../../src/db/schema/sources.js';
-import { app, createUser, sendRequest, uploadFile } from '../support/testApp.js';
+import { app, createUser, dependencies, sendRequest, uploadFile } from '../support/testApp.js';
 import { db } from '../support/testDatabase.js';
 import { getQuotaUsed, listSources, submitSample, submitUrl } from './sourceRequests.js';
 
@@ -126,6 +127,18 @@ describe('duplicates', () => {
     await submitUrl(user, VIDEO_URL);
 
     expect(await listSources(user)).toHaveLength(expectedCount);
+  });
+
+  it('recognizes a short link that could not be resolved the first time', async () => {
+    const [user, shortLink] = [await createUser(), createSampleShortLink('captionOnly')];
+    vi.spyOn(dependencies.videoFetcher, 'resolveShortLink').mockRejectedValueOnce(
+      new MediaError('platform_blocked', 'HTTP Error 429'),
+    );
+    const existingSource = (await submitUrl(user, shortLink)).json();
+
+    const response = await submitUrl(user, shortLink);
+
+    expect(response.json().id).toBe(existingSource.id);
   });
 
   it('counts concurrent shares of one video once', async () => {
