@@ -20,6 +20,8 @@ function createQuietLogger(): Logger {
 
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
+  // pdf.js requests these by name for a PDF that does not embed its fonts.
+  publicDir: '../../node_modules/pdfjs-dist/standard_fonts',
   customLogger: createQuietLogger(),
   plugins: [react()],
   define: { __DEV__: JSON.stringify(mode === 'development'), global: 'globalThis' },

@@ -21,6 +21,7 @@ const MAP_OPTIONS = {
   zoomAnimation: false,
   trackResize: false,
   zoomSnap: 0,
+  wheelPxPerZoomLevel: 120,
   minZoom: 1,
   maxZoom: 19,
 };

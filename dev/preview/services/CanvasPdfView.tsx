@@ -4,11 +4,12 @@ import { ScrollView } from 'react-native';
 import type { PdfViewProps } from '../../../src/services/views';
 
 const RENDER_SCALE = 2;
+const FONT_OPTIONS = { standardFontDataUrl: '/', useSystemFonts: false };
 
 async function renderPages(uri: string): Promise<HTMLCanvasElement[]> {
   const { GlobalWorkerOptions, getDocument } = await import('pdfjs-dist');
   GlobalWorkerOptions.workerSrc = workerUrl;
-  const pdf = await getDocument(uri).promise;
+  const pdf = await getDocument({ url: uri, ...FONT_OPTIONS }).promise;
   const canvases: HTMLCanvasElement[] = [];
   for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
     const page = await pdf.getPage(pageNumber);
