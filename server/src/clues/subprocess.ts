@@ -1,4 +1,5 @@
-import { execa } from 'execa';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Readable } from 'node:stream';
@@ -7,7 +8,7 @@ const MAX_OUTPUT_BYTES = 32 * 1024 * 1024;
 const DIRECTORY_CHECK_INTERVAL_MS = 250;
 const STDERR_EXCERPT_LENGTH = 2000;
 
-type FailureReason = 'not_found' | 'timeout' | 'output_limit' | 'directory_limit' | 'exit_code';
+type FailureReason = 'not_started' | 'timeout' | 'output_limit' | 'directory_limit' | 'exit_code';
 
 export class SubprocessError extends Error {
   override name = 'SubprocessError';
@@ -48,6 +49,18 @@ function getDirectorySize(path: string): number {
     .reduce((total, size) => total + size, 0);
 }
 
+/** Returns an array that fills with the chunks of `stream`. */
+function collectChunks(stream: Readable, onLimitExceeded: () => void): Buffer[] {
+  const chunks: Buffer[] = [];
+  let sizeBytes = 0;
+  stream.on('data', (chunk: Buffer) => {
+    chunks.push(chunk);
+    sizeBytes += chunk.length;
+    if (sizeBytes > MAX_OUTPUT_BYTES) onLimitExceeded();
+  });
+  return chunks;
+}
+
 /**
  * Runs `executable` without a shell and returns its stdout. On exceeding a limit, the executable
  * and every process that it started are killed.
@@ -57,19 +70,15 @@ export async function runSubprocess(
   args: string[],
   { timeoutMs, directory, consumeStdout }: SubprocessOptions,
 ): Promise<Buffer> {
-  const subprocess = execa(executable, args, {
+  const subprocess = spawn(executable, args, {
     cwd: directory?.path,
     detached: true,
-    stdin: 'ignore',
-    encoding: 'buffer',
-    stripFinalNewline: false,
-    buffer: { stdout: !consumeStdout },
-    maxBuffer: MAX_OUTPUT_BYTES,
-    reject: false,
+    stdio: ['ignore', 'pipe', 'pipe'],
   });
   const groupId = subprocess.pid;
   if (groupId === undefined) {
-    throw new SubprocessError(executable, 'not_found', (await subprocess).originalMessage ?? '');
+    const [spawnError] = await once(subprocess, 'error');
+    throw new SubprocessError(executable, 'not_started', String(spawnError));
   }
 
   let killReason: FailureReason | undefined;
@@ -77,26 +86,31 @@ export async function runSubprocess(
     killReason ??= reason;
     killProcessGroup(groupId);
   };
+  const collectOutput = (stream: Readable): Buffer[] =>
+    collectChunks(stream, () => killForReason('output_limit'));
+  const checkDirectorySize = (): void => {
+    if (directory && getDirectorySize(directory.path) > directory.maxSizeBytes) {
+      killForReason('directory_limit');
+    }
+  };
+
+  const stdoutChunks = consumeStdout ? [] : collectOutput(subprocess.stdout);
+  const stderrChunks = collectOutput(subprocess.stderr);
   const timeoutTimer = setTimeout(() => killForReason('timeout'), timeoutMs);
-  const directoryTimer =
-    directory &&
-    setInterval(() => {
-      if (getDirectorySize(directory.path) > directory.maxSizeBytes)
-        killForReason('directory_limit');
-    }, DIRECTORY_CHECK_INTERVAL_MS);
+  const directoryTimer = setInterval(checkDirectorySize, DIRECTORY_CHECK_INTERVAL_MS);
   runningGroupIds.add(groupId);
-
   try {
-    const [result] = await Promise.all([subprocess, consumeStdout?.(subprocess.stdout)]);
-    if (!result.failed) return Buffer.from(result.stdout ?? []);
-
-    const reason = result.isMaxBuffer ? 'output_limit' : (killReason ?? 'exit_code');
-    const stderr = Buffer.from(result.stderr).toString().slice(-STDERR_EXCERPT_LENGTH);
-    throw new SubprocessError(executable, reason, stderr);
+    await Promise.all([once(subprocess, 'close'), consumeStdout?.(subprocess.stdout)]);
+  } catch (error) {
+    killProcessGroup(groupId);
+    throw error;
   } finally {
     clearTimeout(timeoutTimer);
     clearInterval(directoryTimer);
-    killProcessGroup(groupId);
     runningGroupIds.delete(groupId);
   }
+
+  if (subprocess.exitCode === 0) return Buffer.concat(stdoutChunks);
+  const stderr = Buffer.concat(stderrChunks).toString().slice(-STDERR_EXCERPT_LENGTH);
+  throw new SubprocessError(executable, killReason ?? 'exit_code', stderr);
 }

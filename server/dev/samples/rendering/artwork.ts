@@ -1,8 +1,10 @@
+import { range } from 'es-toolkit';
 import { createRequire } from 'node:module';
 import sharp from 'sharp';
 import type { Size } from '../../../src/clues/ffmpeg.js';
 
 const ART_WIDTH_FRACTION = 0.62;
+const COLLAGE_DISH_WIDTH_PX = 256;
 
 const FOODS = {
   ramen: { emoji: '🍜', gradient: ['#FFD9A8', '#FF9E6B'] },
@@ -19,7 +21,7 @@ const FOODS = {
 export type Food = keyof typeof FOODS;
 
 /** Renders Microsoft's Fluent 3D emoji (MIT) of `food` as a square PNG. */
-export function renderFoodArt(food: Food, width: number): Promise<Buffer> {
+function renderFoodArt(food: Food, width: number): Promise<Buffer> {
   const codePoint = FOODS[food].emoji.codePointAt(0)?.toString(16);
   const path = createRequire(import.meta.url).resolve(
     `@lobehub/fluent-emoji-3d/assets/${codePoint}.webp`,
@@ -47,5 +49,28 @@ export async function renderArtwork(food: Food, size: Size): Promise<Buffer> {
   return sharp(gradient)
     .composite([{ input: art }])
     .png()
+    .toBuffer();
+}
+
+/** Renders overlapping dishes with grain: a picture as busy as a food photo. `seed` varies it. */
+export async function renderCollage(size: Size, seed: number): Promise<Buffer> {
+  const foods = Object.keys(FOODS) as Food[];
+  const dishes = await Promise.all(foods.map(food => renderFoodArt(food, COLLAGE_DISH_WIDTH_PX)));
+  const step = COLLAGE_DISH_WIDTH_PX / 2;
+  const positions = range(-step, size.height, step).flatMap(top =>
+    range(-step, size.width, step).map(left => ({ left: left + ((top + step) % 70), top })),
+  );
+  const layers = positions.map((position, index) => ({
+    ...position,
+    input: dishes[(seed + index * 4) % dishes.length],
+  }));
+  const grain = createSvg(
+    { width: COLLAGE_DISH_WIDTH_PX, height: COLLAGE_DISH_WIDTH_PX },
+    `<filter id="grain"><feTurbulence baseFrequency="0.08" numOctaves="2" seed="${seed}"/></filter>
+     <rect width="100%" height="100%" filter="url(#grain)"/>`,
+  );
+  return sharp({ create: { ...size, channels: 3, background: '#5B3A29' } })
+    .composite([...layers, { input: grain, tile: true, blend: 'multiply' }])
+    .png({ compressionLevel: 1 })
     .toBuffer();
 }

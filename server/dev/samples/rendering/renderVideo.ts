@@ -5,7 +5,7 @@ import { runInTemporaryDirectory } from '../../../src/clues/temporaryDirectory.j
 
 export const VIDEO_SIZE = { width: 720, height: 1280 };
 
-const RENDER_TIMEOUT_MS = 120_000;
+const RENDER_TIMEOUT_MS = 300_000;
 
 interface Slideshow {
   /** PNG files of equal size. */
@@ -13,6 +13,10 @@ interface Slideshow {
   secondsPerSlide: number;
   /** Spoken by ffmpeg's flite synthesizer. Without it, the video has no audio stream. */
   speech?: string;
+}
+
+export async function runEncoder(args: string[]): Promise<void> {
+  await runSubprocess('ffmpeg', ['-v', 'error', '-y', ...args], { timeoutMs: RENDER_TIMEOUT_MS });
 }
 
 /** Returns the ffmpeg input that speaks `speech`; the text is passed in a file in `directory`. */
@@ -31,7 +35,6 @@ export function renderVideo(
       slides.map((slide, index) => writeFile(join(directory, `${index}.png`), slide)),
     );
     const args = [
-      ['-v', 'error', '-y'],
       ['-framerate', String(1 / secondsPerSlide), '-i', join(directory, '%d.png')],
       speech ? await createSpeechInput(speech, directory) : [],
       [
@@ -46,6 +49,6 @@ export function renderVideo(
         outputPath,
       ],
     ].flat();
-    await runSubprocess('ffmpeg', args, { timeoutMs: RENDER_TIMEOUT_MS });
+    await runEncoder(args);
   });
 }

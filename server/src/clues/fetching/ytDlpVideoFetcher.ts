@@ -54,7 +54,7 @@ const DOWNLOAD_ARGUMENTS = [
 ].flat();
 
 async function convertYtDlpError(error: unknown, link: VideoLink): Promise<unknown> {
-  if (!(error instanceof SubprocessError) || error.reason === 'not_found') return error;
+  if (!(error instanceof SubprocessError) || error.reason === 'not_started') return error;
   const code = await classifyYtDlpError(error.stderr, link);
   return new MediaError(code, `yt-dlp cannot fetch ${link.url}`, { cause: error });
 }

@@ -1,7 +1,5 @@
-import { getComparisonKey } from './readings.js';
-
-const MIN_LATIN_LETTER_COUNT = 3;
-const NON_LATIN_LETTER = /(?!\p{sc=Latin})\p{L}/u;
+/** Three letters, two capitals as in "LA", or one letter of another script. */
+const MEANINGFUL_TEXT = /\p{L}.*\p{L}.*\p{L}|^\p{Lu}{2}$|(?!\p{sc=Latin})\p{L}/u;
 const COUNTER = /\d[\d.,:]*\s?(?:[kmbgdhw]\b|%)?/gi;
 
 /** The English labels of TikTok, Instagram, YouTube and the status bar. */
@@ -18,7 +16,7 @@ const APP_LABELS = [
     'reels',
     'shorts',
   ],
-  ['home', 'friends', 'inbox', 'profile', 'subscriptions', 'library', 'you', 'posts?', 'lte'],
+  ['home', 'friends', 'inbox', 'profile', 'subscriptions', 'library', 'you$', 'posts?', 'lte'],
   [
     'follow',
     'subscribe',
@@ -36,11 +34,10 @@ const APP_LABELS = [
 const APP_LABEL = new RegExp(`\\b(?:${APP_LABELS.join('|')})\\b`, 'gi');
 
 /** Lines that the apps complete with an account's name, such as TikTok's watermark. */
-const ACCOUNT_LINE = /original (?:sound|audio)|^liked by |^\S{0,2} ?tik ?tok(?: @? ?\S+)?$/i;
+const ACCOUNT_LINE = /original (?:sound|audio)|^liked by |^\S{0,2} ?tik ?tok(?: @.*| \S+)?$/i;
 
 /** Whether `text` holds nothing but the video app's own labels and counters. */
 export function isAppLabel(text: string): boolean {
-  const remainder = getComparisonKey(text.replace(COUNTER, '').replace(APP_LABEL, ''));
-  const isEmpty = remainder.length < MIN_LATIN_LETTER_COUNT && !NON_LATIN_LETTER.test(remainder);
-  return isEmpty || ACCOUNT_LINE.test(text);
+  const remainder = text.replace(COUNTER, '').replace(APP_LABEL, '');
+  return !MEANINGFUL_TEXT.test(remainder) || ACCOUNT_LINE.test(text);
 }

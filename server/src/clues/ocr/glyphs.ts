@@ -1,4 +1,5 @@
 import type { Box } from './boxes.js';
+import type { Band } from './edgeBands.js';
 import type { Frame } from './frames.js';
 import { cv, runWithCleanup, type Mat } from './openCv.js';
 
@@ -47,13 +48,22 @@ function createGlyph(frame: Frame, contour: Mat): Glyph | null {
   return { left: x, top: y, right: x + width, bottom: y + height, polarity, outline, edgeContrast };
 }
 
-/** Finds the sharp-edged shapes that are lighter or darker than `lumaThreshold`. */
-export function findGlyphs(frame: Frame, frameMat: Mat, lumaThreshold: number): Glyph[] {
+/** Finds the sharp-edged shapes in `band` that are lighter or darker than `lumaThreshold`. */
+export function findGlyphs(
+  frame: Frame,
+  frameMat: Mat,
+  band: Band,
+  lumaThreshold: number,
+): Glyph[] {
   return runWithCleanup(track => {
     const mask = track(new cv.Mat());
+    const bandMat = track(frameMat.rowRange(band.top, band.bottom));
+    cv.threshold(bandMat, mask, lumaThreshold, 255, cv.THRESH_BINARY);
+
     const contours = track(new cv.MatVector());
-    cv.threshold(frameMat, mask, lumaThreshold, 255, cv.THRESH_BINARY);
-    cv.findContours(mask, contours, track(new cv.Mat()), cv.RETR_LIST, cv.CHAIN_APPROX_NONE);
+    const hierarchy = track(new cv.Mat());
+    const origin = new cv.Point(0, band.top);
+    cv.findContours(mask, contours, hierarchy, cv.RETR_LIST, cv.CHAIN_APPROX_NONE, origin);
     return Array.from({ length: contours.size() }, (_, index) =>
       createGlyph(frame, track(contours.get(index))),
     ).filter(glyph => glyph !== null);

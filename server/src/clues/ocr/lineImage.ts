@@ -17,12 +17,15 @@ const RAMP_WIDTH_PER_CUTOFF = 1.4;
 const BACKGROUND_QUANTILE = 0.1;
 /** A fraction of the contrast between ink and background. */
 const INK_TOLERANCE = 0.08;
-/** A shape is a letter when at least this fraction of it is within INK_TOLERANCE of the ink. */
+const FAINT_INK_QUANTILE = 0.8;
+/** A shape is a letter when at least this fraction of it is ink. */
 const MIN_INK_FRACTION = 0.03;
 
 /** Luma values after inversion of light text, so the ink is always the darker. */
 interface Levels {
   ink: number;
+  /** The lightest luma that counts as ink. Thin strokes do not reach the ink's own. */
+  faintInk: number;
   contrast: number;
 }
 
@@ -43,10 +46,12 @@ function measureLevels({ pixels, width }: Frame, line: TextLine): Levels {
   const lightest = Uint8Array.from(neighborhoods, lumas => Math.max(...lumas));
 
   const ink = getQuantile(darkest, 0.5);
-  return {
-    ink,
-    contrast: Math.max(MIN_LUMA_CONTRAST, getQuantile(lightest, BACKGROUND_QUANTILE) - ink),
-  };
+  const contrast = Math.max(MIN_LUMA_CONTRAST, getQuantile(lightest, BACKGROUND_QUANTILE) - ink);
+  const faintInk = Math.max(
+    ink + INK_TOLERANCE * contrast,
+    getQuantile(darkest, FAINT_INK_QUANTILE),
+  );
+  return { ink, faintInk, contrast };
 }
 
 /** Returns `line` level, TEXT_HEIGHT_PX high and dark on light. */
@@ -102,7 +107,7 @@ function eraseShapesWithoutInk(track: Track, mask: Mat, crop: Mat, maxInkLuma: n
  * is the luma at which text ends, from 0 for the ink's to 1 for the background's.
  */
 export function extractLineImage(frame: Frame, line: TextLine, cutoff: number): Frame {
-  const { ink, contrast } = measureLevels(frame, line);
+  const { ink, faintInk, contrast } = measureLevels(frame, line);
   return runWithCleanup(track => {
     const crop = cropLine(track, frame, line);
 
@@ -113,7 +118,7 @@ export function extractLineImage(frame: Frame, line: TextLine, cutoff: number): 
     const mask = track(new cv.Mat());
     cv.threshold(stretched, mask, MID_GRAY, WHITE, cv.THRESH_BINARY_INV);
     eraseShapesAtBorder(track, mask);
-    eraseShapesWithoutInk(track, mask, crop, ink + INK_TOLERANCE * contrast);
+    eraseShapesWithoutInk(track, mask, crop, faintInk);
     // Keeps the antialiased edges.
     cv.dilate(mask, mask, track(cv.Mat.ones(3, 3, cv.CV_8U)));
 

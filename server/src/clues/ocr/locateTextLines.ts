@@ -9,6 +9,7 @@ import {
   getWidth,
   type Box,
 } from './boxes.js';
+import { findEdgeBands } from './edgeBands.js';
 import { fitTextLine, type TextLine } from './fitTextLine.js';
 import type { Frame } from './frames.js';
 import { findGlyphs, type Glyph } from './glyphs.js';
@@ -120,8 +121,9 @@ function mergeDetections(detections: TextLine[]): TextLine[] {
 export function locateTextLines(frame: Frame): TextLine[] {
   const detections = runWithCleanup(track => {
     const frameMat = track(createMat(frame));
+    const bands = findEdgeBands(frameMat);
     return LUMA_THRESHOLDS.flatMap(threshold =>
-      groupIntoLines(findGlyphs(frame, frameMat, threshold)),
+      groupIntoLines(bands.flatMap(band => findGlyphs(frame, frameMat, band, threshold))),
     );
   });
   return mergeDetections(detections);

@@ -8,8 +8,6 @@ const SPACE_BETWEEN_IDEOGRAPHS =
 const LEADING_SYMBOLS = /^[^\p{L}\p{N}\p{Sc}@#]+/u;
 const MAX_SPECK_LENGTH = 2;
 const MIN_SHORT_WORD_CONFIDENCE = 50;
-/** Two readings of one text differ in at most this fraction of their characters. */
-const MAX_EDIT_RATE = 0.2;
 
 /** Recognized text, with a confidence from 0 to 100. */
 export type Reading = Word;
@@ -42,17 +40,21 @@ export function joinWords(words: Word[]): Reading {
 }
 
 /** Ranks the readings of one text: the complete and certain one first. */
-export function getReadingScore({ text, confidence }: Reading): number {
+function getReadingScore({ text, confidence }: Reading): number {
   return getComparisonKey(text).length * confidence;
 }
 
-/** Returns the best reading of each distinct text, in the order of `readings`. */
+/**
+ * Returns the best reading of each distinct text, in the order of `readings`. A reading repeats
+ * another when it is its beginning, or differs from it by no more than its own uncertainty.
+ */
 export function removeRepeatedReadings(readings: Reading[]): Reading[] {
   const keptByKey = new Map<string, Reading>();
   for (const reading of orderBy(readings, [getReadingScore], ['desc'])) {
     const key = getComparisonKey(reading.text);
+    const maxEditCount = key.length * (1 - reading.confidence / 100);
     const isRepeated = [...keptByKey.keys()].some(
-      keptKey => distance(key, keptKey) <= MAX_EDIT_RATE * key.length,
+      keptKey => keptKey.startsWith(key) || distance(key, keptKey) <= maxEditCount,
     );
     if (!isRepeated) keptByKey.set(key, reading);
   }

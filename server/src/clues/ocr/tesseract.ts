@@ -1,4 +1,6 @@
+import { access } from 'node:fs/promises';
 import { createRequire } from 'node:module';
+import { join } from 'node:path';
 import { createWorker, OEM, PSM, type Worker } from 'tesseract.js';
 import type { MediaSettings } from '../mediaSettings.js';
 import type { Frame } from './frames.js';
@@ -23,6 +25,10 @@ function encodePgm({ width, height, pixels }: Frame): Buffer {
 
 export async function createTesseractWorker(settings: OcrSettings): Promise<Worker> {
   const langPath = settings.OCR_DATA_DIRECTORY ?? englishData.langPath;
+  // createWorker reports a missing file as an uncaught exception.
+  for (const language of settings.OCR_LANGUAGES.split('+')) {
+    await access(join(langPath, `${language}.traineddata.gz`));
+  }
   const worker = await createWorker(settings.OCR_LANGUAGES, OEM.LSTM_ONLY, {
     langPath,
     cacheMethod: 'none',

@@ -46,7 +46,8 @@ export async function runPocketSphinx(
   await writeFile(join(workingDirectory, 'audio.raw'), audio);
   await writeFile(join(workingDirectory, 'utterances.txt'), 'audio\n');
   const args = [
-    ['-adcin', 'yes', '-cepext', '.raw', '-ctl', 'utterances.txt', '-hyp', 'hypotheses.txt'],
+    ['-adcin', 'yes', '-cepdir', '.', '-cepext', '.raw'],
+    ['-ctl', 'utterances.txt', '-hyp', 'hypotheses.txt'],
     [
       '-hmm',
       modelPaths.acousticModel,
@@ -62,5 +63,7 @@ export async function runPocketSphinx(
     directory: { path: workingDirectory, maxSizeBytes: MAX_DIRECTORY_SIZE_BYTES },
   });
   const hypothesis = await readFile(join(workingDirectory, 'hypotheses.txt'), 'utf8');
+  // pocketsphinx_batch exits with 0 after skipping an utterance. Silence still yields a line.
+  if (!hypothesis) throw new Error(`${POCKETSPHINX_EXECUTABLE} wrote no hypothesis`);
   return hypothesis.replace(UTTERANCE_ID_AND_SCORE, '').trim();
 }

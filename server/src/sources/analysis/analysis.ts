@@ -1,6 +1,5 @@
 import type { Logger } from 'pino';
 import type { Clues } from '../../clues/clues.js';
-import { MediaError } from '../../clues/mediaError.js';
 import type { MediaSettings } from '../../clues/mediaSettings.js';
 import type { TextRecognizer } from '../../clues/ocr/textRecognizer.js';
 import type { Queryable } from '../../db/client.js';
@@ -62,8 +61,8 @@ export async function matchInitialClues(
 }
 
 /**
- * Adds the clues that `readClues` returns to `previous` and matches again. When `readClues` fails
- * for any cause but an unreadable file, `previous` stands and `channel` is recorded as failed.
+ * Adds the clues that `readClues` returns to `previous` and matches again. When `readClues` fails,
+ * `previous` stands and `channel` is recorded as failed.
  */
 export async function addChannelClues(
   context: AnalysisContext,
@@ -75,20 +74,8 @@ export async function addChannelClues(
   try {
     clues = { ...previous.clues, ...(await readClues()) };
   } catch (error) {
-    if (error instanceof MediaError) throw error;
     context.logger.error({ err: error, channel }, 'Clue channel failed');
     return { ...previous, failedChannels: [...previous.failedChannels, channel] };
   }
   return { ...previous, clues, match: await findMentions(context, clues) };
-}
-
-/** A source is usable without a thumbnail, so a failure to create one is only logged. */
-export function settleThumbnail(
-  context: AnalysisContext,
-  thumbnail: Promise<Buffer>,
-): Promise<Buffer | null> {
-  return thumbnail.catch((error: unknown) => {
-    context.logger.warn({ err: error }, 'Thumbnail creation failed');
-    return null;
-  });
 }

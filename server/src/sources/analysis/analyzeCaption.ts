@@ -4,10 +4,17 @@ import type { VideoMetadata } from '../../clues/videoFetcher.js';
 import {
   limitClueText,
   matchInitialClues,
-  settleThumbnail,
   type Analysis,
   type AnalysisContext,
 } from './analysis.js';
+
+/** A source is usable without a thumbnail, so a corrupt cover is only logged. */
+function createCoverThumbnail(context: AnalysisContext, cover: Buffer): Promise<Buffer | null> {
+  return createThumbnail(cover).catch((error: unknown) => {
+    context.logger.warn({ err: error }, 'Thumbnail creation failed');
+    return null;
+  });
+}
 
 /** Matches what a platform tells about a post, without the video itself. */
 export async function analyzeCaption(
@@ -24,7 +31,7 @@ export async function analyzeCaption(
   };
   const [result, thumbnail] = await Promise.all([
     matchInitialClues(context, clues),
-    metadata.cover && settleThumbnail(context, createThumbnail(metadata.cover)),
+    metadata.cover && createCoverThumbnail(context, metadata.cover),
   ]);
   return { ...result, thumbnail };
 }
