@@ -28,6 +28,7 @@ import { isBlockedByQuota, isInProgress, isWaitingForUser } from './sourceStatus
 const POLL_INTERVAL_MS = 1_000;
 /** For a source whose platform is throttling the server. */
 const SLOW_POLL_INTERVAL_MS = 15_000;
+const EMPTY_LIST: SourceList = { sources: [], nextCursor: null, pageCount: 1 };
 
 function useSourceListOptions(): UseQueryOptions<SourceList> {
   const client = useApiClient();
@@ -45,7 +46,10 @@ function useSourceListOptions(): UseQueryOptions<SourceList> {
 }
 
 export function useSources(): Loadable<SourceList> {
-  return useQueryWithWrites(useQuery(useSourceListOptions()), sourcesCache);
+  const { data, error, refetch } = useQuery(useSourceListOptions());
+  // Unsent sources show even when the list has never been loaded.
+  const query = useQueryWithWrites({ data: data ?? EMPTY_LIST, error, refetch }, sourcesCache);
+  return data || query.data?.sources.length ? query : { data, error, refetch };
 }
 
 export function getPollInterval(sources: Source[]): number | false {

@@ -80,6 +80,17 @@ it('still shows a link shared offline after a restart', async () => {
   expect(await screen.findByText('TikTok video')).toBeVisible();
 });
 
+it('shows an unsent link although the Inbox has never been loaded', async () => {
+  const { api, services } = await renderApp({
+    routes: { 'GET /sources': createErrorResponse(500, 'internal_error') },
+  });
+  api.isReachable = false;
+
+  shareLink(services);
+
+  expect(await screen.findByText('TikTok video')).toBeVisible();
+});
+
 it('tells the user that a shared link is a duplicate', async () => {
   const existingSource = buildSource();
   const { services } = await openInbox([existingSource], { 'POST /sources': existingSource });
