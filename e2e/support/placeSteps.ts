@@ -28,7 +28,7 @@ export async function pressButton(page: Page, name: string): Promise<void> {
 }
 
 export async function openTab(page: Page, name: string): Promise<void> {
-  await page.getByRole('tab', { name }).click();
+  await page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
 }
 
 export async function openList(page: Page, name: string): Promise<void> {

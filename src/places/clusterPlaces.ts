@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import Supercluster from 'supercluster';
 import type { Place } from '../api/schema';
 import type { Coordinates, Region } from '../services/map';
@@ -5,7 +6,7 @@ import { filterByRegion, scaleRegion } from './placeGeometry';
 
 export const MAX_MARKER_COUNT = 150;
 
-const CLUSTER_RADIUS_POINTS = 40;
+const CLUSTER_RADIUS_POINTS = 44;
 const RADIUS_GROWTH_FACTOR = 1.5;
 /** Markers just outside the screen are mounted too, so that a short pan reveals no gap. */
 const OVERSCAN_FACTOR = 1.2;
@@ -18,7 +19,15 @@ export interface PlaceCluster extends Coordinates {
 /** `radius` is a fraction of the world's width. */
 function groupPlaces(places: Place[], radius: number): (Place | PlaceCluster)[] {
   // One zoom level, because every filter change builds a new index and the map shows only one.
-  const index = new Supercluster<Place>({ minZoom: 0, maxZoom: 0, extent: 1, radius }).load(
+  const index = new Supercluster<Place, Coordinates>({
+    minZoom: 0,
+    maxZoom: 0,
+    extent: 1,
+    radius,
+    // A cluster keeps the position of its first place. Those lie `radius` apart; centroids do not.
+    map: ({ lat, lon }) => ({ lat, lon }),
+    reduce: noop,
+  }).load(
     places.map(place => ({
       type: 'Feature',
       properties: place,
@@ -30,12 +39,11 @@ function groupPlaces(places: Place[], radius: number): (Place | PlaceCluster)[] 
   if (features.length >= MAX_MARKER_COUNT)
     return groupPlaces(places, radius * RADIUS_GROWTH_FACTOR);
 
-  return features.map(({ properties, geometry }) => {
+  return features.map(({ properties }) => {
     if (!('cluster' in properties)) return properties;
-    const [lon = 0, lat = 0] = geometry.coordinates;
     return {
-      lat,
-      lon,
+      lat: properties.lat,
+      lon: properties.lon,
       count: properties.point_count,
       listPlaces: () =>
         index.getLeaves(properties.cluster_id, Infinity).map(leaf => leaf.properties),

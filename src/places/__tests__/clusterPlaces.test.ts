@@ -20,6 +20,14 @@ it('separates the same pins at a closer zoom', () => {
   expect(clusterPlaces(NEIGHBORS, buildRegion(0.01), PHONE_WIDTH)).toEqual(NEIGHBORS);
 });
 
+it('keeps a cluster a marker width away from the next pin', () => {
+  const places = [0, 40, 50].map(x => ({ lat: 0, lon: x / PHONE_WIDTH }));
+
+  const [first, second] = clusterPlaces(places, buildRegion(1), PHONE_WIDTH);
+
+  expect(Math.abs(first.lon - second.lon) * PHONE_WIDTH).toBeGreaterThan(44);
+});
+
 it('leaves out places outside the region', () => {
   expect(clusterPlaces(NEIGHBORS, buildRegion(0.1, 50), PHONE_WIDTH)).toEqual([]);
 });

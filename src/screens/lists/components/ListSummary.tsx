@@ -10,11 +10,15 @@ import { ListCover } from './ListCover';
 
 /** A longer name would take more than two lines in the title style. */
 const MAX_TITLE_LENGTH = 16;
+/** A longer name needs the whole width. */
+const MAX_LENGTH_BESIDE_COVER = 36;
 
 export function ListSummary({ list, places }: { list: List; places: Place[] }): ReactElement {
   return (
     <View style={styles.summary}>
-      <ListCover list={list} places={places} style={styles.cover} />
+      {list.name.length <= MAX_LENGTH_BESIDE_COVER && (
+        <ListCover list={list} places={places} style={styles.cover} />
+      )}
       <View style={styles.text}>
         <Text role="heading" variant={list.name.length > MAX_TITLE_LENGTH ? 'section' : 'title'}>
           {list.name}

@@ -110,14 +110,13 @@ export function PlaceListSheet(props: Props): ReactElement {
         windowSize={3}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        style={styles.list}
         contentContainerStyle={styles.rows}
       />
     </BottomSheet>
   );
 }
 
-const createStyles = ({ colors, sizes, spacing }: Theme) =>
+const createStyles = ({ sizes, spacing }: Theme) =>
   StyleSheet.create({
     header: {
       marginTop: -spacing.xs,
@@ -132,6 +131,5 @@ const createStyles = ({ colors, sizes, spacing }: Theme) =>
       gap: spacing.xs,
     },
     title: { flex: 1 },
-    list: { backgroundColor: colors.surface },
     rows: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   });
