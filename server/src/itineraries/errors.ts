@@ -13,3 +13,7 @@ type UnreadableReason =
 export function createUnreadableError(reason: UnreadableReason, message: string): ApiError {
   return new ApiError('unreadable_itinerary', message, { reason });
 }
+
+export function requireAtMost(name: string, value: number, limit: number): void {
+  if (value > limit) throw createUnreadableError('too_long', `${name}=${value} exceeds ${limit}`);
+}

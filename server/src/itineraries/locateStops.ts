@@ -1,4 +1,4 @@
-import { memoize, uniqBy } from 'es-toolkit';
+import { compact, memoize, uniqBy } from 'es-toolkit';
 import type { Queryable } from '../db/client.js';
 import { createNotFoundError } from '../http/errors.js';
 import { listPlaces } from '../places/readPlaces.js';
@@ -12,10 +12,14 @@ import { normalizeName } from '../venues/names.js';
 import type { Venue } from '../venues/schemas.js';
 import type { ItineraryStop } from './format.js';
 
+type OptionalText = string | null | undefined;
+
 interface DayToLocate {
   stops: ItineraryStop[];
-  /** Texts that may name the day's area, the most specific first. */
-  areaTexts: (string | null | undefined)[];
+  /** The day's city and the trip's destination. */
+  areaNames: OptionalText[];
+  /** Free text that may mention the area. It is read if `areaNames` resolves to none. */
+  areaHints?: OptionalText[];
 }
 
 interface AreaCenter extends Coordinates {
@@ -157,6 +161,8 @@ export async function locateStops(
     const area = await resolveArea(db, text);
     return area ? { lat: area.lat, lon: area.lon, text } : undefined;
   });
+  const findAreas = async (texts: OptionalText[] = []): Promise<AreaCenter[]> =>
+    compact(await Promise.all(compact(texts).map(text => findArea(text))));
   const findInferredCenter = memoize(() =>
     inferCenter(
       db,
@@ -166,12 +172,12 @@ export async function locateStops(
 
   const stopsByDay: StopFields[][] = [];
   for (const day of days) {
-    const areas = await Promise.all(day.areaTexts.flatMap(text => (text ? findArea(text) : [])));
-    const candidates = areas.some(Boolean) ? areas : [await findInferredCenter()];
-    const centers = uniqBy(
-      candidates.flatMap(center => center ?? []),
-      ({ lat, lon }) => `${lat},${lon}`,
-    );
+    const namedAreas = await findAreas(day.areaNames);
+    const areas =
+      namedAreas.length > 0
+        ? namedAreas
+        : [...(await findAreas(day.areaHints)), await findInferredCenter()];
+    const centers = uniqBy(compact(areas), ({ lat, lon }) => `${lat},${lon}`);
     const stops: StopFields[] = [];
     for (const stop of day.stops) stops.push(await locateStop(db, stop, centers, savedPlaces));
     stopsByDay.push(stops);

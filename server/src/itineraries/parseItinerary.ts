@@ -1,23 +1,24 @@
+import { stripVTControlCharacters } from 'node:util';
 import { sanitizeText } from '../http/schemas.js';
 import { TRIP_LIMITS } from '../trips/limits.js';
-import { createUnreadableError } from './errors.js';
+import { createUnreadableError, requireAtMost } from './errors.js';
 import { parseJsonItinerary } from './json/parseJsonItinerary.js';
 import type { ParsedDay, ParsedItinerary } from './parsedItinerary.js';
 import { resolveSchedule, type Schedule } from './schedule.js';
 import { parseTextItinerary } from './text/parseTextItinerary.js';
 import { findDate } from './writtenDates.js';
 
-export interface ScheduledItinerary extends ParsedItinerary, Omit<Schedule, 'dayOffsets'> {
+interface ScheduledItinerary extends ParsedItinerary, Omit<Schedule, 'dayOffsets'> {
   days: (ParsedDay & { dayOffset: number })[];
 }
 
-const MAX_TEXT_LENGTH = 100_000;
+const MAX_TEXT_LENGTH = 50_000;
 const ZERO_WIDTH_CHARACTERS = /[\u200B\u200E\u200F\u2060\uFEFF]/g;
 const SPACE_CHARACTERS = /\p{Zs}/gu;
 const ONLY_A_LINK = /^\s*https?:\/\/\S+\s*$/i;
 
 function cleanPastedText(text: string): string {
-  return sanitizeText(text)
+  return stripVTControlCharacters(sanitizeText(text))
     .normalize('NFC')
     .replace(ZERO_WIDTH_CHARACTERS, '')
     .replace(SPACE_CHARACTERS, ' ');
@@ -39,24 +40,12 @@ function requireWithinTripLimits({ days, flights = [], hotels = [] }: ScheduledI
     ['flightsPerTrip', flights.length],
     ['hotelsPerTrip', hotels.length],
   ] as const;
-  for (const [limitName, count] of counts) {
-    if (count > TRIP_LIMITS[limitName]) {
-      throw createUnreadableError(
-        'too_long',
-        `count=${count} exceeds ${limitName}=${TRIP_LIMITS[limitName]}`,
-      );
-    }
-  }
+  for (const [name, count] of counts) requireAtMost(name, count, TRIP_LIMITS[name]);
 }
 
 /** Reads an assistant's answer, or throws `unreadable_itinerary` with the cause as its reason. */
 export function parseItinerary(pastedText: string): ScheduledItinerary {
-  if (pastedText.length > MAX_TEXT_LENGTH) {
-    throw createUnreadableError(
-      'too_long',
-      `length=${pastedText.length} exceeds ${MAX_TEXT_LENGTH}`,
-    );
-  }
+  requireAtMost('textLength', pastedText.length, MAX_TEXT_LENGTH);
   const text = cleanPastedText(pastedText);
   if (ONLY_A_LINK.test(text)) throw createUnreadableError('link_only', 'The text is only a URL');
 

@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit';
 import type { Queryable } from '../db/client.js';
-import type { StopFields, Trip } from '../trips/schemas.js';
+import { ApiError } from '../http/errors.js';
+import { calendarDateSchema, type StopFields, type Trip } from '../trips/schemas.js';
 import { saveTripPlan } from '../trips/writeTrips.js';
 import { findCityAt } from '../venues/cities.js';
 import { locateStops } from './locateStops.js';
@@ -34,15 +35,13 @@ export async function previewItinerary(
   const stopsByDay = await locateStops(
     db,
     userId,
-    days.map(({ stops, city, theme }) => {
-      const statedAreas = [city, destination].filter(Boolean);
-      const freeTexts = [theme, title, introduction.join(' ')];
-      const areaTexts = statedAreas.length > 0 ? statedAreas : freeTexts;
-      return {
-        stops,
-        areaTexts: areaTexts.map(areaText => areaText?.slice(0, MAX_AREA_TEXT_LENGTH)),
-      };
-    }),
+    days.map(({ stops, city, theme }) => ({
+      stops,
+      areaNames: [city, destination],
+      areaHints: [theme, title, introduction.join(' ')].map(hint =>
+        hint?.slice(0, MAX_AREA_TEXT_LENGTH),
+      ),
+    })),
   );
   const draft = {
     destination: destination || (await findFirstCity(db, stopsByDay.flat())),
@@ -66,6 +65,9 @@ export function importTrip(
     stops,
   }));
   const endDate = shiftDate(fields.startDate, Math.max(...draft.days.map(day => day.dayOffset)));
+  if (!calendarDateSchema.safeParse(endDate).success) {
+    throw new ApiError('validation_failed', `endDate=${endDate} is outside the supported years`);
+  }
   return db.transaction(tx =>
     saveTripPlan(tx, userId, { ...draft, ...fields, days, endDate, importedFrom: 'assistant' }),
   );

@@ -31,7 +31,7 @@ export async function saveItinerary(
   const stopsByDay = await locateStops(
     db,
     userId,
-    itinerary.days.map(({ stops, city }) => ({ stops, areaTexts: [city, destination] })),
+    itinerary.days.map(({ stops, city }) => ({ stops, areaNames: [city, destination] })),
   );
   const dates = itinerary.days.map(day => day.date).toSorted();
   const plan = tripPlanSchema.parse({

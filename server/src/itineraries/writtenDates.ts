@@ -1,7 +1,7 @@
 import * as chrono from 'chrono-node';
 import { calendarDateSchema } from '../trips/schemas.js';
 
-export interface DateParts {
+interface DateParts {
   year?: number;
   month: number;
   day: number;
@@ -71,7 +71,7 @@ export function findDate(text: string): DateMatch | undefined {
 }
 
 /** Returns `YYYY-MM-DD`, or undefined if the year is missing or the date does not exist. */
-export function formatDateParts({ year, month, day }: DateParts): string | undefined {
+function formatDateParts({ year, month, day }: DateParts): string | undefined {
   const text = [year, month, day].map(value => String(value).padStart(2, '0')).join('-');
   return calendarDateSchema.safeParse(text).data;
 }

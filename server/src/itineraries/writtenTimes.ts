@@ -14,7 +14,8 @@ const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_HALF_DAY = 12 * MINUTES_PER_HOUR;
 
 const CLOCK = String.raw`(\d{1,2})(?:([:.h])([0-5]\d)(?::\d\d)?)?`;
-const SUFFIX = String.raw`(?: ?([ap])\.? ?m\b\.?| ?(h(?:rs?|s)?)\b)?`;
+const SUFFIX = String.raw`(?: ?([ap]\.? ?m\b\.?|de la (?:mañana|tarde|noche))| ?(h(?:rs?|s)?)\b)?`;
+const AFTER_NOON_MERIDIEM = /^p|tarde|noche/i;
 const PREPOSITION = String.raw`((?:at|around|a las?|sobre las?|de) |~ ?)?`;
 const TIME_OR_RANGE = new RegExp(
   String.raw`(?<![\p{L}\p{N}\p{Sc}.,/])${PREPOSITION}${CLOCK}${SUFFIX}` +
@@ -23,8 +24,8 @@ const TIME_OR_RANGE = new RegExp(
   'giu',
 );
 
-function applyMeridiem(minuteOfDay: number, meridiem: string): number {
-  const offset = meridiem.toLowerCase() === 'p' ? MINUTES_PER_HALF_DAY : 0;
+function applyMeridiem(minuteOfDay: number, isAfterNoon: boolean): number {
+  const offset = isAfterNoon ? MINUTES_PER_HALF_DAY : 0;
   return (minuteOfDay % MINUTES_PER_HALF_DAY) + offset;
 }
 
@@ -36,14 +37,17 @@ function readTime(match: RegExpExecArray): WrittenTime | undefined {
   if (hour > 23) return undefined;
 
   if (meridiem && hour <= 12) {
-    return { minuteOfDay: applyMeridiem(minuteOfDay, meridiem), isAmbiguous: false };
+    return {
+      minuteOfDay: applyMeridiem(minuteOfDay, AFTER_NOON_MERIDIEM.test(meridiem)),
+      isAmbiguous: false,
+    };
   }
   if (endMeridiem && hour <= 12) {
     // "1–2:30 pm" starts at 13:00, and "11–1 pm" at 11:00.
     const endMinute = Number(endHourText) * MINUTES_PER_HOUR + Number(endMinuteText ?? 0);
     const crossesHalfDay = minuteOfDay % MINUTES_PER_HALF_DAY > endMinute % MINUTES_PER_HALF_DAY;
-    const isAfterNoon = (endMeridiem.toLowerCase() === 'p') !== crossesHalfDay;
-    return { minuteOfDay: applyMeridiem(minuteOfDay, isAfterNoon ? 'p' : 'a'), isAmbiguous: false };
+    const isAfterNoon = AFTER_NOON_MERIDIEM.test(endMeridiem) !== crossesHalfDay;
+    return { minuteOfDay: applyMeridiem(minuteOfDay, isAfterNoon), isAmbiguous: false };
   }
   // Inside a sentence, "9.50" is a price and "2h" is a duration.
   const isTimePosition =

@@ -113,10 +113,87 @@ const ANSWERS = [
       ['Mercado 20 de Noviembre', 'Criollo'],
     ],
   },
+  {
+    name: 'emoji-chat',
+    startDate: '2027-11-18',
+    days: [
+      ['08:00 Panadería Rosetta', '13:30 Contramar', '21:00 El Vilsito'],
+      [
+        'Museo Frida Kahlo',
+        'Mercado de Coyoacán',
+        '19:30 Pujol',
+        'Handshake Speakeasy',
+        'Licorería Limantour',
+      ],
+    ],
+  },
+  {
+    name: 'overview-then-details',
+    startDate: null,
+    days: [
+      ['08:00 Nishiki Market', '% Arabica', 'Gion Karyo'],
+      ['Fushimi Inari', 'Omen', 'Yamamoto Menzou'],
+      ['551 Horai', 'Mizuno'],
+    ],
+  },
+  {
+    name: 'day-columns',
+    startDate: '2027-05-08',
+    days: [
+      ['Granja M. Viader', 'La Cova Fumada', 'Bar Cañete'],
+      ['Federal Café', 'Can Solé'],
+    ],
+  },
+  {
+    name: 'labelled-fields',
+    startDate: '2027-03-05',
+    days: [['08:00 Franklin Barbecue', '18:00 Suerte'], ['11:00 la Barbecue']],
+  },
+  {
+    name: 'spanish-prose',
+    startDate: null,
+    days: [
+      ['Bar El Comercio', 'Real Alcázar', '14:30 Bodeguita Romero', 'Eslava', 'La Terraza'],
+      ['Mercado de Triana', 'Las Golondrinas', '21:00 Cañabota'],
+      ['Virgin Coffee'],
+    ],
+  },
+  {
+    name: 'nested-list',
+    startDate: '2027-07-05',
+    days: [
+      ['14:20 BKK', 'Sky Bar', 'Jay Fai'],
+      ['07:00 On Lok Yun', 'Wat Pho', 'Wat Arun', 'Thipsamai'],
+    ],
+  },
+  {
+    name: 'options',
+    startDate: '2027-03-06',
+    days: [
+      [
+        'Ya Kun Kaya Toast',
+        'Tong Ah Eating House',
+        'Maxwell Food Centre',
+        'Tian Tian Hainanese Chicken Rice',
+        '15:00 Hotel check-in',
+        'Jumbo Seafood',
+      ],
+      ['328 Katong Laksa', '7-Eleven run for snacks', 'Gardens by the Bay', '24/7 Mustafa Centre'],
+    ],
+  },
+  {
+    name: 'tables-per-day',
+    startDate: '2027-07-12',
+    days: [
+      ['08:30 El Pan de la Chola', '13:00 La Mar', '16:00 Descanso en el hotel'],
+      ['Museo Larco', '20:00 Maido'],
+    ],
+  },
 ];
 
 const CLIPBOARD_CHANGES = {
   'Windows line endings': text => text.replaceAll('\n', '\r\n'),
+  'terminal color codes': text => text.replace(/.+/g, '\u001B[32m$&\u001B[0m'),
   'a byte order mark': text => `\uFEFF${text}`,
   'non-breaking spaces': text => text.replaceAll(' ', '\u00A0'),
   'decomposed accents': text => text.normalize('NFD'),

@@ -34,7 +34,7 @@ const english = {
   },
 };
 
-export type ConsentText = typeof english;
+type ConsentText = typeof english;
 export type ConsentError = keyof ConsentText['errors'];
 
 const spanish: ConsentText = {

@@ -40,7 +40,7 @@ const venueSearchSchema = z.strictObject({
   area: createTextSchema(100).optional().describe('A city or neighborhood.'),
 });
 
-function getListPlaceIds(lists: List[], listName: string): Set<string> {
+function getListPlaceIds(lists: Pick<List, 'name' | 'placeIds'>[], listName: string): Set<string> {
   const namedLists = lists.filter(list => normalizeName(list.name) === normalizeName(listName));
   if (namedLists.length === 0) {
     const listNames = JSON.stringify(lists.map(list => list.name));

@@ -2,8 +2,8 @@ import { jsonrepair } from 'jsonrepair';
 import { createUnreadableError } from '../errors.js';
 
 const MAX_NESTING_DEPTH = 20;
-const OBJECT_START = /(?:\[\s{0,80})?\{\s*(?:\/\/.*\s*)?["'“]?[\w $]{1,40}["'”]?\s*:/g;
-const STRING_OR_BRACKET = /"(?:\\.|[^"\\\n])*"|[{}[\]]/g;
+const OBJECT_START = /(?:\[\s{0,80})?\{\s*(?:\/\/.{0,200}\n\s*)?["'“]?[\w $]{1,40}["'”]?\s*:/g;
+const STRING_OR_BRACKET = /"(?:\\.|[^"\\\n])*"?|[{}[\]]/g;
 const DAY_OR_STOP_KEY = /\b(?:days|stops|activities|itinerary)["'”]?\s*:/i;
 
 /** Returns the index after the bracket that closes the one at `startIndex`. */

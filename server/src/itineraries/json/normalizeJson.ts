@@ -31,6 +31,8 @@ const KEY_BY_PARENT_AND_SPELLING: Record<string, string> = {
 const NUMBER_KEYS = ['lat', 'lon', 'day'];
 const MOMENT_KEYS = ['depart', 'arrive', 'checkIn', 'checkOut'];
 const PLACEHOLDER = /^(?:|null|n\/a|tbd|unknown)$/i;
+/** Also inside a text such as "Portland (PDX)". */
+const AIRPORT_CODE = /\b[A-Z]{3}\b/;
 const DECIMAL_NUMBER = /^-?\d+(?:\.\d+)?$/;
 
 export function isRecord(value: unknown): value is Record<PropertyKey, unknown> {
@@ -63,6 +65,7 @@ function normalizeString(text: string, key: string, parentKey: string): unknown 
   if (MOMENT_KEYS.includes(key))
     return { date: normalizeBookingDate(text), time: normalizeTime(text) };
   if (key === 'date' && MOMENT_KEYS.includes(parentKey)) return normalizeBookingDate(text);
+  if (key === 'airportCode') return AIRPORT_CODE.exec(text.normalize('NFKC'))?.[0] ?? text;
   if (key === 'stops') return { name: text };
   return text;
 }

@@ -11,13 +11,15 @@ import { getLeadingPhrase } from './stopNames.js';
 
 const FLIGHT_NUMBER = /\b(?![AP]M)(?:[A-Z]{2}|[A-Z]\d) ?\d{1,4}\b(?![:.]\d)/;
 const AIRPORT_CODE = /\b[A-Z]{3}\b/g;
+/** In "Land at BKK from NRT" the first airport is not the origin. */
+const ORIGIN_AFTER_DESTINATION = /\b[A-Z]{3}\b.* (?:from|desde) /;
 const HOTEL_LINE = /^(?:hotel|stay|staying at|accommodation|alojamiento) ?: (.+)/i;
 
-/** Returns the first two times in `text`, in order. */
-function findTimePair(text: string): (string | undefined)[] {
-  const first = findTime(text);
-  const second = first && findTime(text.slice(first.index + first.text.length));
-  return [first, second].map(match => match && formatMinuteOfDay(match.time.minuteOfDay));
+function listTimes(text: string): string[] {
+  const match = findTime(text);
+  if (!match) return [];
+  const remainingText = text.slice(match.index + match.text.length);
+  return [formatMinuteOfDay(match.time.minuteOfDay), ...listTimes(remainingText)];
 }
 
 /** Returns the first two dates in `text`. One that lacks a year or has two readings is unknown. */
@@ -31,14 +33,16 @@ function findDatePair(text: string): (string | undefined)[] {
 export function readFlight({ text }: Line): FlightFields | undefined {
   const flightNo = FLIGHT_NUMBER.exec(text)?.[0];
   const airportCodes = text.match(AIRPORT_CODE)?.filter(findAirport) ?? [];
-  if (!flightNo || airportCodes.length !== 2) return undefined;
+  if (!flightNo || airportCodes.length !== 2 || ORIGIN_AFTER_DESTINATION.test(text))
+    return undefined;
 
-  const [firstTime, arriveTime] = findTimePair(text);
+  // One time could be either end of the flight, and a third could be the check-in.
+  const times = listTimes(text);
+  const [departTime, arriveTime] = times.length === 2 ? times : [];
   const [departDate, arriveDate] = findDatePair(text);
   const flight = itineraryFlightSchema.safeParse({
     flightNo,
-    // A single time could be either end of the flight.
-    depart: { airportCode: airportCodes[0], date: departDate, time: arriveTime && firstTime },
+    depart: { airportCode: airportCodes[0], date: departDate, time: departTime },
     arrive: { airportCode: airportCodes[1], date: arriveDate, time: arriveTime },
     note: text,
   }).data;

@@ -8,6 +8,7 @@ import {
   findWordIndex,
   matchWords,
   ORDINAL_NUMBERS,
+  RELATIVE_DAY_WORDS,
   STOP_LABELS,
   WEEKDAY_ABBREVIATIONS,
   WEEKDAY_NAMES,
@@ -20,14 +21,14 @@ export interface DayHeading extends DayMarker {
 
 /** A marker is near the start of its line; a later date belongs to a stop's description. */
 const MAX_MARKER_LENGTH = 70;
-/** Stands for a marker that has been read. The parser's input has no control characters. */
+/** Stands for a marker that has been read. The parser's input has no NUL. */
 const MARKER = '\0';
 
 const DAY_NUMBER = new RegExp(
   matchWords(
     String.raw`(?:days|d[ií]as) (\d{1,2}) ?(?:[-–—&]|to|and|y|al?) ?\d{1,2}|` +
       String.raw`(?:day|d[ií]a|jornada) ?#?(\d{1,3}(?! de )|${CARDINAL_NUMBERS.join('|')})|` +
-      `(${ORDINAL_NUMBERS.join('|')}) (?:day|d[ií]a)`,
+      `(?:(${ORDINAL_NUMBERS.join('|')})|${RELATIVE_DAY_WORDS}) (?:day|d[ií]a)`,
   ),
   'iu',
 );
@@ -45,11 +46,13 @@ const LEADING_MARKER = new RegExp(
   'iu',
 );
 const MARKER_AS_SUBJECT = new RegExp(`^${MARKER} (?!${STOP_LABELS})\\p{Ll}`, 'u');
+const MARKER_BEFORE_WORD = new RegExp(`^${MARKER} \\p{L}`, 'u');
 const MARKER_RUN = new RegExp(`[(]?${MARKER}(?:[^\\p{L}\\p{N}]*${MARKER})*[)]?`, 'gu');
 
-function readDayNumber([, rangeStart, cardinal, ordinal = '']: RegExpExecArray): number {
+function readDayNumber([, rangeStart, cardinal, ordinal]: RegExpExecArray): number | undefined {
+  if (ordinal) return findWordIndex(ORDINAL_NUMBERS, ordinal) + 1;
   const numberText = rangeStart ?? cardinal;
-  if (numberText === undefined) return findWordIndex(ORDINAL_NUMBERS, ordinal) + 1;
+  if (numberText === undefined) return undefined;
   return /\d/.test(numberText)
     ? Number(numberText)
     : findWordIndex(CARDINAL_NUMBERS, numberText) + 1;
@@ -84,10 +87,11 @@ export function readDayHeading(line: Line): DayHeading | undefined {
   const isNumberedOrDated = marker.dayNumber !== undefined || marker.date !== undefined;
   const isDayTitle = line.kind !== 'listItem' && isTitleLine(line) && isNumberedOrDated;
   if (!LEADING_MARKER.test(maskedText) && !isDayTitle) return undefined;
-  // "Day 2 is the busiest, so book ahead." is a tip.
-  if (line.kind === 'listItem' && MARKER_AS_SUBJECT.test(maskedText) && isSentence(line.text)) {
-    return undefined;
-  }
+  // "Day 2 is the busiest, so book ahead." is a tip, and "24/7 Mustafa Centre" is a stop.
+  const isTip = MARKER_AS_SUBJECT.test(maskedText) && isSentence(line.text);
+  const isStop =
+    MARKER_BEFORE_WORD.test(maskedText) && (marker.dayNumber ?? marker.weekday) === undefined;
+  if (line.kind === 'listItem' && (isTip || isStop)) return undefined;
 
   const unmarkedText = maskedText.replace(LEADING_MARKER, MARKER).replace(MARKER_RUN, '');
   return { ...marker, remainder: trimSeparators(unmarkedText + line.text.slice(markerLength)) };

@@ -1,22 +1,16 @@
 import { TRIP_LIMITS } from '../../trips/limits.js';
 import type { ItineraryStop } from '../format.js';
 import { formatMinuteOfDay, resolveMinuteOfDay } from '../writtenTimes.js';
+import { readFieldLine } from './fieldLines.js';
 import { isTitleLine, type Line } from './lines.js';
-import { readNamedStops, readUnnamedStop, type LineStop } from './lineStops.js';
+import { readNamedStops, readPhraseAsStop, type LineStop } from './lineStops.js';
 import { isSentence, joinNotes, truncateText } from './punctuation.js';
 import { hasTimeOrLabel, splitPrefix, type PrefixedText } from './stopPrefix.js';
-import {
-  ADDRESS_LABELS,
-  AFTER_NOON_LABELS,
-  CLOSING_PHRASES,
-  DETAIL_LABELS,
-  matchWords,
-} from './vocabulary.js';
+import { AFTER_NOON_LABELS, CLOSING_PHRASES, DETAIL_LABELS, matchWords } from './vocabulary.js';
 
 /** 11:00, so that lunch at "11:30" stays in the morning and lunch at "1:00" does not. */
 const EARLIEST_LUNCH_MINUTE = 11 * 60;
 const DETAIL_LINE = new RegExp(`^(?:${DETAIL_LABELS}) ?:`, 'iu');
-const ADDRESS_LINE = new RegExp(`^(?:${ADDRESS_LABELS}) ?: (.+)`, 'iu');
 const CLOSING_LINE = new RegExp(`^¡?(?:${CLOSING_PHRASES})|\\?$`, 'iu');
 const AFTER_NOON_LABEL = new RegExp(matchWords(AFTER_NOON_LABELS), 'iu');
 
@@ -33,11 +27,13 @@ function isNestedUnder(line: Line, parent: Line): boolean {
 /** Whether `line` describes the stop on the line `parent` and is not a stop itself. */
 function isDescriptionOf(line: Line, parent: Line): boolean {
   if (DETAIL_LINE.test(line.text)) return true;
-  if (hasTimeOrLabel(line.text) || !isNestedUnder(line, parent)) return false;
+  if (hasTimeOrLabel(line.text) || readFieldLine(line).name || !isNestedUnder(line, parent))
+    return false;
 
   const names = readNamedStops(line).map(stop => stop.name);
   if (line.kind === 'listItem') return names.length === 0;
-  return !names.some(name => line.highlights.includes(name));
+  const isParentTimed = splitPrefix(parent.text).time !== undefined;
+  return isParentTimed || !names.some(name => line.highlights.includes(name));
 }
 
 /** Whether a line that holds only `prefix` belongs to `nextLine`, unlike "13:00 Lunch" in a list. */
@@ -47,15 +43,33 @@ function introducesLine(line: Line, prefix: PrefixedText, nextLine: Line | undef
   return line.kind !== 'listItem' && !(prefix.time && splitPrefix(nextLine.text).time);
 }
 
+/** A stop nested under a timed or labelled one does not become the parent of its siblings. */
+function selectParentLine(line: Line, parent: Line | undefined): Line {
+  return parent &&
+    hasTimeOrLabel(parent.text) &&
+    line.kind === 'listItem' &&
+    !hasTimeOrLabel(line.text) &&
+    isNestedUnder(line, parent)
+    ? parent
+    : line;
+}
+
+function startsNewBlock(line: Line, parent: Line): boolean {
+  return line.followsBlankLine && line.kind === parent.kind;
+}
+
 /** Returns no stop for a sentence of commentary. */
 function readLineStops(line: Line, prefixed: PrefixedText): LineStop[] {
+  const { name } = readFieldLine(line);
+  if (name) return [readPhraseAsStop({ body: name })];
+
   const isProse = line.kind === 'paragraph' && !prefixed.time && !prefixed.label;
   if (DETAIL_LINE.test(line.text) || (isProse && CLOSING_LINE.test(line.text))) return [];
 
   const namedStops = readNamedStops(line);
   if (namedStops.length > 0) return namedStops;
   const isCommentary = isProse && (isSentence(line.text) || line.text.endsWith(':'));
-  return isCommentary ? [] : [readUnnamedStop(prefixed)];
+  return isCommentary ? [] : [readPhraseAsStop(prefixed)];
 }
 
 /** Resolves each time without a.m. or p.m. from the stop's label and the previous time. */
@@ -84,7 +98,7 @@ export function readDayStops(lines: Line[]): { stops: ItineraryStop[]; skippedLi
 
   for (const [index, line] of lines.entries()) {
     const prefixed = splitPrefix(line.text);
-    const address = ADDRESS_LINE.exec(line.text)?.[1];
+    const { time, address } = readFieldLine(line);
 
     if (!prefixed.body && prefixed.label && !introducesLine(line, prefixed, lines[index + 1])) {
       previous = { line, stop: { name: prefixed.label, time: prefixed.time, note: '' } };
@@ -92,6 +106,10 @@ export function readDayStops(lines: Line[]): { stops: ItineraryStop[]; skippedLi
     } else if (!prefixed.body) {
       pendingPrefix = prefixed;
       previous = undefined;
+    } else if (time && previous && !previous.stop.time && !startsNewBlock(line, previous.line)) {
+      previous.stop.time = time;
+    } else if (time) {
+      pendingPrefix = { time, body: '' };
     } else if (previous && address) {
       previous.stop.address = address;
     } else if (previous && !CLOSING_LINE.test(line.text) && isDescriptionOf(line, previous.line)) {
@@ -105,7 +123,10 @@ export function readDayStops(lines: Line[]): { stops: ItineraryStop[]; skippedLi
       firstStop.time ??= pendingPrefix?.time;
       firstStop.label ??= pendingPrefix?.label;
       stops.push(firstStop, ...otherStops);
-      previous = { line, stop: otherStops.at(-1) ?? firstStop };
+      previous = {
+        line: selectParentLine(line, previous?.line),
+        stop: otherStops.at(-1) ?? firstStop,
+      };
       pendingPrefix = undefined;
     }
   }

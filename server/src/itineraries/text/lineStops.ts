@@ -20,6 +20,8 @@ const SEQUENCE_SEPARATOR = new RegExp(
   `; | ?→ ?|,? (?:and |y )?${matchWords(SEQUENCE_WORDS)},? `,
   'iu',
 );
+/** The conjunction in "lunch at Luigi's and dinner at Kumo Ramen". */
+const CLAUSE_CONJUNCTION = /,? (?:and|y) (?=(?:\p{Ll}+ ){1,4}(?:at|en) \p{Lu})/u;
 const OPENING_HOURS_WORD = new RegExp(
   matchWords('opens?|closes?|until|till|before|after|by|hours|abre|cierra|hasta|antes|despu[eé]s'),
   'iu',
@@ -45,13 +47,18 @@ function createStop(name: string, { time, label, body }: PrefixedText): LineStop
   };
 }
 
+function splitClauses(text: string): string[] {
+  return text
+    .split(SENTENCE_END)
+    .flatMap(sentence => sentence.split(SEQUENCE_SEPARATOR))
+    .flatMap(step => step.split(CLAUSE_CONJUNCTION));
+}
+
 /** Reads the stops that `line` names. A clause without a name becomes part of a note. */
 export function readNamedStops(line: InlineText): LineStop[] {
   const stops: LineStop[] = [];
   const leadingClauses: PrefixedText[] = [];
-  for (const clause of line.text
-    .split(SENTENCE_END)
-    .flatMap(text => text.split(SEQUENCE_SEPARATOR))) {
+  for (const clause of splitClauses(line.text)) {
     const prefixed = splitPrefix(clause);
     const [name, ...otherNames] = findStopNames(prefixed.body, line.highlights);
     const lastStop = stops.at(-1);
@@ -78,7 +85,7 @@ export function readNamedStops(line: InlineText): LineStop[] {
   return stops;
 }
 
-/** Reads a line that names no place, such as "10:00 Free time", as one stop. */
-export function readUnnamedStop(prefixed: PrefixedText): LineStop {
+/** Reads text such as "10:00 Free time" as one stop, whose name is its first phrase. */
+export function readPhraseAsStop(prefixed: PrefixedText): LineStop {
   return createStop(getLeadingPhrase(prefixed.body), prefixed);
 }

@@ -25,10 +25,11 @@ const FENCE_MARKER = /^(?:```|~~~)[a-z]*/;
 const LIST_MARKER =
   /^(?:(?:[-*+–—]|\d{1,2}[.)])\s+(?:\[[ x]\]\s)?|[•●▪‣·◦○☐]\s*|\d\uFE0F?\u20E3)/iu;
 const NESTED_LIST_MARKER = /^[◦○]/;
-const EMOJI = /\p{Extended_Pictographic}|\p{Regional_Indicator}|\p{Emoji_Modifier}|\uFE0F/gu;
+const EMOJI = /\p{Extended_Pictographic}|\p{Regional_Indicator}|\p{Emoji_Modifier}|\uFE0F|\u200D/gu;
 const ARROW = /➡|➔|⇒|-?->/gu;
 const CITATION = /\[\d+\]/g;
 const HTML_LINE_BREAK = /<br ?\/?>/gi;
+const HTML_FORMATTING_TAG = /<\/?(?:b|i|u|p|em|strong|span|sup|li|ul)>/gi;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 const OUTER_PIPES = /^\||\|$/g;
 const CELL_SEPARATOR = /(?<!\\)\|/;
@@ -42,6 +43,7 @@ function cleanText(text: string): string {
   return text
     .replace(ARROW, '→')
     .replace(HTML_LINE_BREAK, '; ')
+    .replace(HTML_FORMATTING_TAG, '')
     .replace(EMOJI, ' ')
     .replace(CITATION, '')
     .replaceAll('**', '')
@@ -73,9 +75,12 @@ function normalizeSourceLine(sourceLine: string): string {
   return sourceLine.trim().replace(FENCE_MARKER, '').replace(LIST_MARKER, '- ');
 }
 
-/** A table that is copied from a rendered page arrives as tab-separated lines. */
-function appendTabSeparatedRow(blocks: (Line | Table)[], sourceLine: string): void {
-  const row = sourceLine.split('\t').map(readInlineText);
+function readPipeRow(sourceLine: string): InlineText[] {
+  return sourceLine.trim().replace(OUTER_PIPES, '').split(CELL_SEPARATOR).map(readInlineText);
+}
+
+/** For a table that is not valid Markdown: copied from a rendered page, or without its header. */
+function appendRow(blocks: (Line | Table)[], row: InlineText[]): void {
   const lastBlock = blocks.at(-1);
   if (lastBlock?.kind === 'table') lastBlock.rows.push(row);
   else blocks.push({ kind: 'table', rows: [row] });
@@ -99,12 +104,15 @@ function appendLines(
 
     if (parent.type === 'heading_open') {
       blocks.push({ ...line, kind: 'heading', depth: parent.markup.length });
-    } else if (LIST_MARKER.test(sourceLine.trim())) {
-      blocks.push({ ...line, kind: 'listItem' });
+    } else if (content.startsWith('|')) {
+      appendRow(blocks, readPipeRow(sourceLine));
     } else if (content.includes('\t')) {
-      appendTabSeparatedRow(blocks, sourceLine);
+      appendRow(blocks, sourceLine.split('\t').map(readInlineText));
     } else {
-      blocks.push({ ...line, kind: 'paragraph' });
+      blocks.push({
+        ...line,
+        kind: LIST_MARKER.test(sourceLine.trim()) ? 'listItem' : 'paragraph',
+      });
     }
   }
 }
@@ -122,10 +130,7 @@ export function readBlocks(text: string): (Line | Table)[] {
       blocks.push({ kind: 'table', rows: tableRows });
     } else if (token.type === 'tr_open') {
       // markdown-it drops the cells that a row has beyond its header's.
-      const sourceLine = sourceLines[token.map?.[0] ?? 0] ?? '';
-      tableRows.push(
-        sourceLine.trim().replace(OUTER_PIPES, '').split(CELL_SEPARATOR).map(readInlineText),
-      );
+      tableRows.push(readPipeRow(sourceLines[token.map?.[0] ?? 0] ?? ''));
     } else if (parent?.type === 'paragraph_open' || parent?.type === 'heading_open') {
       appendLines(blocks, token, parent, sourceLines);
     }

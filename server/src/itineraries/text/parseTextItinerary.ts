@@ -1,5 +1,7 @@
+import { difference, takeWhile } from 'es-toolkit';
 import { TRIP_LIMITS } from '../../trips/limits.js';
-import { createUnreadableError } from '../errors.js';
+import { requireAtMost } from '../errors.js';
+import type { ItineraryStop } from '../format.js';
 import type { ParsedDay, ParsedItinerary } from '../parsedItinerary.js';
 import { readFlight, readHotel } from './bookings.js';
 import { readDayStops } from './dayStops.js';
@@ -7,40 +9,53 @@ import { isTitleLine, readBlocks, type Line } from './lines.js';
 import { isSentence, trimSeparators, truncateText } from './punctuation.js';
 import { findDaySections, isAppendixTitle, isSameDay, type DaySection } from './sections.js';
 import { hasTimeOrLabel } from './stopPrefix.js';
-import { convertTableToLines } from './tables.js';
+import { convertCsvTables, convertTableToLines } from './tables.js';
 
-// Both bound the time that the regular expressions and the date parser take.
+// These bound the time that the regular expressions and the date parser take.
 const MAX_LINE_COUNT = 1000;
 const MAX_LINE_LENGTH = 2000;
-const NAME_LIST_SEPARATOR = /(?:,(?: and| y)?| [·•|/]) (?=[\p{Lu}\p{Lo}\d])(?![^(]*\))/gu;
+const MAX_CELL_COUNT = 2000;
+
+/** The punctuation between capitalized names in "Day 1: Roscioli, Pantheon". */
+const INLINE_STOP_SEPARATOR =
+  /(?<=[\p{Lu}\p{Lo})]\S{0,30})(?:,(?: and| y)?| [·•|/]) (?=[\p{Lu}\p{Lo}\d])(?![^(]*\))/gu;
 
 function readLines(text: string): Line[] {
-  const lines = readBlocks(text).flatMap(block =>
-    block.kind === 'table' ? convertTableToLines(block) : block,
-  );
-  if (lines.length > MAX_LINE_COUNT || lines.some(line => line.text.length > MAX_LINE_LENGTH)) {
-    throw createUnreadableError(
-      'too_long',
-      `Expected at most ${MAX_LINE_COUNT} lines of ${MAX_LINE_LENGTH} characters`,
-    );
-  }
-  return lines;
+  const sourceLines = text.match(/.+/g) ?? [];
+  requireAtMost('lineCount', sourceLines.length, MAX_LINE_COUNT);
+  requireAtMost('lineLength', Math.max(...sourceLines.map(line => line.length)), MAX_LINE_LENGTH);
+
+  const blocks = readBlocks(convertCsvTables(text));
+  const cells = blocks.flatMap(block => (block.kind === 'table' ? block.rows.flat() : []));
+  requireAtMost('cellCount', cells.length, MAX_CELL_COUNT);
+  return blocks.flatMap(block => (block.kind === 'table' ? convertTableToLines(block) : block));
 }
 
-/** Returns a section's lines, preceded by the rest of its heading if that holds stops. */
-function listStopLines({ heading: { remainder }, headingLine, lines }: DaySection): Line[] {
+/** Reads a day's stops, also from the rest of its heading unless that is only the day's theme. */
+function readSection({ heading, headingLine, dateLine, lines }: DaySection): {
+  stops: ItineraryStop[];
+  usedLines: Line[];
+} {
+  const { remainder } = heading;
+  const headingLines = dateLine ? [headingLine, dateLine] : [headingLine];
+  const isProse = isSentence(remainder) && !isTitleLine(headingLine);
+  const isTheme = !hasTimeOrLabel(remainder) && !isProse && readDayStops(lines).stops.length > 0;
   const remainderLine: Line = {
     ...headingLine,
     kind: 'listItem',
     depth: Infinity,
-    text: remainder,
+    text: remainder.replace(INLINE_STOP_SEPARATOR, '; '),
   };
-  if (!remainder) return lines;
-  if (hasTimeOrLabel(remainder) || (isSentence(remainder) && !isTitleLine(headingLine))) {
-    return [remainderLine, ...lines];
-  }
-  if (readDayStops(lines).stops.length > 0) return lines;
-  return [{ ...remainderLine, text: remainder.replace(NAME_LIST_SEPARATOR, '; ') }, ...lines];
+
+  const { stops, skippedLines } = readDayStops(
+    remainder && !isTheme ? [remainderLine, ...lines] : lines,
+  );
+  // A trip has no field for a theme, so its heading is listed as skipped.
+  const isHeadingSkipped = remainder && (isTheme || skippedLines.includes(remainderLine));
+  return {
+    stops,
+    usedLines: [...(isHeadingSkipped ? [] : headingLines), ...difference(lines, skippedLines)],
+  };
 }
 
 function findTitleLine(introduction: Line[]): Line | undefined {
@@ -59,33 +74,24 @@ function findTitleLine(introduction: Line[]): Line | undefined {
 /** Reads a Markdown or plain-text itinerary, in English or Spanish. */
 export function parseTextItinerary(text: string): ParsedItinerary {
   const lines = readLines(text);
+  const sections = findDaySections(lines);
   const days: ParsedDay[] = [];
-  const usedLines = new Set<Line>();
-  for (const section of findDaySections(lines)) {
+  const dayLines: Line[] = [];
+  for (const section of sections) {
     const { remainder, ...marker } = section.heading;
-    const stopLines = listStopLines(section);
-    const { stops, skippedLines } = readDayStops(stopLines);
+    const { stops, usedLines } = readSection(section);
     const lastDay = days.at(-1);
     if (lastDay && isSameDay(lastDay, marker)) lastDay.stops.push(...stops);
     else days.push({ ...marker, theme: remainder, stops });
-
-    // A trip has no field for a day's theme, so a heading that has one counts as skipped.
-    const isRemainderRead = stopLines.some(
-      line => !section.lines.includes(line) && !skippedLines.includes(line),
-    );
-    const headingLines =
-      !remainder || isRemainderRead ? [section.headingLine, section.dateLine] : [];
-    for (const line of [...headingLines, ...section.lines]) {
-      if (line && !skippedLines.includes(line)) usedLines.add(line);
-    }
+    dayLines.push(...usedLines);
   }
 
-  const introduction = lines.slice(
-    0,
-    lines.findIndex(line => usedLines.has(line)),
+  const introduction = takeWhile(
+    lines,
+    line => line !== sections[0]?.headingLine && line !== sections[0]?.lines[0],
   );
   const titleLine = findTitleLine(introduction);
-  const otherLines = lines.filter(line => !usedLines.has(line) && line !== titleLine);
+  const otherLines = difference(lines, dayLines).filter(line => line !== titleLine);
   return {
     title: titleLine && truncateText(trimSeparators(titleLine.text), TRIP_LIMITS.titleLength),
     introduction: introduction.map(line => line.text),

@@ -47,13 +47,10 @@ export function isSameDay(first: DayMarker, second: DayMarker): boolean {
 
 /** Whether `heading` is the date on the line below "Day 1". */
 function completesHeading(heading: DayHeading, section: DaySection): boolean {
-  const { dayNumber, date } = section.heading;
-  return (
-    section.lines.length === 0 &&
-    dayNumber !== undefined &&
-    !date &&
-    heading.dayNumber === undefined
-  );
+  const lacksDate = section.heading.dayNumber !== undefined && !section.heading.date;
+  const isOnlyDate =
+    heading.dayNumber === undefined && (heading.date ?? heading.weekday) !== undefined;
+  return section.lines.length === 0 && lacksDate && isOnlyDate;
 }
 
 function openSection(days: DaySection[], heading: DayHeading, headingLine: Line): void {
@@ -71,19 +68,23 @@ function openSection(days: DaySection[], heading: DayHeading, headingLine: Line)
   }
 }
 
+/** Whether a line of an appendix only mentions a day, as "Day 1: $80" does under "Budget". */
+function isDayReference(line: Line, heading: DayHeading, sections: DaySection[]): boolean {
+  if (isTitleLine(line)) return false;
+  return (
+    line.kind === 'listItem' ||
+    sections.some(section => section.lines.length > 0 && isSameDay(section.heading, heading))
+  );
+}
+
 function splitIntoSections(lines: Line[]): DaySection[] {
   const sections: DaySection[] = [];
   let isInAppendix = false;
   for (const line of lines) {
     const lastSection = sections.at(-1);
     const heading = readDayHeading(line);
-    // In a "Budget" section, "- Day 1: $80" does not start a day.
-    const canStartDay =
-      !isInAppendix ||
-      isTitleLine(line) ||
-      (line.kind === lastSection?.headingLine.kind && !isTitleLine(lastSection.headingLine));
 
-    if (heading && canStartDay) {
+    if (heading && !(isInAppendix && isDayReference(line, heading, sections))) {
       openSection(sections, heading, line);
       isInAppendix = false;
     } else if (lastSection) {
@@ -121,7 +122,8 @@ function isTripTitle(section: DaySection, index: number, sections: DaySection[])
   const outranksNext =
     kind === 'heading' &&
     (nextSection.headingLine.kind !== kind || nextSection.headingLine.depth > depth);
-  return outranksNext || nextSection.heading.dayNumber === 1;
+  const isOnlyEmptySection = section.lines.length === 0 && nextSection.lines.length > 0;
+  return outranksNext || isOnlyEmptySection || nextSection.heading.dayNumber === 1;
 }
 
 /** Finds the days. An introduction, an overview and sections such as "Tips" belong to none. */

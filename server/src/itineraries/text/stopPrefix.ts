@@ -13,7 +13,7 @@ const STOP_NUMBER = /^(?:\d{1,2}[.)] |(?:stop|parada) \d{1,2}\b)/i;
 const LABEL = `(?:(?:early|late|mid|quick|light|por la|media)[- ])?${matchWords(STOP_LABELS)}`;
 // Punctuation, a time or a preposition must follow: "Breakfast Club" and "Night Market" are names.
 const LEADING_LABEL = new RegExp(
-  String.raw`^(${LABEL}(?:(?: ?[/&] ?| and | y | )${LABEL})?(?: break| stop)?)` +
+  String.raw`^(${LABEL}(?:(?: ?[/&] ?| and | y | )${LABEL})?(?: break| stop| options)?)` +
     String.raw`(?:$|(?= ?[:(|·–—,]| [-\d]| at \d| a las? \d)| (?:at|en|@) )`,
   'iu',
 );

@@ -1,5 +1,8 @@
+import { findKey, mapValues } from 'es-toolkit';
+import Papa from 'papaparse';
 import { readDayHeading } from './dayHeadings.js';
 import type { InlineText, Line, Table } from './lines.js';
+import { findStopNames } from './stopNames.js';
 import { matchWords, STOP_LABELS } from './vocabulary.js';
 
 /** In order of precedence: a "Time of day" column holds times, not days. */
@@ -19,13 +22,15 @@ interface Cell extends InlineText {
   columnTitle: string;
 }
 
-const EMPTY_CELL = /^(?:[-–— ]*|n\/a)$/i;
+const EMPTY_CELL = /^(?:[-–—: ]*|n\/a)$/i;
+/** Consecutive lines, up to a blank line or a code fence. */
+const PARAGRAPH = /^(?:(?!```).+(?:\r?\n|$))+/gm;
 const BARE_DAY_NUMBER = /^\d{1,2}(?=$| ?[(,:·] ?| [-–—] )/;
 
+const COLUMN_PATTERNS = mapValues(COLUMN_WORDS, words => new RegExp(matchWords(words), 'iu'));
+
 function getColumnRole(columnTitle: string): ColumnRole {
-  const roles = Object.keys(COLUMN_WORDS) as (keyof typeof COLUMN_WORDS)[];
-  const role = roles.find(key => new RegExp(matchWords(COLUMN_WORDS[key]), 'iu').test(columnTitle));
-  return role ?? 'note';
+  return findKey(COLUMN_PATTERNS, pattern => pattern.test(columnTitle)) ?? 'note';
 }
 
 function isHeaderRow(row: InlineText[]): boolean {
@@ -44,13 +49,19 @@ function convertPlainRow(row: InlineText[]): Line {
   return createLine('listItem', texts, highlights);
 }
 
+function mentionsPlace({ text }: Cell): boolean {
+  return findStopNames(text, []).some(name => !text.startsWith(name));
+}
+
 function convertRow(cells: Cell[]): Line[] {
   const selectCells = (...roles: ColumnRole[]): Cell[] =>
     roles.flatMap(role => cells.filter(cell => cell.role === role && !EMPTY_CELL.test(cell.text)));
   const dayTexts = selectCells('day').map(cell => cell.text.replace(BARE_DAY_NUMBER, 'Day $&'));
-  const otherCellsLine = convertPlainRow(
-    selectCells('time', 'name', 'location', 'activity', 'note'),
-  );
+  // Beside "Dinner at Maido" the location is a neighborhood; beside "Dinner" it is the place.
+  const placeRoles: ColumnRole[] = selectCells('activity').some(mentionsPlace)
+    ? ['activity', 'location']
+    : ['location', 'activity'];
+  const otherCellsLine = convertPlainRow(selectCells('time', 'name', ...placeRoles, 'note'));
   const labelledLines = selectCells('label').map(cell =>
     createLine('listItem', [cell.columnTitle, cell.text], cell.highlights),
   );
@@ -77,7 +88,9 @@ function convertDayColumns(header: InlineText[], rows: InlineText[][]): Line[] {
 
 /** Rewrites a table as the day headings and list items that it stands for. */
 export function convertTableToLines(table: Table): Line[] {
-  const [header = [], ...rows] = table.rows;
+  const [header = [], ...rows] = table.rows.filter(row =>
+    row.some(cell => !EMPTY_CELL.test(cell.text)),
+  );
   const dayColumnCount = header.filter(cell => readDayHeading(convertPlainRow([cell]))).length;
   if (dayColumnCount > 1 && dayColumnCount >= header.length - 1) {
     return convertDayColumns(header, rows);
@@ -90,4 +103,24 @@ export function convertTableToLines(table: Table): Line[] {
     .map(row => row.map((cell, index) => ({ ...cell, ...(columns[index] ?? untitledColumn) })))
     .flatMap(convertRow)
     .filter(line => line.text);
+}
+
+/** Rewrites each CSV table in `text` as tab-separated lines, which `readBlocks` reads as a table. */
+export function convertCsvTables(text: string): string {
+  return text.replace(PARAGRAPH, paragraph => {
+    if (paragraph.trimStart().startsWith('|')) return paragraph;
+    const { data: rows } = Papa.parse<string[]>(paragraph, {
+      delimitersToGuess: [',', ';', '|'],
+      skipEmptyLines: true,
+    });
+    const [header = []] = rows;
+    const roles = header.map(getColumnRole);
+    const isTable =
+      rows.length > 1 &&
+      rows.every(row => row.length === header.length) &&
+      roles.some(role => role === 'day' || role === 'time') &&
+      roles.some(role => role === 'name' || role === 'activity') &&
+      !/\d/.test(header.join());
+    return isTable ? rows.map(row => `${row.join('\t')}\n`).join('') : paragraph;
+  });
 }

@@ -48,22 +48,27 @@ export const ORDINAL_NUMBERS = [
   'tenth|10th|d[eé]cimo',
 ];
 
+/** Words that start a day without numbering it: "On the last day". */
+export const RELATIVE_DAY_WORDS = 'next|last|final|[uú]ltimo';
+
 export const AFTER_NOON_LABELS =
-  'afternoon|evening|night|lunch|dinner|supper|drinks|cocktails|nightcap|sunset|' +
+  'afternoon|evening|night|lunch|dinner|supper|drinks|cocktails|nightcap|sunset|late|pm|' +
   'tarde|noche|comida|merienda|cena|copas|atardecer';
 
 /** Parts of the day and meals, which precede a stop's name: "Lunch: Kumo Ramen". */
 export const STOP_LABELS =
-  `${AFTER_NOON_LABELS}|morning|midday|noon|breakfast|brunch|coffee|snack|dessert|optional|` +
+  `${AFTER_NOON_LABELS}|morning|midday|noon|breakfast|brunch|coffee|snack|dessert|optional|am|` +
   'mañana|mediod[ií]a|desayuno|almuerzo|aperitivo|postre|opcional';
 
 /** Labels of a line that describes the previous stop: "Order: the spicy miso". */
 export const DETAIL_LABELS =
-  '(?:pro |insider )?tips?|notes?|why(?: go)?|(?:what to |must[- ])?(?:order|try)|cost|price|' +
+  '(?:pro |insider )?tips?|notes?|why(?: go)?|(?:what to |must[- ])?(?:order|try)|cost|price|cuisine|time|when|' +
   'budget|hours|duration|vibe|reservations?|booking|getting there|transport|neighbou?rhood|' +
   'consejos?|notas?|por qu[eé]|qu[eé] pedir|pide|precio|coste|horario|duraci[oó]n|reservas?|' +
   'c[oó]mo llegar|barrio';
 
+export const NAME_LABELS = 'place|restaurant|venue|name|spot|lugar|restaurante|sitio|nombre';
+export const TIME_LABELS = 'time|when|hora';
 export const ADDRESS_LABELS = 'address|location|where|direcci[oó]n|ubicaci[oó]n|d[oó]nde';
 
 /** Words in the title of a section that is not part of any day. */
@@ -76,10 +81,11 @@ export const APPENDIX_WORDS =
 export const APPENDIX_QUALIFIERS =
   'for|and|to|before|on|breakdown|estimate|para|y|de|[uú]tiles|pr[aá]ctic[oa]s|finales|estimado';
 
+export const VISIT_VERBS =
+  'visit|explore|see|browse|stroll|wander|stop by|visitar?|explorar?|recorrer?';
+
 /** Words that a place's name follows in a sentence. */
-export const PLACE_INTRODUCERS =
-  'at|to|into|visit|explore|see|tour|browse|through|around|along|stop by|' +
-  'en|a|al|por|hacia|hasta|visitar?|explorar?|recorrer?';
+export const PLACE_INTRODUCERS = `${VISIT_VERBS}|at|to|into|tour|through|around|along|en|a|al|por|hacia|hasta`;
 
 /** Words that a dish's name follows in a sentence. */
 export const DISH_INTRODUCERS =
@@ -87,7 +93,7 @@ export const DISH_INTRODUCERS =
 
 /** Lowercase words inside a proper name: "Mercado de San Miguel". */
 export const NAME_PARTICLES =
-  'of|the|de|del|la|las|los|el|al|da|das|do|dos|di|della|du|des|le|no|&';
+  'of|the|by the|de|del|la|las|los|el|al|da|das|do|dos|di|della|du|des|le|no|&';
 
 export const SEQUENCE_WORDS = 'then|followed by|luego|despu[eé]s(?! de)';
 
