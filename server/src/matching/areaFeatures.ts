@@ -58,7 +58,8 @@ export function compareAreas(
   const otherTotal = Math.max(0, ...otherVotes.map(sumVotes));
   const ownTotal = sumVotes(ownMetro?.votes ?? []);
   const maxTotal = Math.max(ownTotal, otherTotal, AREA_VOTES.hashtag);
-  const outsideArea = Math.max(0, otherTotal - ownTotal) / maxTotal;
+  const outsideArea =
+    Math.max(0, otherTotal - ownTotal) / Math.max(otherTotal, AREA_VOTES.decisiveTotal);
   if (!ownMetro) {
     const inSavedCity =
       otherTotal === 0 && savedCities.some(city => isInCircle(venue, getMetroScope(city)));

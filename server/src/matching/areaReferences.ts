@@ -39,7 +39,13 @@ function isAbbreviation(post: Post, span: Span, key: string): boolean {
   const text = post.text.slice(span.start, span.end);
   if (!isTag(span)) return text === key.toUpperCase();
   const isSeparated = text.toLowerCase().split(/[_.]/).at(-1) === key;
-  return isSeparated || (span.words.every(isKnownWord) && span.words.some(isTopicWord));
+  return (
+    isSeparated ||
+    (span.words.every(
+      word => word === key || (word.length >= MIN_KEY_LENGTH && isKnownWord(word)),
+    ) &&
+      span.words.some(isTopicWord))
+  );
 }
 
 function listAreaKeys(post: Post, span: Span): string[] {

@@ -25,7 +25,7 @@ const BEFORE = {
   preposition:
     /\b(?:from|to|by|try|tried|trying|visit|visited|visiting|out|is|its|it['’]s) (?:the )?$/i,
   context:
-    /(?:\b(?:(?:team|people|folks|minds?|chefs?|owners?|creators?|founders?|group) (?:behind|of|from)|(?:sister|sibling)(?: \w+)? (?:of|to)|formerly|previously|alum\w* of|worked at|inspired by|copycat|better than|similar to|reminds me of)\b[^.!?\n📍]{0,40}|(?:\b(?:near|next to|next door to|opposite|across from|credits?(?: to)?|follow|photo by|video by)|📸|📷|🎥|🎧|♫)[: ]{0,3}(?:the )?)$/iu,
+    /(?:\b(?:(?:team|people|folks|minds?|chefs?|owners?|creators?|founders?|group) (?:behind|of|from)|(?:sister|sibling)(?: \w+)? (?:of|to)|formerly|previously|alum\w* of|worked at|inspired by|copycat|better than|similar to|reminds me of)\b[^.!?:;,–—)\n📍]{0,40}|(?:\b(?:near|next to|next door to|opposite|across from|credits?(?: to)?|follow|photo by|video by)|📸|📷|🎥|🎧|♫)[: ]{0,3}(?:the )?)$/iu,
 };
 
 /** Patterns of the text that follows a span. */

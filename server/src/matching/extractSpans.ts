@@ -74,6 +74,18 @@ function continuesName(word: Word | undefined): boolean {
   return !!word?.isCapitalized && getWordCount(word.word) < MIN_FUNCTION_WORD_COUNT;
 }
 
+function isLowerCase(words: Word[]): boolean {
+  return words.every(({ isCapitalized, word }) => !isCapitalized && !hasSyllabicScript(word));
+}
+
+/** Japanese ends a noun with hiragana or punctuation; other characters continue it. */
+function isInsideCompound(text: string, { start, end }: TextRange): boolean {
+  return (
+    hasSyllabicScript(text.charAt(start)) &&
+    /[\p{sc=Han}\p{sc=Katakana}]/u.test(text.charAt(start - 1) + text.charAt(end))
+  );
+}
+
 function extractPhraseSpans(post: Post, phrase: Word[]): Span[] {
   const phraseRange = getRange(phrase);
   const channel = getChannelAt(post, phraseRange.start);
@@ -86,9 +98,9 @@ function extractPhraseSpans(post: Post, phrase: Word[]): Span[] {
       onScreen: channel === 'ocr',
       subtitles: channel === 'subtitles',
       recognizedSpeech: channel === 'speech',
-      lowerCase: words.every(
-        ({ isCapitalized, word }) => !isCapitalized && !hasSyllabicScript(word),
-      ),
+      lowerCase: isLowerCase(words),
+      uncasedPhrase: isLowerCase(phrase),
+      insideCompound: isInsideCompound(post.text, range),
       endOfLongerName: continuesName(phrase.findLast(word => word.end <= range.start)),
       startOfLongerName: continuesName(phrase.find(word => word.start >= range.end)),
     });

@@ -6,7 +6,7 @@ import { convertToConfidence, THRESHOLDS } from './weights.js';
 
 const MAX_CANDIDATE_COUNT = 3;
 const MAX_MENTION_COUNT = 30;
-const SAME_VENUE_RADIUS_METERS = 50;
+const SAME_VENUE_RADIUS_METERS = 100;
 
 /** The venues that compete for one name or address in the post. */
 export interface VenueGroup {
@@ -39,7 +39,8 @@ function areRivals(leader: ScoredVenue, other: ScoredVenue): boolean {
 /** Speech recognition mishears too often, and an address alone outlives its tenants. */
 function isVerifiable({ spans, features }: ScoredVenue): boolean {
   const isContradicted =
-    features.differentAddress || (features.outsideArea === 1 && !features.sameAddress);
+    features.differentAddress ||
+    (features.outsideArea && !features.inArea && !features.sameAddress);
   return !isContradicted && spans.some(span => span.channel !== 'speech');
 }
 

@@ -27,14 +27,14 @@ export const CONNECTING_WORDS = createWordSet(
 /** Words in the names of sights, streets and buildings. */
 export const LANDMARK_WORDS = createWordSet(`
   hotel resort mall centre center plaza building station airport museum gallery temple shrine church
-  castle palace tower bridge park gardens beach island lake road street avenue district university
+  castle palace tower bridge park gardens market beach island lake road street avenue district university
 `);
 
 const SOCIAL_MEDIA_WORDS = createWordSet(`
   recs review reviews blog blogger vlog guide critic porn gram insta
   instagram tiktok youtube facebook google yelp reel reels fyp viral trending asmr user
   hidden gem gems vibe vibes spot spots lover lovers finds authentic signature rooftop
-  fest festival hotel mall
+  fest festival hotel mall omg lol ngl tbh pov psa fyi iykyk icymi ayce fav fave
 `);
 
 const MENU_WORDS = createWordSet(`
@@ -56,10 +56,14 @@ const MENU_WORDS = createWordSet(`
   食べ 放題 定食 海鮮 ステーキ ハンバーグ オムライス スイーツ パン ケーキ 抹茶 たこ焼き お好み焼き 디저트 돈까스 파스타
 `);
 
+const GENERAL_BUSINESS_WORDS = createWordSet('shop store house market express lounge truck 店 屋');
 const TOPIC_WORDS = new Set([...SOCIAL_MEDIA_WORDS, ...MENU_WORDS]);
 
 export function isFoodWord(word: string): boolean {
-  return MENU_WORDS.has(word) || FOOD_WORDS.has(word) || VENUE_TYPE_WORDS.has(word);
+  const isEatery = VENUE_TYPE_WORDS.has(word) && !GENERAL_BUSINESS_WORDS.has(word);
+  return (
+    isEatery || MENU_WORDS.has(word) || FOOD_WORDS.has(word) || /^(?:eat|ate|eating)$/.test(word)
+  );
 }
 
 export function isTopicWord(word: string): boolean {

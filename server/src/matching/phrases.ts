@@ -5,6 +5,10 @@ import type { Post } from './post.js';
 
 /** What may stand between two words of one name. */
 const WORD_GAP_PATTERN = /^(?:[ \u00A0\u3000]{0,2}|[-.·・]| ?\+ ?|['’] | ['’])$/;
+const CAPITALIZED_PATTERN = /^(?!I(?:$|['’]))(?:\d|.*\p{Lu})/u;
+/** The case markers and copulas that Korean appends to a noun. */
+const KOREAN_PARTICLE_PATTERN =
+  /(?<=[가-힣]{3})(?:은|는|을|를|에서|에|의|입니다|이에요|예요)(?![가-힣])/g;
 const ABBREVIATIONS = createWordSet('st mr mrs ms dr mt no');
 
 export interface Word extends Token {
@@ -28,9 +32,12 @@ function splitAt<Item>(
 
 /** Splits `text` at punctuation, emoji, line breaks, changes of script and street addresses. */
 export function splitPhrases({ text, addresses }: Pick<Post, 'text' | 'addresses'>): Word[][] {
-  const words = tokenizeText(text).map(token => ({
+  const textWithoutParticles = text.replace(KOREAN_PARTICLE_PATTERN, particle =>
+    ' '.repeat(particle.length),
+  );
+  const words = tokenizeText(textWithoutParticles).map(token => ({
     ...token,
-    isCapitalized: /^\d|\p{Lu}/u.test(text.slice(token.start, token.end)),
+    isCapitalized: CAPITALIZED_PATTERN.test(text.slice(token.start, token.end)),
   }));
   return splitAt(words, (previous, word) => {
     if (hasSyllabicScript(previous.word) !== hasSyllabicScript(word.word)) return true;

@@ -4,7 +4,7 @@ import { isInCircle } from '../venues/geo.js';
 import { removeRuns } from './alignNames.js';
 import type { Span } from './extractSpans.js';
 import type { MatchContext } from './matchContext.js';
-import { isAboutFood, isRecipe } from './postType.js';
+import { describePostType } from './postType.js';
 import { addFeatures, isMarked, isNamedBy, type ScoredVenue } from './scoredVenue.js';
 import { THRESHOLDS, type Features } from './weights.js';
 
@@ -70,10 +70,10 @@ function compareWithOthers(
   );
   const isOutranked = !!leader && (leader.score > scored.score || !!scored.features.hashtag);
   const addressedCount = others.filter(other => other.features.sameAddress).length;
-  const areAddressesTaken =
-    peers.length > 0 && addressedCount >= Math.max(1, post.addresses.length);
+  const areAddressesTaken = addressedCount >= Math.max(1, post.addresses.length);
   return {
-    differentAddress: scored.features.differentAddress && !areAddressesTaken,
+    differentAddress: scored.features.differentAddress && !(areAddressesTaken && peers.length > 0),
+    nearbyAddress: scored.features.nearbyAddress && !areAddressesTaken,
     inVenueList:
       uniq(peers.map(({ spans }) => spans[0]?.start)).length + 1 >= MIN_VENUE_LIST_LENGTH,
     nearOtherMention:
@@ -88,8 +88,7 @@ function compareWithOthers(
 export function addPostFeatures(context: MatchContext, scoredVenues: ScoredVenue[]): ScoredVenue[] {
   const namedVenues = scoredVenues.filter(({ spans }) => spans.length > 0);
   const markedSpans = listMarkedSpans(context);
-  const recipe = isRecipe(context.post.text);
-  const notAboutFood = !isAboutFood(context.post.text, context.spans);
+  const postType = describePostType(context.post.text, context.spans);
 
   return scoredVenues
     .filter(({ score }) => score > THRESHOLDS.possibleScore)
@@ -104,8 +103,8 @@ export function addPostFeatures(context: MatchContext, scoredVenues: ScoredVenue
       return addFeatures(scored, {
         ...compareWithRivals(scored, rivals),
         ...compareWithOthers(context, scored, likelyOthers),
-        recipe: recipe && !isExplicit,
-        notAboutFood,
+        ...postType,
+        recipe: postType.recipe && !isExplicit,
         otherNameMarked: markedSpans.length > 0 && !isExplicit,
         likeliestName: !!context.likeliestName && isNamedBy(scored, context.likeliestName),
       });

@@ -1,5 +1,7 @@
+import { partition } from 'es-toolkit';
 import type { Span } from './extractSpans.js';
 import { isFoodWord } from './lexicon.js';
+import type { Features } from './weights.js';
 
 const MIN_FOOD_HASHTAG_SHARE = 0.25;
 const RECIPE_PATTERN =
@@ -21,19 +23,18 @@ const PLACE_COUNT_PATTERNS = [
   String.raw`${COUNT}(?:選|곳)`,
 ].map(pattern => new RegExp(pattern, 'iu'));
 
-export function isRecipe(text: string): boolean {
-  return RECIPE_PATTERN.test(text);
-}
-
-/** A few hashtags do not suffice, because food creators put theirs under travel posts too. */
-export function isAboutFood(text: string, spans: Span[]): boolean {
-  const foodSpans = spans.filter(span => span.words.some(isFoodWord));
-  const hashtagCount = spans.filter(span => span.form === 'hashtag').length;
-  return (
-    FOOD_SYMBOL_PATTERN.test(text) ||
-    foodSpans.some(span => span.form !== 'hashtag') ||
-    foodSpans.length >= Math.floor(hashtagCount * MIN_FOOD_HASHTAG_SHARE)
-  );
+export function describePostType(text: string, spans: Span[]): Features {
+  const [hashtags, otherSpans] = partition(spans, span => span.form === 'hashtag');
+  const isAboutFood = (span: Span): boolean => span.words.some(isFoodWord);
+  const noFoodWords = !FOOD_SYMBOL_PATTERN.test(text) && !otherSpans.some(isAboutFood);
+  // Food creators put a few food hashtags under their travel posts too.
+  const hasOtherTopic =
+    hashtags.filter(isAboutFood).length < hashtags.length * MIN_FOOD_HASHTAG_SHARE;
+  return {
+    recipe: RECIPE_PATTERN.test(text),
+    noFoodWords,
+    otherTopic: noFoodWords && hasOtherTopic,
+  };
 }
 
 /** The number in "top 5" or "4 taco spots". */

@@ -6,6 +6,7 @@ import { compareAddresses } from './addressFeatures.js';
 import { compareAreas } from './areaFeatures.js';
 import { compareNames } from './compareNames.js';
 import { isTag, type Span } from './extractSpans.js';
+import { LANDMARK_WORDS } from './lexicon.js';
 import type { Lead } from './lookUpVenues.js';
 import type { MatchContext } from './matchContext.js';
 import { addPostFeatures } from './postFeatures.js';
@@ -38,6 +39,8 @@ function describeMatch({ post, metros }: MatchContext, span: Span, comparison: F
     (wholeLine || listItem || (atLineStart && features.beforeArea));
   features.spokenIntroduction =
     features.recognizedSpeech && (introduced || afterPreposition || features.beforeArea);
+  features.hasLandmarkWord =
+    !features.exactName && span.words.some(word => LANDMARK_WORDS.has(word));
   features.areaNameOnly ||=
     !isTag(span) && metros.some(({ votes }) => votes.some(vote => vote.span === span));
   // An ordinary word is no coincidence when it is the whole of a handle or of a pinned name.

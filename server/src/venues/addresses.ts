@@ -1,3 +1,4 @@
+import transliterate from 'any-ascii';
 import { doRangesOverlap, getMatchRange, splitWords, type TextRange } from './names.js';
 import { createWordSet } from './vocabulary.js';
 
@@ -21,6 +22,8 @@ const STREET_ADDRESS_PATTERNS = [
   String.raw`${HOUSE_NUMBER}(?: bis)?,? +(?:${LEADING_TYPES})\.? +(?<street>(?:(?:de|du|des|la|del|della|of|the) )*[\p{L}\d'’]{1,20})`,
   // Kronenstraße 66
   String.raw`(?<!\p{L})(?<street>\p{L}{3,25}?)[ -]?(?:straße|strasse|str\.?|platz|allee|damm|ufer|gasse|weg|straat|laan) (?<number>\d{1,3}(?:-\d{1,3})?)`,
+  // 29 Myeongdong 10-gil
+  String.raw`${HOUSE_NUMBER},? +(?<street>[a-z]{3,20}(?:-(?:dae)?ro)?(?: \d{1,3}[a-z]{0,2})?-(?:gil|daero|ro))${WORD_END}`,
   // 도화길 43
   String.raw`(?<![가-힣])(?<street>[가-힣]{1,10}\d{0,3}[로길](?: ?\d{1,3}[가-힣]?길)?) ?(?<number>\d{1,4}(?:-\d{1,3})?)(?![\d가-힣])`,
 ].map(pattern => new RegExp(pattern, 'giu'));
@@ -30,9 +33,20 @@ const STREET_PATTERN = new RegExp(
   'giu',
 );
 
-/** From a floor, a block number or a ward to the end of the address, as written in Japan. */
-const BLOCK_ADDRESS_PATTERN =
-  /(?:〒|\bB?\d{1,2}F\b|\b\d{1,2}[ -]?ch[oō]me|\d{1,2}丁目|(?<![\d-])\d{1,2}[-−]\d{1,3}[-−]\d{1,2}\b|(?:\b\d[\d-]{0,6} (?:\w{2,20},? ){0,2})?\b\w{3,20}-(?:cho|machi|ku|shi|gu)\b)[^\n#@(（|｜\p{Extended_Pictographic}]{0,100}/giu;
+/** How an address starts in Japan and Korea: with a postcode, a floor, a block or a ward. */
+const BLOCK_ADDRESS_STARTS = [
+  '〒',
+  String.raw`\bB?\d{1,2}F\b`,
+  String.raw`\d{1,2}[ -]?(?:ch[oō]me|丁目)`,
+  String.raw`(?<![\d-])\d{1,2}[-−]\d{1,3}[-−]\d{1,2}\b`,
+  String.raw`(?:\b\d[\d-]{0,6} (?:\w{2,20},? ){0,2})?\b\w{2,20}-(?:cho|machi|ku|shi|gu|gil)\b`,
+  String.raw`\p{sc=Han}{2,8}[市区](?=\p{sc=Han}{1,8}[\d０-９])`,
+  String.raw`(?:[가-힣]{2,5} )?[가-힣]{1,3}구(?= [가-힣\d]{1,12}[로길동])`,
+];
+const BLOCK_ADDRESS_PATTERN = new RegExp(
+  String.raw`(?:${BLOCK_ADDRESS_STARTS.join('|')})[^\n#@(（|｜\p{Extended_Pictographic}]{0,100}`,
+  'giu',
+);
 
 /** British and Canadian postcodes, each of which covers a few buildings. */
 const PRECISE_POSTCODE_PATTERN =
@@ -44,6 +58,9 @@ const STREET_MODIFIERS = createWordSet(`
   n s e w ne nw se sw north south east west northeast northwest southeast southwest
   st saint de du des la del della of the
 `);
+const KOREAN_STREET_PATTERN = /(?:[로길]|-(?:gil|daero|ro))$/i;
+/** Romanization spells these consonants in two ways, depending on their position. */
+const KOREAN_CONSONANT_VARIANTS: Record<string, string> = { r: 'l', k: 'g', t: 'd', p: 'b' };
 const ORDINAL_WORDS = 'first second third fourth fifth sixth seventh eighth ninth tenth'.split(' ');
 
 export interface StreetAddress extends TextRange {
@@ -60,7 +77,10 @@ export interface Postcode extends TextRange {
 
 function normalizeStreet(streetName: string): string {
   const words = splitWords(streetName);
-  if (/[로길]$/.test(streetName)) return words.join('');
+  if (KOREAN_STREET_PATTERN.test(streetName)) {
+    const romanization = transliterate(words.join('')).toLowerCase();
+    return romanization.replace(/[rktp]/g, letter => KOREAN_CONSONANT_VARIANTS[letter] ?? letter);
+  }
   const word = words.find(candidate => !STREET_MODIFIERS.has(candidate)) ?? words.join('');
   if (ORDINAL_WORDS.includes(word)) return String(ORDINAL_WORDS.indexOf(word) + 1);
   return word.replace(/(?<=^\d+)(st|nd|rd|th)$/, '');

@@ -3,10 +3,14 @@ import type { Queryable } from '../db/client.js';
 import { publishers } from '../db/schema/venues.js';
 import type { Attribution } from './schemas.js';
 
-const GAZETTEER_ATTRIBUTION = {
-  text: 'City names from GeoNames (CC BY)',
-  url: 'https://www.geonames.org',
-};
+/** The data that the server's packages bring. */
+const BUNDLED_ATTRIBUTIONS = [
+  { text: 'City names: GeoNames (CC BY)', url: 'https://www.geonames.org' },
+  {
+    text: 'Airport time zones: Open Travel Data (CC BY)',
+    url: 'https://github.com/opentraveldata/opentraveldata',
+  },
+];
 const OSM_ATTRIBUTION = {
   text: '© OpenStreetMap contributors (ODbL)',
   url: 'https://www.openstreetmap.org/copyright',
@@ -41,5 +45,5 @@ export async function listAttributions(db: Queryable): Promise<Attribution[]> {
   const attributions = rows.flatMap(({ id, attribution }) =>
     attribution ? { text: attribution, url: null } : (ATTRIBUTIONS_BY_PUBLISHER.get(id) ?? []),
   );
-  return uniqBy([...attributions, GAZETTEER_ATTRIBUTION], ({ text }) => text);
+  return uniqBy([...attributions, ...BUNDLED_ATTRIBUTIONS], ({ text }) => text);
 }

@@ -42,7 +42,8 @@ function normalizeWord(rawWord: string): string {
   if (/^[a-z\d]+$/i.test(rawWord)) return rawWord.toLowerCase();
   const word = rawWord.normalize('NFKC');
   if (word === '&') return 'and';
-  if (hasSyllabicScript(word)) return toHiragana(word, { convertLongVowelMark: false });
+  if (hasSyllabicScript(word))
+    return toHiragana(word, { convertLongVowelMark: false, passRomaji: true });
   return transliterate(word)
     .toLowerCase()
     .replace(/[^a-z0-9]/g, '');
