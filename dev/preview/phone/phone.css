@@ -12,6 +12,7 @@ body,
   height: 100%;
   margin: 0;
   overflow: clip;
+  background: Canvas;
 }
 
 #root {
