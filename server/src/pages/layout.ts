@@ -22,22 +22,21 @@ const PAGE_HEADERS = {
   'x-robots-tag': 'noindex',
 };
 
-/** A map pin with a bite out of it. */
+/** The app's icon: a map pin with a bite out of it. */
 export function renderLogo(sizePx: number): SafeHtml {
   return html`<svg
     xmlns="http://www.w3.org/2000/svg"
     width="${sizePx}"
     height="${sizePx}"
-    viewBox="0 0 64 64"
+    viewBox="0 0 1024 1024"
     aria-hidden="true"
   >
-    <rect width="64" height="64" rx="18" fill="#ff7f50" />
-    <path d="M32 54c-7-8-16-16-16-26a16 16 0 0 1 32 0c0 10-9 18-16 26z" fill="#fff" />
-    <g fill="#ff7f50">
-      <circle cx="31" cy="29" r="5.5" />
-      <circle cx="41" cy="13" r="5.5" />
-      <circle cx="47" cy="20" r="5.5" />
-    </g>
+    <rect width="1024" height="1024" rx="280" fill="#ff7f50" />
+    <path
+      fill="#fff"
+      fill-rule="evenodd"
+      d="M548 172.5 A76 76 0 0 0 602 270 A68 68 0 0 0 676 344 A76 76 0 0 0 770 398 A260 260 0 0 1 725 579 L546 838 Q512 884 478 838 L299 579 A260 260 0 0 1 548 172.5 Z M420 440 A92 92 0 0 0 604 440 A92 92 0 0 0 420 440 Z"
+    />
   </svg>`;
 }
 
