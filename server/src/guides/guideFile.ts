@@ -1,4 +1,6 @@
 import { readFile } from 'node:fs/promises';
+import { isNil } from 'es-toolkit';
+import parseJson from 'parse-json';
 import { z } from 'zod';
 import { createTextSchema, latitudeSchema, longitudeSchema } from '../http/schemas.js';
 import { MAX_LIST_NAME_LENGTH } from '../lists/schemas.js';
@@ -18,7 +20,7 @@ const guideRowSchema = z
     lon: longitudeSchema.nullish(),
     cuisine: createTextSchema(100).nullish(),
   })
-  .refine(row => (row.lat == null) === (row.lon == null), 'Expected both lat and lon, or neither');
+  .refine(row => isNil(row.lat) === isNil(row.lon), 'Expected both lat and lon, or neither');
 
 const guideFileSchema = z.strictObject({
   // The title is the default name of the list that a user copies the guide into.
@@ -70,5 +72,5 @@ export function parseGuideFile(content: unknown): GuideFile {
 
 export async function readGuideFile(path: string | URL): Promise<GuideFile> {
   const text = new TextDecoder('utf-8', { fatal: true }).decode(await readFile(path));
-  return parseGuideFile(JSON.parse(text));
+  return parseGuideFile(parseJson(text));
 }

@@ -1,5 +1,6 @@
 import assert from 'node:assert';
 import { eq } from 'drizzle-orm';
+import { isNotNil } from 'es-toolkit';
 import type { Queryable } from '../db/client.js';
 import { guidePlaces, guides } from '../db/schema/guides.js';
 import { locateVenue } from '../venues/locate.js';
@@ -18,8 +19,9 @@ async function resolveRow(
     const [venue] = await getVenuesByExternalRefs(db, [externalRef]);
     return venue ? { ...venue, tip } : { problem: `no venue has externalRef=${externalRef}` };
   }
-  if (lat != null && lon != null)
+  if (isNotNil(lat) && isNotNil(lon)) {
     return { externalRef: null, name, lat, lon, address, cuisine, tip };
+  }
 
   const venue = await locateVenue(db, { name, area, address });
   if (venue) return { ...venue, tip };
@@ -68,7 +70,7 @@ export async function publishGuide(db: Queryable, file: GuideFile): Promise<stri
   return db.transaction(async tx => {
     const [guide] = await tx
       .insert(guides)
-      .values(fields)
+      .values({ ...fields, publishedAt: new Date() })
       .onConflictDoUpdate({ target: guides.priceId, set: fields })
       .returning();
     assert(guide);
