@@ -6,6 +6,7 @@ import {
   requestSignInCode,
   submitPassword,
 } from '../support/accountSteps';
+import { captureColorSchemes } from '../support/captureScreen';
 import { createServerClient, expect, getLastEmail, test } from '../support/fixtures';
 
 test.beforeEach(({ phone }) => phone.launchApp(null));
@@ -64,10 +65,11 @@ test('password sign-in', async ({ page, captureScreen }) => {
 });
 
 for (const language of ['en', 'es']) {
-  test(`sign-in email in ${language}`, async ({ page, captureScreen }) => {
+  test(`sign-in email in ${language}`, async ({ page }) => {
     const email = createEmail();
     await createServerClient().post('/auth/code/request', { email, language });
+    await page.goto('about:blank');
     await page.setContent((await getLastEmail(email)).html);
-    await captureScreen(`sign-in-email-${language}`);
+    await captureColorSchemes(page, `sign-in-email-${language}`);
   });
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { API_PATH_PREFIX } from '../../dev/preview/apiProxy';
+import { API_PATH_PREFIX } from '../../dev/preview/apiProxy.mts';
 import { createServerClient, getLastEmail } from './users';
 
 export const EXPIRED_PLAN = { planExpiresAt: '2026-03-15T12:00:00.000Z' };

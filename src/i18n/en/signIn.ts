@@ -33,8 +33,8 @@ export const signIn = {
   blocked: {
     locked: 'Too many wrong tries',
     rateLimited: 'Too many requests',
-    until_one: 'Try again in {{count}} minute ({{time}}).',
-    until_other: 'Try again in {{count}} minutes ({{time}}).',
+    until_one: 'Try again in {{count}} minute, at {{time}}.',
+    until_other: 'Try again in {{count}} minutes, at {{time}}.',
     ended: 'You can try again now.',
   },
 };

@@ -6,7 +6,7 @@ export const guides: typeof english = {
   guideBy: 'Guía de {{creator}}',
   unlocked: 'Ya es tuya',
   unlockFor: 'Desbloquear por {{price}}',
-  terms: 'Un solo pago y es tuya. No depende de tu plan.',
+  terms: 'Un solo pago, aparte de tu plan.',
   hiddenPlaces_one: '{{count}} lugar, oculto hasta que desbloquees la guía',
   hiddenPlaces_other: '{{count}} lugares, ocultos hasta que desbloquees la guía',
   andMore: 'y {{count}} más',

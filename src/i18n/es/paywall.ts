@@ -1,7 +1,7 @@
 import type { paywall as english } from '../en/paywall';
 
 export const paywall: typeof english = {
-  titles: { first: 'No pierdas un antojo', change: 'Cambia tu plan', expired: 'Tu plan terminó' },
+  titles: { first: 'Guarda tus antojos', change: 'Cambia tu plan', expired: 'Tu plan terminó' },
   benefits: {
     videos: 'Encuentra el lugar de cada video',
     screenshots: 'También lee tus capturas',
@@ -29,7 +29,7 @@ export const paywall: typeof english = {
     },
   },
   allowance: '{{limit}} videos al mes',
-  savings: 'Ahorra {{percent}}%',
+  savings: '−{{percent}} %',
   current: 'Actual',
   alreadyActive: 'Este es tu plan',
   terms: '{{price}} {{period}}. Cancela cuando quieras.',

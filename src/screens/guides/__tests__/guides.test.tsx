@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeBilling } from '../../../../dev/fakeBilling';
 import { createErrorResponse } from '../../../../test/support/fakeApi';
+import { pressButton } from '../../../../test/support/pressControl';
 import { renderApp } from '../../../../test/support/renderApp';
 
 const COPY_ROUTE = 'POST /guides/:id/copy';
@@ -25,10 +26,6 @@ const GUIDE_PLACES = [
 ];
 
 const LIST = { id: 'list-1', name: 'Date night', kind: 'date_night', placeIds: [] };
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openCatalog(routes = {}, options = {}) {
   const app = await renderApp({

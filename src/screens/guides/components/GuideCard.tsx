@@ -27,23 +27,20 @@ export function GuideCard({ guide }: { guide: Guide }): ReactElement {
       style={styles.card}
     >
       <GuideCover guide={guide} style={styles.cover} />
-      <View style={styles.caption}>
-        <View style={styles.text}>
-          <Text variant="rowTitle">{guide.title}</Text>
-          <Text variant="secondary" color="textMuted" numberOfLines={2}>
-            {byline}
-          </Text>
-        </View>
+      <View style={styles.badge}>
         <Badge {...badge} />
       </View>
+      <Text variant="rowTitle">{guide.title}</Text>
+      <Text variant="secondary" color="textMuted">
+        {byline}
+      </Text>
     </Touchable>
   );
 }
 
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
-    card: { gap: spacing.sm, marginHorizontal: spacing.lg, marginBottom: spacing.lg },
-    cover: { height: 168 },
-    caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-    text: { flex: 1, gap: 1 },
+    card: { gap: 1, marginHorizontal: spacing.lg, marginBottom: spacing.lg },
+    cover: { height: 168, marginBottom: spacing.sm },
+    badge: { position: 'absolute', top: spacing.md, left: spacing.md },
   });

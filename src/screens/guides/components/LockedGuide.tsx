@@ -17,6 +17,9 @@ import { PurchaseButton } from '../../paywall/components/PurchaseButton';
 import { GuideCover } from './GuideCover';
 import { HiddenPlaces } from './HiddenPlaces';
 
+/** A longer title would take more than two lines in the title style. */
+const MAX_LARGE_TITLE_LENGTH = 34;
+
 export function LockedGuide({ guide }: { guide: Guide }): ReactElement {
   const { t } = useTranslation();
   const { locale } = useFormatters();
@@ -55,7 +58,10 @@ export function LockedGuide({ guide }: { guide: Guide }): ReactElement {
             icon="book"
             label={t('guides.guideBy', { creator: guide.creator })}
           />
-          <Text role="heading" variant="title">
+          <Text
+            role="heading"
+            variant={guide.title.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'title'}
+          >
             {guide.title}
           </Text>
           <Text color="textMuted">{guide.description}</Text>

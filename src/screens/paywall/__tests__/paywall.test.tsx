@@ -3,16 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { createFakeBilling } from '../../../../dev/fakeBilling';
 import { buildSource } from '../../../../test/support/buildSource';
 import { createErrorResponse } from '../../../../test/support/fakeApi';
+import { pressButton } from '../../../../test/support/pressControl';
 import { renderApp } from '../../../../test/support/renderApp';
 import { createServerBilling } from '../../../billing/serverBilling';
 
 const NO_PLAN = { planTier: 'none', planExpiresAt: null, hasActivePlan: false };
 const YEARLY_PLAN = { planTier: 'yearly', hasActivePlan: true };
 const RECEIPT_ROUTE = 'POST /billing/receipts';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
+const FAILING_REPORT = { routes: { [RECEIPT_ROUTE]: createErrorResponse(500, 'internal_error') } };
 
 function activatePlan({ api, account }) {
   api.routes['GET /account'] = { ...account, ...YEARLY_PLAN };
@@ -95,7 +93,7 @@ it('does not call the store while offline', async () => {
 });
 
 it('offers no second purchase while a receipt is unsent', async () => {
-  await openPaywall({ routes: { [RECEIPT_ROUTE]: createErrorResponse(500, 'internal_error') } });
+  await openPaywall(FAILING_REPORT);
 
   await pressButton('Continue with Yearly');
 
@@ -103,10 +101,19 @@ it('offers no second purchase while a receipt is unsent', async () => {
   expect(screen.queryByRole('button', { name: 'Continue with Yearly' })).toBeNull();
 });
 
+it('continues the interrupted action once an unsent receipt is accepted', async () => {
+  const app = await openPaywall(FAILING_REPORT);
+  await pressButton('Continue with Yearly');
+  await screen.findByText('Your purchase is safe');
+  app.api.routes[RECEIPT_ROUTE] = () => activatePlan(app);
+
+  await pressButton('Try now');
+
+  expect(await screen.findByLabelText('Video link')).toBeOnTheScreen();
+});
+
 it('sends an unsent receipt again after a restart', async () => {
-  const { api, restartApp } = await openPaywall({
-    routes: { [RECEIPT_ROUTE]: createErrorResponse(500, 'internal_error') },
-  });
+  const { api, restartApp } = await openPaywall(FAILING_REPORT);
   await pressButton('Continue with Yearly');
   await screen.findByText('Your purchase is safe');
   const [{ body }] = api.findRequests(RECEIPT_ROUTE);

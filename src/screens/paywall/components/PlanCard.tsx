@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Plan } from '../../../api/schema';
 import { formatPrice } from '../../../billing/prices';
 import { Badge, type BadgeProps } from '../../../components/common/Badge';
@@ -10,6 +10,9 @@ import { Text } from '../../../components/common/Text';
 import { Touchable } from '../../../components/common/Touchable';
 import { useFormatters } from '../../../i18n/formatters';
 import { useStyles, type Theme } from '../../../styles/theme';
+
+/** With less room than this, times the font scale, the price wraps under the description. */
+const MIN_DESCRIPTION_WIDTH = 100;
 
 interface Props {
   plan: Plan;
@@ -21,6 +24,7 @@ interface Props {
 export function PlanCard({ plan, badge, isSelected, onSelect }: Props): ReactElement {
   const { t } = useTranslation();
   const { locale } = useFormatters();
+  const { fontScale } = useWindowDimensions();
   const styles = useStyles(createStyles);
   const name = t(`paywall.plans.${plan.id}.name`);
   const allowance = t('paywall.allowance', { limit: plan.monthlyVideoLimit });
@@ -42,7 +46,7 @@ export function PlanCard({ plan, badge, isSelected, onSelect }: Props): ReactEle
           size={26}
         />
         <View style={styles.columns}>
-          <View style={styles.description}>
+          <View style={[styles.description, { flexBasis: MIN_DESCRIPTION_WIDTH * fontScale }]}>
             <View style={styles.name}>
               <Text variant="rowTitle">{name}</Text>
               {badge && <Badge {...badge} />}

@@ -1,14 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { buildSource } from '../../../../test/support/buildSource';
 import { createErrorResponse } from '../../../../test/support/fakeApi';
+import { pressButton } from '../../../../test/support/pressControl';
 import { buildAccount, renderApp } from '../../../../test/support/renderApp';
 import { setLanguagePreference } from '../../../i18n/language';
 import { DOCUMENTS_DIRECTORY } from '../../../services/files';
-
-async function pressButton(name) {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
-}
 
 async function openSettings(options) {
   const app = await renderApp(options);
@@ -112,8 +109,8 @@ it('revokes the token on sign-out', async () => {
   const { api } = await openSettings();
 
   await pressButton('Sign out');
-  await screen.findByText('Sign out?');
-  await pressButton('Sign out');
+  const sheet = within(await screen.findByLabelText('Sign out?'));
+  fireEvent.press(sheet.getByRole('button', { name: 'Sign out' }));
 
   await screen.findByLabelText('Email');
   expect(api.findRequests('POST /auth/logout')).toHaveLength(1);

@@ -1,13 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { createErrorResponse } from '../../../../test/support/fakeApi';
+import { pressButton } from '../../../../test/support/pressControl';
 import { buildAccount, renderApp } from '../../../../test/support/renderApp';
 
 const EMAIL = 'ana@example.com';
-
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
 
 function renderSignedOut(routes = {}, account = {}) {
   const session = { token: 'token', account: buildAccount(account) };
@@ -18,21 +15,21 @@ function renderSignedOut(routes = {}, account = {}) {
   });
 }
 
-function submitEmail(email = EMAIL) {
+async function submitEmail(email = EMAIL) {
   fireEvent.changeText(screen.getByLabelText('Email'), email);
-  pressButton('Email me a code');
+  await pressButton('Email me a code');
 }
 
 async function enterCode(code = '123456') {
-  submitEmail();
+  await submitEmail();
   fireEvent.changeText(await screen.findByLabelText('6-digit code'), code);
 }
 
 async function submitPassword() {
   fireEvent.changeText(screen.getByLabelText('Email'), EMAIL);
-  pressButton('Use a password instead');
+  await pressButton('Use a password instead');
   fireEvent.changeText(await screen.findByLabelText('Password'), 'my password');
-  pressButton('Sign in');
+  await pressButton('Sign in');
 }
 
 function advanceClock(seconds) {
@@ -44,7 +41,7 @@ afterEach(() => jest.spyOn(Date, 'now').mockRestore());
 it('rejects a malformed address without a request', async () => {
   const { api } = await renderSignedOut();
 
-  submitEmail('ana@example');
+  await submitEmail('ana@example');
 
   expect(await screen.findByText(/Enter an email address/)).toBeOnTheScreen();
   expect(api.requests).toEqual([]);
@@ -54,7 +51,7 @@ it('keeps the address and offers Retry when offline', async () => {
   const { api } = await renderSignedOut();
   api.isReachable = false;
 
-  submitEmail();
+  await submitEmail();
 
   expect(await screen.findByText(/You’re offline/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Email')).toHaveDisplayValue(EMAIL);
@@ -66,7 +63,7 @@ it('shows a spinner while the request is pending', async () => {
   const response = new Promise(resolve => (sendResponse = resolve));
   await renderSignedOut({ 'POST /auth/code/request': response });
 
-  submitEmail();
+  await submitEmail();
 
   expect(await screen.findByRole('button', { name: 'Email me a code', busy: true })).toBeDisabled();
   sendResponse();
@@ -123,7 +120,7 @@ it.each([
 
 it('offers Resend only after 30 seconds', async () => {
   const { api } = await renderSignedOut();
-  submitEmail();
+  await submitEmail();
   await screen.findByText(/Resend in \d+ s/);
 
   advanceClock(30);

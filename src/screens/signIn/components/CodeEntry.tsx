@@ -71,7 +71,8 @@ export function CodeEntry({
       }
     >
       <FormIntro art="envelope" title={t('signIn.code.title')}>
-        {t('signIn.code.sentTo')} <Text style={styles.email}>{email}</Text>
+        {`${t('signIn.code.sentTo')}\n`}
+        <Text style={styles.email}>{email}</Text>
       </FormIntro>
       <CodeInput code={code} isInvalid={Boolean(fieldError)} onChange={changeCode} />
       {fieldError ? <FieldError message={fieldError} /> : null}

@@ -31,6 +31,7 @@ export function CodeInput({ code, isInvalid, onChange }: Props): ReactElement {
       autoComplete="one-time-code"
       keyboardAppearance={scheme}
       rootStyle={styles.cells}
+      textInputStyle={styles.hiddenInput}
       renderCell={({ index, symbol, isFocused }) => (
         <View
           key={index}
@@ -47,12 +48,14 @@ export function CodeInput({ code, isInvalid, onChange }: Props): ReactElement {
 const createStyles = ({ colors, radii, spacing }: Theme) =>
   StyleSheet.create({
     cells: { gap: spacing.sm },
+    // The library's input is only nearly transparent.
+    hiddenInput: { color: colors.background },
     cell: {
       flex: 1,
-      minHeight: 60,
+      minHeight: 56,
       alignItems: 'center',
       justifyContent: 'center',
-      borderRadius: radii.control,
+      borderRadius: radii.small,
       borderWidth: 1.5,
       borderColor: colors.border,
       backgroundColor: colors.surfaceMuted,
