@@ -1,5 +1,5 @@
-import { useMemo, type ReactElement } from 'react';
-import { PanResponder, View } from 'react-native';
+import { useRef, type PointerEvent, type ReactElement } from 'react';
+import { View } from 'react-native';
 import type { PagerProps } from '../../../src/services/views';
 
 const MIN_SWIPE_POINTS = 40;
@@ -8,28 +8,31 @@ const PAGE_STYLE = {
   inset: 0,
   display: 'grid',
   grid: '100% / 100%',
+  touchAction: 'pan-y',
+  userSelect: 'none',
 } as const;
 
 /** Shows the current page and changes it after a horizontal drag. */
 export function SwipePager({ pageIndex, onPageChange, children, style }: PagerProps): ReactElement {
-  const pageCount = children.length;
-  const { panHandlers } = useMemo(
-    () =>
-      PanResponder.create({
-        onMoveShouldSetPanResponderCapture: (_event, { dx, dy }) =>
-          Math.abs(dx) > Math.max(MIN_SWIPE_POINTS, Math.abs(dy)),
-        onPanResponderRelease: (_event, { dx }) => {
-          const nextIndex = pageIndex - Math.sign(dx);
-          if (nextIndex >= 0 && nextIndex < pageCount) onPageChange(nextIndex);
-        },
-      }),
-    [onPageChange, pageCount, pageIndex],
-  );
+  const dragStartXRef = useRef<number | null>(null);
+
+  function finishDrag({ clientX }: PointerEvent): void {
+    const distance = clientX - (dragStartXRef.current ?? clientX);
+    dragStartXRef.current = null;
+    const nextIndex = pageIndex - Math.sign(distance);
+    if (Math.abs(distance) >= MIN_SWIPE_POINTS && children[nextIndex]) onPageChange(nextIndex);
+  }
 
   return (
-    <View style={style} {...panHandlers}>
+    <View style={style}>
       {/* As in react-native-pager-view, a page fills the pager and does not size it. */}
-      <div style={PAGE_STYLE}>{children[pageIndex]}</div>
+      <div
+        style={PAGE_STYLE}
+        onPointerDown={event => (dragStartXRef.current = event.clientX)}
+        onPointerUp={finishDrag}
+      >
+        {children[pageIndex]}
+      </div>
     </View>
   );
 }
