@@ -64,6 +64,7 @@ export function renderEmailPage(view: ConsentView): Page {
     ${renderPermissions(view)}
     <div class="field">
       <label for="email">${text.emailLabel}</label>
+      ${renderError(view)}
       <input
         id="email"
         name="email"
@@ -75,7 +76,6 @@ export function renderEmailPage(view: ConsentView): Page {
         aria-describedby="error"
         ${error ? html`autofocus` : null}
       />
-      ${renderError(view)}
     </div>
     <div class="field">
       <button class="button" name="action" value="send_code">${text.sendCode}</button>
@@ -99,6 +99,7 @@ export function renderCodePage(view: ConsentView): Page {
     <input type="hidden" name="email" value="${email}" />
     <div class="field">
       <label for="code">${text.codeLabel}</label>
+      ${renderError(view)}
       <input
         id="code"
         name="code"
@@ -110,7 +111,6 @@ export function renderCodePage(view: ConsentView): Page {
         aria-invalid="${Boolean(error)}"
         aria-describedby="error"
       />
-      ${renderError(view)}
     </div>
     ${renderPermissions(view)}
     <div class="field">

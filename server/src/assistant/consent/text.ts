@@ -1,13 +1,13 @@
 import type { Language } from '../../auth/schemas.js';
 
 const english = {
-  connectTitle: (clientName: string) => `Connect ${clientName} to Bitepin`,
+  connectTitle: (clientName: string): string => `Connect ${clientName} to Bitepin`,
   connectSubtitle: 'Plan a trip in a chat, and find it in your Trips tab.',
   canRead: 'See your saved places, lists, notes and trips',
   canWrite: 'Create and change trips, with their flights and hotels',
   cannotRead: 'It never sees your videos, screenshots or tickets',
   accessGoesTo: 'Access goes to',
-  thisDevice: (host: string) => `an app on this device (${host})`,
+  thisDevice: (host: string): string => `an app on this device (${host})`,
   caution: 'Continue only if you started this there.',
   emailLabel: 'The email you use in Bitepin',
   emailPlaceholder: 'you@example.com',
@@ -17,7 +17,7 @@ const english = {
   codeSentTo: 'We sent a 6-digit code to',
   newCodeSentTo: 'We sent a new code to',
   codeLabel: 'Code',
-  allow: (clientName: string) => `Allow ${clientName}`,
+  allow: (clientName: string): string => `Allow ${clientName}`,
   resendCode: 'Send a new code',
   changeEmail: 'Change email',
   invalidRequestTitle: 'This link can’t connect',
