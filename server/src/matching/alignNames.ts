@@ -18,6 +18,7 @@ export interface NameAlignment {
   omittedWords: string[];
   /** The remaining words of the venue's name. */
   sharedWords: string[];
+  /** Whether the shared words differ in an ending or in their order. */
   isInflected: boolean;
   isMisspelled: boolean;
 }
@@ -89,14 +90,18 @@ export function alignNames(
   const unequalSpanWords = removeSharedWords(spanWords, venueWords);
   const unequalVenueWords = removeSharedWords(venueWords, spanWords);
   const omittedWords = differenceWith(unequalVenueWords, unequalSpanWords, isSpellingVariant);
+  const addedWords = differenceWith(unequalSpanWords, unequalVenueWords, isSpellingVariant);
+  const sharedWords = difference(venueWords, omittedWords);
   const variedWords = difference(unequalVenueWords, omittedWords);
   const misspelledWords = differenceWith(variedWords, unequalSpanWords, isInflection);
+  const isReordered =
+    variedWords.length === 0 && difference(spanWords, addedWords).join('') !== sharedWords.join('');
   return {
     spanWords,
-    addedWords: differenceWith(unequalSpanWords, unequalVenueWords, isSpellingVariant),
+    addedWords,
     omittedWords,
-    sharedWords: difference(venueWords, omittedWords),
-    isInflected: misspelledWords.length < variedWords.length,
+    sharedWords,
+    isInflected: misspelledWords.length < variedWords.length || isReordered,
     isMisspelled: misspelledWords.length > 0,
   };
 }

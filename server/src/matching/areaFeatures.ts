@@ -37,6 +37,8 @@ function compareDistricts(metro: Metro, venue: VenueSummary, nameSpans: Span[]):
   return {
     nearDistrict: proximity / Math.sqrt(Math.max(1, districts.length)),
     farFromDistrict: proximity === 0 && districts.some(({ span }) => span.form !== 'hashtag'),
+    farFromOwnDistrict:
+      proximity === 0 && adjacentVotes.some(({ span }) => span.form !== 'hashtag'),
     districtInName: districts.some(({ key }) => venueKey.includes(key)),
   };
 }

@@ -7,7 +7,7 @@ import {
   removeOptionalWords,
   type NameVariant,
 } from '../venues/venueKeys.js';
-import { FOOD_WORDS, isGenericWord, isOrdinaryWord } from '../venues/vocabulary.js';
+import { FOOD_WORDS, isGenericWord, isOrdinaryWord, OPTIONAL_WORDS } from '../venues/vocabulary.js';
 import {
   alignNames,
   getEditRate,
@@ -15,13 +15,14 @@ import {
   MIN_MISSPELLED_LENGTH,
   removeRuns,
 } from './alignNames.js';
-import { isTag, type Span } from './extractSpans.js';
+import { isHeard, isTag, type Span } from './extractSpans.js';
 import {
   AREA_ABBREVIATIONS,
   CONNECTING_WORDS,
   getNameRarity,
   HANDLE_AFFIXES,
   isTopicWord,
+  NEUTRAL_TYPE_WORDS,
 } from './lexicon.js';
 import type { MatchContext } from './matchContext.js';
 import { sumWeights, type Features } from './weights.js';
@@ -37,7 +38,12 @@ const MAX_MISHEARD_EDIT_RATE = 0.45;
 type PostVocabulary = Pick<MatchContext, 'areaKeys' | 'postWords'>;
 
 function scaleRarity(words: string[]): number {
-  return Math.min(1, getNameRarity(words) / MAX_NAME_RARITY);
+  // The words of "dim sum" or "hot pot" are rare, and the dish is not.
+  const otherWords = removeRuns(words, FOOD_WORDS);
+  return Math.min(
+    1,
+    (getNameRarity(otherWords) + words.length - otherWords.length) / MAX_NAME_RARITY,
+  );
 }
 
 function describeSharedWords(spanWords: string[], venueWords: string[]): Features {
@@ -54,44 +60,57 @@ function isIdentifying(word: string): boolean {
   return !isGenericWord(word) && !/^\d+$/.test(word);
 }
 
+/** Removes the words whose presence or absence says nothing about a name. */
+function removeFillerWords(words: string[], areaKeys: Set<string>): string[] {
+  return removeRuns(words, areaKeys).filter(
+    word =>
+      !OPTIONAL_WORDS.has(word) && !CONNECTING_WORDS.has(word) && !AREA_ABBREVIATIONS.has(word),
+  );
+}
+
 function compareByWords(
   span: Span,
   venueWords: string[],
   { areaKeys, postWords }: PostVocabulary,
 ): Features | undefined {
-  const alignment = alignNames(
-    span.words,
-    venueWords,
-    isTag(span) || span.words.some(hasSyllabicScript),
-  );
-  const listSignificant = (words: string[]): string[] =>
-    removeOptionalWords(removeRuns(words, areaKeys)).filter(
-      word => !AREA_ABBREVIATIONS.has(word) && (isTag(span) || !CONNECTING_WORDS.has(word)),
-    );
+  const isSyllabic = span.words.some(hasSyllabicScript);
+  const alignment = alignNames(span.words, venueWords, isTag(span) || isSyllabic);
   const sharedWords = removeOptionalWords(alignment.sharedWords);
   if (sharedWords.join('').length < 2) return undefined;
 
-  const addedWords = listSignificant(alignment.addedWords).filter(
+  const addedWords = removeFillerWords(alignment.addedWords, areaKeys).filter(
     word => !(span.form === 'handle' ? HANDLE_AFFIXES.has(word) : word === 's'),
   );
   const [branchWords, omittedWords] = partition(
-    listSignificant(alignment.omittedWords),
+    removeFillerWords(alignment.omittedWords, areaKeys),
     word =>
       word !== venueWords[0] &&
       postWords.has(word) &&
       getNameRarity([word]) >= MIN_BRANCH_WORD_RARITY,
   );
   const addedNameWords = removeRuns(addedWords, FOOD_WORDS).filter(isIdentifying);
-  const omittedNameWords = removeRuns(omittedWords, FOOD_WORDS).filter(isIdentifying);
+  const omittedNameWords = removeRuns(omittedWords, FOOD_WORDS).filter(
+    // Words in another script are usually the same name again.
+    word => isIdentifying(word) && hasSyllabicScript(word) === isSyllabic,
+  );
   const wordsBesideArea = removeRuns(sharedWords, areaKeys).filter(
     word => !AREA_ABBREVIATIONS.has(word),
   );
-  return {
-    ...describeSharedWords(difference(alignment.spanWords, alignment.addedWords), sharedWords),
+  // "Kumo Sushi" contradicts "Kumo Ramen", and "Kumo Restaurant" does not.
+  const isConflicting = [addedWords, omittedWords].every(words =>
+    words.some(word => !NEUTRAL_TYPE_WORDS.has(word)),
+  );
+  const sharedSpanWords = difference(alignment.spanWords, alignment.addedWords);
+  return Object.assign(describeSharedWords(sharedSpanWords, sharedWords), {
     areaNameOnly: wordsBesideArea.length === 0,
     areaAndTopicOnly:
       wordsBesideArea.length < sharedWords.length && wordsBesideArea.every(isTopicWord),
     exactName: addedWords.length === 0 && omittedWords.length === 0 && !alignment.isMisspelled,
+    sameCoreName:
+      addedNameWords.length === 0 &&
+      omittedNameWords.length === 0 &&
+      !isConflicting &&
+      !alignment.isMisspelled,
     inflected: alignment.isInflected,
     misspelled: alignment.isMisspelled,
     addedFoodWord: addedWords.some(word => FOOD_WORDS.has(word)),
@@ -101,8 +120,8 @@ function compareByWords(
     omittedFirstWord: omittedNameWords.includes(venueWords.find(isIdentifying) ?? ''),
     omittedWordElsewhere: branchWords.length > 0,
     differingRarity: scaleRarity([...addedNameWords, ...omittedNameWords]),
-    conflictingWords: addedWords.length > 0 && omittedWords.length > 0,
-  };
+    conflictingWords: isConflicting,
+  });
 }
 
 /** Compares the letters as one string, which survives errors that move the spaces. */
@@ -111,26 +130,28 @@ function compareBySpelling(
   venueWords: string[],
   { areaKeys }: PostVocabulary,
 ): Features | undefined {
-  const isHeard = span.channel === 'speech' || span.channel === 'subtitles';
   const spanWords = removeOptionalWords(removeRuns(span.words, areaKeys));
   const requiredWords = removeOptionalWords(venueWords);
   const [spanText, venueText] = [spanWords.join(''), requiredWords.join('')];
   const editRate = getEditRate(spanText, venueText);
-  if (editRate === 0 || editRate > (isHeard ? MAX_MISHEARD_EDIT_RATE : MAX_EDIT_RATE))
+  if (editRate === 0 || editRate > (isHeard(span) ? MAX_MISHEARD_EDIT_RATE : MAX_EDIT_RATE))
     return undefined;
   if (spanText.length < MIN_MISSPELLED_LENGTH || hasSyllabicScript(spanText)) return undefined;
-  if (!isHeard && spanWords.every(isOrdinaryWord)) return undefined;
+  if (!isHeard(span) && spanWords.every(isOrdinaryWord)) return undefined;
 
   const soundsAlike =
     getEditRate(encodePhonetically(spanWords), encodePhonetically(requiredWords)) <= MAX_EDIT_RATE;
   if (editRate > MAX_EDIT_RATE && !soundsAlike) return undefined;
   // A shared "restaurant" does not make two short names more alike.
   const identifyingLength = removeGenericWords(venueWords).join('').length;
+  const identifyingEditRate = Math.min(1, getEditDistance(spanText, venueText) / identifyingLength);
+  if (!isHeard(span) && span.channel !== 'ocr' && identifyingEditRate > MAX_EDIT_RATE)
+    return undefined;
   return {
     ...describeSharedWords(spanWords, requiredWords),
     misspelled: true,
-    editRate: Math.min(1, getEditDistance(spanText, venueText) / identifyingLength),
-    misheard: isHeard && soundsAlike,
+    editRate: identifyingEditRate,
+    misheard: isHeard(span) && soundsAlike,
     misread: span.channel === 'ocr',
   };
 }

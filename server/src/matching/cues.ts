@@ -58,6 +58,11 @@ function isBesideAddress(post: Post, range: TextRange, address: TextRange): bool
   return AFTER.addressGap.test(gap);
 }
 
+export function isIntroduced(post: Post, range: TextRange): boolean {
+  const before = getTextBefore(post, range);
+  return BEFORE.introduction.test(before) || BEFORE.preposition.test(before);
+}
+
 export function detectCues(post: Post, range: TextRange): Features {
   const before = getTextBefore(post, range);
   const after = getTextAfter(post, range);

@@ -40,6 +40,10 @@ export function isTag(span: Span): boolean {
   return span.form === 'handle' || span.form === 'hashtag';
 }
 
+export function isHeard(span: Span): boolean {
+  return span.channel === 'speech' || span.channel === 'subtitles';
+}
+
 function extractTagSpans(post: Post): Span[] {
   return [...post.text.matchAll(NON_PROSE_PATTERN)]
     .filter(([tag]) => /^[@#＃]/.test(tag))
@@ -86,43 +90,59 @@ function isInsideCompound(text: string, { start, end }: TextRange): boolean {
   );
 }
 
-function extractPhraseSpans(post: Post, phrase: Word[]): Span[] {
-  const phraseRange = getRange(phrase);
-  const channel = getChannelAt(post, phraseRange.start);
-  const createSpan = (form: 'name' | 'fragment', words: Word[]): Span => {
-    const range = getRange(words);
-    const getFeatures = (): Features => ({
-      ...detectCues(post, range),
-      delimited: form === 'name',
-      locationTag: channel === 'locationTag',
-      onScreen: channel === 'ocr',
-      subtitles: channel === 'subtitles',
-      recognizedSpeech: channel === 'speech',
-      lowerCase: isLowerCase(words),
-      uncasedPhrase: isLowerCase(phrase),
-      insideCompound: isInsideCompound(post.text, range),
-      endOfLongerName: continuesName(phrase.findLast(word => word.end <= range.start)),
-      startOfLongerName: continuesName(phrase.find(word => word.start >= range.end)),
-    });
-    return {
-      ...range,
-      form,
-      channel,
-      words: words.map(({ word }) => word),
-      getFeatures: once(getFeatures),
-    };
-  };
+function describeWords(post: Post, phrase: Word[], words: Word[]): Features {
+  const range = getRange(words);
+  const channel = getChannelAt(post, range.start);
+  return Object.assign(detectCues(post, range), {
+    locationTag: channel === 'locationTag',
+    onScreen: channel === 'ocr',
+    subtitles: channel === 'subtitles',
+    recognizedSpeech: channel === 'speech',
+    lowerCase: isLowerCase(words),
+    uncasedPhrase: isLowerCase(phrase),
+    insideCompound: isInsideCompound(post.text, range),
+    endOfLongerName: continuesName(phrase.findLast(word => word.end <= range.start)),
+    startOfLongerName: continuesName(phrase.find(word => word.start >= range.end)),
+  });
+}
 
-  const { pinned, listItem, bracketed, wholeLine } = detectCues(post, phraseRange);
-  const isSetApart = pinned || listItem || bracketed || wholeLine || channel === 'locationTag';
-  const names = [...(isSetApart ? [phrase] : []), ...findProperNouns(phrase)];
-  const spans = [
-    ...names
-      .filter(words => words.length <= MAX_NAME_WORD_COUNT)
-      .map(words => createSpan('name', words)),
-    ...listNgrams(phrase, MAX_FRAGMENT_WORD_COUNT).map(words => createSpan('fragment', words)),
+function createWordSpan(
+  post: Post,
+  phrase: Word[],
+  words: Word[],
+  form: 'name' | 'fragment',
+): Span {
+  const { start, end } = getRange(words);
+  return {
+    start,
+    end,
+    form,
+    channel: getChannelAt(post, start),
+    words: words.map(({ word }) => word),
+    getFeatures: once(() =>
+      Object.assign(describeWords(post, phrase, words), { delimited: form === 'name' }),
+    ),
+  };
+}
+
+function extractPhraseSpans(post: Post, phrase: Word[]): Span[] {
+  const { pinned, listItem, bracketed, wholeLine, locationTag } = describeWords(
+    post,
+    phrase,
+    phrase,
+  );
+  const isSetApart = pinned || listItem || bracketed || wholeLine || locationTag;
+  const properNouns = findProperNouns(phrase);
+  const names = (
+    isSetApart && properNouns[0]?.length !== phrase.length ? [phrase, ...properNouns] : properNouns
+  ).filter(words => words.length <= MAX_NAME_WORD_COUNT);
+  const fragments = listNgrams(phrase, MAX_FRAGMENT_WORD_COUNT).filter(
+    words => !names.some(name => name[0] === words[0] && name.length === words.length),
+  );
+  return [
+    ...names.map(words => createWordSpan(post, phrase, words, 'name')),
+    ...fragments.map(words => createWordSpan(post, phrase, words, 'fragment')),
   ];
-  return uniqBy(spans, ({ start, end }) => `${start}-${end}`);
 }
 
 /** Step 1: every handle, hashtag, delimited name and short run of words in the post. */

@@ -7,6 +7,7 @@ import { convertToConfidence, THRESHOLDS } from './weights.js';
 const MAX_CANDIDATE_COUNT = 3;
 const MAX_MENTION_COUNT = 30;
 const SAME_VENUE_RADIUS_METERS = 100;
+const MIN_CHAIN_NAME_RARITY = 0.6;
 
 /** The venues that compete for one name or address in the post. */
 export interface VenueGroup {
@@ -36,6 +37,27 @@ function areRivals(leader: ScoredVenue, other: ScoredVenue): boolean {
     : Boolean(leader.features.sameAddress && other.features.sameAddress);
 }
 
+/** Whether the name only adds words at the end, as "Kumo Ramen Uptown" does. */
+function canBeBranch({ features }: ScoredVenue, leader: ScoredVenue): boolean {
+  const differs =
+    features.addedWords ||
+    features.addedFoodWord ||
+    features.omittedFirstWord ||
+    features.misspelled ||
+    features.inflected;
+  const minRarity = Math.max(MIN_CHAIN_NAME_RARITY, Number(leader.features.nameRarity));
+  return !differs && Number(features.nameRarity) >= minRarity;
+}
+
+/** Only the location separates branches, however their permits spell the name. */
+function areTied(leader: ScoredVenue, rival: ScoredVenue): boolean {
+  const locationLead = leader.locationScore - rival.locationScore;
+  return (
+    leader.score - rival.score < THRESHOLDS.tieScoreMargin ||
+    (canBeBranch(rival, leader) && locationLead < THRESHOLDS.branchScoreMargin)
+  );
+}
+
 /** Speech recognition mishears too often, and an address alone outlives its tenants. */
 function isVerifiable({ spans, features }: ScoredVenue): boolean {
   const isContradicted =
@@ -45,16 +67,16 @@ function isVerifiable({ spans, features }: ScoredVenue): boolean {
 }
 
 function createGroup(leader: ScoredVenue, rivals: ScoredVenue[]): VenueGroup {
-  const isTied = ({ score }: ScoredVenue): boolean =>
-    leader.score - score < THRESHOLDS.tieScoreMargin;
-  const canBeConfident = isVerifiable(leader) && !rivals.some(isTied);
+  const canBeConfident = isVerifiable(leader) && !rivals.some(rival => areTied(leader, rival));
   const maxConfidence = canBeConfident
     ? THRESHOLDS.maxConfidence
     : THRESHOLDS.maxUncertainConfidence;
   const scale = Math.min(1, maxConfidence / convertToConfidence(leader.score));
   const candidates = [leader, ...rivals].slice(0, MAX_CANDIDATE_COUNT).map(member => {
     const confidence =
-      convertToConfidence(member.score) * scale * (isTied(member) ? 1 : THRESHOLDS.runnerUpFactor);
+      convertToConfidence(member.score) *
+      scale *
+      (areTied(leader, member) ? 1 : THRESHOLDS.runnerUpFactor);
     return { externalRef: member.venue.externalRef, confidence: round(confidence, 2) };
   });
   const isConfident = candidates.some(({ confidence }) => confidence >= THRESHOLDS.confident);

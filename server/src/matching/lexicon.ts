@@ -15,7 +15,7 @@ export const AREA_ABBREVIATIONS = createWordSet(Object.values(CITY_ABBREVIATIONS
 
 /** What a restaurant adds to its name to get a free handle. */
 export const HANDLE_AFFIXES = createWordSet(`
-  eat eats at dine drink visit try get go love hello we are its this is my official original real
+  eat eats at in dine drink visit try get go love hello we are its this is my official original real
   group hospitality hq us usa uk ca canada au jp japan kr korea fr s
 `);
 
@@ -24,10 +24,12 @@ export const CONNECTING_WORDS = createWordSet(
   'and n of the on by de du des la le di da del e y et no to',
 );
 
+export const NEUTRAL_TYPE_WORDS = createWordSet('restaurant restaurants restaurante ristorante');
+
 /** Words in the names of sights, streets and buildings. */
 export const LANDMARK_WORDS = createWordSet(`
   hotel resort mall centre center plaza building station airport museum gallery temple shrine church
-  castle palace tower bridge park gardens market beach island lake road street avenue district university
+  castle palace tower bridge park gardens market beach island lake road street avenue boulevard mount mt district university
 `);
 
 const SOCIAL_MEDIA_WORDS = createWordSet(`
@@ -35,6 +37,8 @@ const SOCIAL_MEDIA_WORDS = createWordSet(`
   instagram tiktok youtube facebook google yelp reel reels fyp viral trending asmr user
   hidden gem gems vibe vibes spot spots lover lovers finds authentic signature rooftop
   fest festival hotel mall omg lol ngl tbh pov psa fyi iykyk icymi ayce fav fave
+  monday tuesday wednesday thursday friday saturday sunday january february march april june july
+  august september october november december christmas thanksgiving halloween valentines easter
 `);
 
 const MENU_WORDS = createWordSet(`
@@ -52,7 +56,7 @@ const MENU_WORDS = createWordSet(`
   quesadilla empanada empanadas churros ceviche paella margherita carbonara lasagna gnocchi risotto
   spaghetti focaccia panini tiramisu cannoli crepe crepes brioche baguette sourdough toast frites
   tartare cappuccino smoothie martini margarita spritz skewer skewers 
-  hookah cacio bolognese arancini ravioli
+  african hawaiian latin hookah cacio bolognese arancini ravioli
   食べ 放題 定食 海鮮 ステーキ ハンバーグ オムライス スイーツ パン ケーキ 抹茶 たこ焼き お好み焼き 디저트 돈까스 파스타
 `);
 

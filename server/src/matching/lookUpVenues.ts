@@ -13,14 +13,17 @@ import {
   createNameKeys,
   createPartKeys,
   createPhoneticKeys,
+  createTypoKeys,
   type VenueKey,
 } from '../venues/venueKeys.js';
 import { removeRuns } from './alignNames.js';
-import { isTag, type Span } from './extractSpans.js';
-import { getNameRarity, HANDLE_AFFIXES, isTopicWord } from './lexicon.js';
+import { isIntroduced } from './cues.js';
+import { isHeard, isTag, type Span } from './extractSpans.js';
+import { CONNECTING_WORDS, getNameRarity, HANDLE_AFFIXES, isTopicWord } from './lexicon.js';
 import { MAPS_LINK_RADIUS_METERS } from './addressFeatures.js';
 import type { MatchContext } from './matchContext.js';
 import type { Post } from './post.js';
+import { isKnownWord } from './segmentTag.js';
 
 const SCOPED_LIMIT_PER_KEY = 25;
 const GLOBAL_LIMIT_PER_KEY = 6;
@@ -28,6 +31,9 @@ const MAX_SCOPE_COUNT = 3;
 const MIN_NAME_RARITY = 3;
 const MIN_PART_RARITY = 3;
 const MIN_FRAGMENT_PART_RARITY = 5.4;
+const MAX_PART_WORD_COUNT = 3;
+const MISREAD_WORD_PATTERN = /^\w{5,14}$/;
+const MAX_MISREAD_WORD_COUNT = 3;
 const MIN_PREFIX_LENGTH = 3;
 
 /** A venue and the spans whose keys led to it. */
@@ -36,6 +42,10 @@ export interface Lead {
   spans: Span[];
   /** Whether an address or a maps link led to it. */
   isFoundByPosition: boolean;
+}
+
+interface SpanKey extends VenueKey {
+  span: Span;
 }
 
 /** A tag's word boundaries are a guess, so the name may end at any of its letters. */
@@ -50,36 +60,63 @@ function listPrefixKeys(span: Span): VenueKey[] {
     ]);
 }
 
-function isIntroduced(span: Span): boolean {
-  const { introduced, afterPreposition } = span.getFeatures();
-  return Boolean(introduced || afterPreposition);
+function isIdentifyingPart(key: string, areaKeys: Set<string>): boolean {
+  return getNameRarity([key]) >= MIN_PART_RARITY && !areaKeys.has(key);
 }
 
-/** The likelier a span is to be a name, the more ways in which the indexed name may differ. */
-function listSpanKeys(span: Span, areaKeys: Set<string>): VenueKey[] {
+/** Keys that also find a name with other words or another spelling. */
+function listLooseKeys(span: Span, areaKeys: Set<string>): VenueKey[] {
   const words = removeRuns(span.words, areaKeys);
-  const isIdentifying = ({ kind, key }: VenueKey): boolean =>
-    kind !== 'part' || (getNameRarity([key]) >= MIN_PART_RARITY && !areaKeys.has(key));
-  const nameKeys = [...createNameKeys(span.words), ...createNameKeys(words)];
+  const tagKey = isTag(span) ? words.join('') : undefined;
+  return [
+    ...createNameKeys(span.words),
+    ...createNameKeys(words),
+    ...createPartKeys(words),
+    ...createPhoneticKeys(words),
+    ...(isTag(span) ? listPrefixKeys(span) : []),
+  ].filter(
+    ({ kind, key }) => kind !== 'part' || key === tagKey || isIdentifyingPart(key, areaKeys),
+  );
+}
 
-  if (
-    span.form === 'handle' ||
-    span.form === 'name' ||
-    (span.channel === 'speech' && isIntroduced(span))
-  ) {
-    return [
-      ...nameKeys,
-      ...createPartKeys(words),
-      ...createPhoneticKeys(words),
-      ...(isTag(span) ? listPrefixKeys(span) : []),
-    ].filter(key => isIdentifying(key) || (isTag(span) && key.key === words.join('')));
-  }
+/** Keys that find only a name that contains the whole span. */
+function listStrictKeys(span: Span, areaKeys: Set<string>): VenueKey[] {
+  const words = isTag(span) ? removeRuns(span.words, areaKeys) : span.words;
   const rarity = getNameRarity(words);
-  if (words.every(isTopicWord) || (rarity < MIN_NAME_RARITY && words.length === 1)) return [];
-  const isRare = rarity >= MIN_FRAGMENT_PART_RARITY || span.form === 'hashtag';
-  return isRare
-    ? [...nameKeys, { kind: 'part' as const, key: words.join('') }].filter(isIdentifying)
-    : nameKeys;
+  const isOpenEnded = CONNECTING_WORDS.has(words.at(-1) ?? '') && !isTag(span);
+  if (isOpenEnded || words.every(isTopicWord) || (rarity < MIN_NAME_RARITY && words.length === 1))
+    return [];
+  const keys = isTag(span) ? [span.words, words].flatMap(createNameKeys) : createNameKeys(words);
+  const key = words.join('');
+  const canBePart =
+    isTag(span) || (rarity >= MIN_FRAGMENT_PART_RARITY && words.length <= MAX_PART_WORD_COUNT);
+  if (canBePart && isIdentifyingPart(key, areaKeys)) keys.push({ kind: 'part', key });
+  return keys;
+}
+
+function isNameOrHandle({ form }: Span): boolean {
+  return form === 'name' || form === 'handle';
+}
+
+function listSpanKeys({ post, areaKeys }: MatchContext, span: Span): SpanKey[] {
+  const isLikelyName = isNameOrHandle(span) || (isHeard(span) && isIntroduced(post, span));
+  const keys = isLikelyName ? listLooseKeys(span, areaKeys) : listStrictKeys(span, areaKeys);
+  return keys.map(({ kind, key }) => ({ kind, key, span }));
+}
+
+/** The spellings at one edit from the first unknown words of on-screen names. */
+function listMisreadingKeys(spans: Span[]): SpanKey[] {
+  return spans
+    .filter(span => span.channel === 'ocr' && span.form === 'name')
+    .flatMap(span =>
+      span.words
+        .filter(word => MISREAD_WORD_PATTERN.test(word) && !isKnownWord(word))
+        .map(word => ({ span, word })),
+    )
+    .slice(0, MAX_MISREAD_WORD_COUNT)
+    .flatMap(({ span, word }) =>
+      createTypoKeys('part', word).map(({ kind, key }) => ({ kind, key, span })),
+    );
 }
 
 async function findVenuesAtMapsLink(db: Queryable, { mapsLocation }: Post): Promise<VenueHit[]> {
@@ -90,15 +127,13 @@ async function findVenuesAtMapsLink(db: Queryable, { mapsLocation }: Post): Prom
 }
 
 /** Step 3: the venues that share a key with a span or an address of the post. */
-export async function lookUpVenues(
-  db: Queryable,
-  { post, spans, metros, savedCities, areaKeys }: MatchContext,
-): Promise<Lead[]> {
-  const spanKeys = spans.flatMap(span =>
-    listSpanKeys(span, areaKeys).map(key => ({ ...key, span })),
-  );
+export async function lookUpVenues(db: Queryable, context: MatchContext): Promise<Lead[]> {
+  const { post, spans, metros, savedCities } = context;
+  const spanKeys = [
+    ...spans.flatMap(span => listSpanKeys(context, span)),
+    ...listMisreadingKeys(spans),
+  ];
   const addressKeys = createAddressKeys(post.text);
-  const isNameOrHandle = ({ form }: Span): boolean => form === 'name' || form === 'handle';
 
   const centers: Coordinates[] =
     metros.length > 0 ? metros.map(({ area }) => area).filter(area => area.isCovered) : savedCities;
@@ -125,11 +160,14 @@ export async function lookUpVenues(
     );
   }
 
-  const spanKeysByKey = new Map(Object.entries(groupBy(spanKeys, ({ key }) => key)));
+  const foundKeys = new Set(hits.flatMap(hit => hit.keys));
+  const foundSpanKeys = spanKeys.filter(({ key }) => foundKeys.has(key));
   const hitsByRef = groupBy(hits, hit => hit.externalRef);
   return uniqBy(hits, hit => hit.externalRef).map(venue => {
     const keys = (hitsByRef[venue.externalRef] ?? []).flatMap(hit => hit.keys);
-    const keyedSpans = keys.flatMap(key => spanKeysByKey.get(key) ?? []).map(({ span }) => span);
+    const keyedSpans = foundSpanKeys
+      .filter(({ key }) => keys.includes(key))
+      .map(({ span }) => span);
     // A venue found by its position may go by any name in the post.
     const isFoundByPosition =
       venue.keys.length === 0 || addressKeys.some(({ key }) => keys.includes(key));

@@ -1,8 +1,9 @@
-import { pick, uniq } from 'es-toolkit';
+import { pick, uniq, uniqWith } from 'es-toolkit';
 import type { Clues } from '../clues/clues.js';
 import type { Queryable } from '../db/client.js';
 import type { Coordinates } from '../venues/geo.js';
 import { getVenuesByExternalRefs } from '../venues/lookup.js';
+import { doRangesOverlap } from '../venues/names.js';
 import { extractSpans } from './extractSpans.js';
 import { groupMentions, type VenueGroup } from './groupMentions.js';
 import { lookUpVenues } from './lookUpVenues.js';
@@ -40,7 +41,7 @@ function getStatus(groups: VenueGroup[]): MatchResult['status'] {
 
 function listMatchedTexts(post: Post, groups: VenueGroup[]): string[] {
   const ranges = groups.flatMap(({ leader }) => [
-    ...leader.spans,
+    ...uniqWith(leader.spans, doRangesOverlap),
     ...leader.addressRanges,
     ...leader.areaRanges,
   ]);

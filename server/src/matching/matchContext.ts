@@ -5,7 +5,7 @@ import { listCountryNames } from '../venues/regions.js';
 import type { Span } from './extractSpans.js';
 import { getNameRarity } from './lexicon.js';
 import type { Post } from './post.js';
-import type { Metro } from './resolveAreas.js';
+import { sumVotes, type Metro } from './resolveAreas.js';
 import { findLikeliestName } from './suggestName.js';
 
 const MIN_DISTRICT_RARITY = 3.5;
@@ -25,8 +25,12 @@ export interface MatchContext {
 export function createMatchContext(
   inputs: Pick<MatchContext, 'post' | 'spans' | 'metros' | 'savedCities'>,
 ): MatchContext {
+  const minVoteTotal = sumVotes(inputs.metros[0]?.votes ?? []) / 2;
   const metroKeys = inputs.metros
-    .filter(({ area }, index) => index === 0 || area.isCovered)
+    .filter(
+      ({ area, votes }, index) =>
+        index === 0 || (area.isCovered && sumVotes(votes) >= minVoteTotal),
+    )
     .flatMap(({ area, votes }) => [
       ...votes.map(({ key }) => key),
       normalizeName(getShortName(area)),

@@ -1,5 +1,5 @@
 import { hasSyllabicScript, tokenizeText, type Token } from '../venues/names.js';
-import { createWordSet } from '../venues/vocabulary.js';
+import { createWordSet, getWordCount, isOrdinaryWord } from '../venues/vocabulary.js';
 import { CONNECTING_WORDS } from './lexicon.js';
 import type { Post } from './post.js';
 
@@ -9,6 +9,7 @@ const CAPITALIZED_PATTERN = /^(?!I(?:$|['’]))(?:\d|.*\p{Lu})/u;
 /** The case markers and copulas that Korean appends to a noun. */
 const KOREAN_PARTICLE_PATTERN =
   /(?<=[가-힣]{3})(?:은|는|을|를|에서|에|의|입니다|이에요|예요)(?![가-힣])/g;
+const MIN_EVERYDAY_WORD_COUNT = 100;
 const ABBREVIATIONS = createWordSet('st mr mrs ms dr mt no');
 
 export interface Word extends Token {
@@ -51,6 +52,11 @@ export function splitPhrases({ text, addresses }: Pick<Post, 'text' | 'addresses
 export function findProperNouns(phrase: Word[]): Word[][] {
   const canBeInName = ({ isCapitalized, word }: Word): boolean =>
     word !== 'at' && word !== 'in' && (isCapitalized || CONNECTING_WORDS.has(word));
+  const isSentenceStart = (word: Word): boolean =>
+    word === phrase[0] &&
+    phrase.length > 1 &&
+    getWordCount(word.word) >= MIN_EVERYDAY_WORD_COUNT &&
+    isOrdinaryWord(word.word);
   return splitAt(phrase, (previous, word) => !canBeInName(previous) || !canBeInName(word))
     .filter(run => run.every(canBeInName))
     .map(run =>
@@ -59,5 +65,5 @@ export function findProperNouns(phrase: Word[]): Word[][] {
         run.findLastIndex(word => word.isCapitalized) + 1,
       ),
     )
-    .filter(run => run.length > 0);
+    .filter(([first, second]) => first && (second || !isSentenceStart(first)));
 }

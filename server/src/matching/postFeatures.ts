@@ -9,9 +9,11 @@ import { addFeatures, isMarked, isNamedBy, type ScoredVenue } from './scoredVenu
 import { THRESHOLDS, type Features } from './weights.js';
 
 const MIN_VENUE_LIST_LENGTH = 3;
-const MIN_PROXIMITY_LEAD = 0.15;
+const DECISIVE_PROXIMITY_LEAD = 0.4;
 /** With this many different names around one word, the word identifies none of them. */
 const CROWDED_NAME_COUNT = 5;
+/** Names that start alike count once, because they are usually branches of one chain. */
+const CHAIN_PREFIX_LENGTH = 6;
 const LAYOUTS = ['pinned', 'listItem', 'handle', 'onScreen', 'introduced', 'bracketed'] as const;
 
 /** The items of one list are written alike. */
@@ -45,13 +47,17 @@ function listMarkedSpans({ spans, areaKeys }: MatchContext): Span[] {
 function compareWithRivals(scored: ScoredVenue, rivals: ScoredVenue[]): Features {
   const betterRivals = rivals.filter(rival => rival.score > scored.score);
   const getProximity = ({ features }: ScoredVenue): number => Number(features.nearDistrict ?? 0);
-  const isPartial =
-    scored.features.omittedWords || scored.features.addedWords || scored.features.conflictingWords;
-  const nameCount = isPartial ? uniq(rivals.map(({ coreName }) => coreName)).length : 0;
+  const proximityDeficit =
+    Math.max(...[scored, ...betterRivals].map(getProximity)) - getProximity(scored);
+  const isPartial = !scored.features.exactName || scored.features.secondaryName;
+  const equalRivals = rivals.filter(
+    ({ features }) => Number(features.nameRarity) >= Number(scored.features.nameRarity),
+  );
+  const nameCount = isPartial
+    ? uniq(equalRivals.map(({ coreName }) => coreName.slice(0, CHAIN_PREFIX_LENGTH))).length
+    : 0;
   return {
-    nearerRival: betterRivals.some(
-      rival => getProximity(rival) - getProximity(scored) >= MIN_PROXIMITY_LEAD,
-    ),
+    nearerRival: Math.min(1, proximityDeficit / DECISIVE_PROXIMITY_LEAD),
     closerNamedRival: !isVerbatim(scored) && betterRivals.some(isVerbatim),
     crowdedName: Math.min(1, Math.max(0, nameCount - 1) / CROWDED_NAME_COUNT),
   };
@@ -106,7 +112,7 @@ export function addPostFeatures(context: MatchContext, scoredVenues: ScoredVenue
         ...postType,
         recipe: postType.recipe && !isExplicit,
         otherNameMarked: markedSpans.length > 0 && !isExplicit,
-        likeliestName: !!context.likeliestName && isNamedBy(scored, context.likeliestName),
+        likeliestName: scored.spans.some(other => other === context.likeliestName),
       });
     });
 }

@@ -4,8 +4,9 @@ import { isFoodWord } from './lexicon.js';
 import type { Features } from './weights.js';
 
 const MIN_FOOD_HASHTAG_SHARE = 0.25;
+const DECISIVE_RECIPE_CUE_COUNT = 2;
 const RECIPE_PATTERN =
-  /(?<!(?:family|secret|traditional|original|old|authentic|their|our|['’]s) )recipe|ingredients ?:|\b(?:tbsp|tsp|tablespoons?|teaspoons?|preheat|how to make|let['’]s make|at home|homecook|recette|rezept|receta)|レシピ|레시피/i;
+  /(?<!(?:family|secret|traditional|original|old|authentic|their|our|['’]s) )recipe|ingredients ?:|\b(?:tbsp|tsp|tablespoons?|teaspoons?|preheat|how to make|let['’]s make|at home|homecook|recette|rezept|receta)|レシピ|레시피/gi;
 
 /** Emoji of food and drink, and the characters for "eat" and "taste". */
 const FOOD_SYMBOL_PATTERN =
@@ -24,14 +25,16 @@ const PLACE_COUNT_PATTERNS = [
 ].map(pattern => new RegExp(pattern, 'iu'));
 
 export function describePostType(text: string, spans: Span[]): Features {
+  const recipeCueCount = text.match(RECIPE_PATTERN)?.length ?? 0;
   const [hashtags, otherSpans] = partition(spans, span => span.form === 'hashtag');
-  const isAboutFood = (span: Span): boolean => span.words.some(isFoodWord);
+  const isAboutFood = (span: Span): boolean =>
+    span.words.some(isFoodWord) || isFoodWord(span.words.join(''));
   const noFoodWords = !FOOD_SYMBOL_PATTERN.test(text) && !otherSpans.some(isAboutFood);
   // Food creators put a few food hashtags under their travel posts too.
   const hasOtherTopic =
     hashtags.filter(isAboutFood).length < hashtags.length * MIN_FOOD_HASHTAG_SHARE;
   return {
-    recipe: RECIPE_PATTERN.test(text),
+    recipe: Math.min(1, recipeCueCount / DECISIVE_RECIPE_CUE_COUNT),
     noFoodWords,
     otherTopic: noFoodWords && hasOtherTopic,
   };

@@ -3,13 +3,15 @@ import type { Queryable } from '../db/client.js';
 import type { Area } from '../db/schema/venues.js';
 import { getMetroScope } from '../venues/areas.js';
 import { isInCircle } from '../venues/geo.js';
+import { findRegions } from '../venues/regions.js';
 import { findAreaReferences, type AreaReference } from './areaReferences.js';
-import type { Span } from './extractSpans.js';
+import { isTag, type Span } from './extractSpans.js';
 import type { Post } from './post.js';
 import { AREA_VOTES } from './weights.js';
 
 const MAX_METRO_COUNT = 8;
 const MAX_REFERENCE_COUNT = 100;
+const MAX_REGION_CODE_LENGTH = 3;
 const AREA_GAP_PATTERN = /^(?:[ ,(|·–—-]{0,3}|,? (?:located )?in (?:the )?)$/i;
 
 export interface AreaVote {
@@ -73,4 +75,13 @@ export function isBeforeArea(post: Post, metros: Metro[], span: Span): boolean {
     areaSpan.form !== 'hashtag' &&
     AREA_GAP_PATTERN.test(post.text.slice(span.end, areaSpan.start));
   return metros.some(({ votes }) => votes.some(followsSpan));
+}
+
+/** Whether `span` names a country or a state, or lies within the name of one of the post's areas. */
+export function isAreaName(metros: Metro[], { start, end, words }: Span): boolean {
+  const key = words.join('');
+  if (key.length > MAX_REGION_CODE_LENGTH && findRegions(key).length > 0) return true;
+  return metros.some(({ votes }) =>
+    votes.some(({ span }) => span.start <= start && end <= span.end && !isTag(span)),
+  );
 }

@@ -10,7 +10,7 @@ import { LANDMARK_WORDS } from './lexicon.js';
 import type { Lead } from './lookUpVenues.js';
 import type { MatchContext } from './matchContext.js';
 import { addPostFeatures } from './postFeatures.js';
-import { isBeforeArea } from './resolveAreas.js';
+import { isAreaName, isBeforeArea } from './resolveAreas.js';
 import { isMarked, type ScoredVenue } from './scoredVenue.js';
 import { sumWeights, THRESHOLDS, type Features } from './weights.js';
 
@@ -32,6 +32,7 @@ function isRepetition({ features }: SpanMatch): boolean {
 function describeMatch({ post, metros }: MatchContext, span: Span, comparison: Features): Features {
   const features = { ...span.getFeatures(), ...comparison };
   const { delimited, introduced, afterPreposition, wholeLine, listItem, atLineStart } = features;
+  features.pinned &&= !features.endOfLongerName;
   features.beforeArea = isBeforeArea(post, metros, span);
   features.onScreenLabel =
     features.onScreen &&
@@ -41,13 +42,14 @@ function describeMatch({ post, metros }: MatchContext, span: Span, comparison: F
     features.recognizedSpeech && (introduced || afterPreposition || features.beforeArea);
   features.hasLandmarkWord =
     !features.exactName && span.words.some(word => LANDMARK_WORDS.has(word));
-  features.areaNameOnly ||=
-    !isTag(span) && metros.some(({ votes }) => votes.some(vote => vote.span === span));
+  features.areaNameOnly ||= !isTag(span) && isAreaName(metros, span);
   // An ordinary word is no coincidence when it is the whole of a handle or of a pinned name.
   const isExplicit =
     features.handle || features.onScreenLabel || (delimited && (isMarked(features) || introduced));
   features.explicitCommonName =
-    isExplicit && features.exactName ? 1 - Number(features.nameRarity) : 0;
+    isExplicit && features.sameCoreName && !features.addedFoodWord
+      ? 1 - Number(features.nameRarity)
+      : 0;
   return features;
 }
 
@@ -76,13 +78,14 @@ function scoreLead(context: MatchContext, lead: Lead): ScoredVenue | undefined {
   const sourceCount = uniq(spans.map(span => (isTag(span) ? span.form : span.channel))).length;
   const address = compareAddresses(context, venue);
   const area = compareAreas(context, venue, spans);
+  const locationFeatures = { ...address.features, ...area.features };
   const features: Features = {
     ...(bestMatch?.features ?? { unnamed: true }),
-    ...address.features,
-    ...area.features,
+    ...locationFeatures,
     namedAsContext:
       matches.some(match => match.features.namedAsContext) && !bestMatch?.features.pinned,
     repeated: !!bestMatch && spans.some(span => !doRangesOverlap(span, bestMatch.span)),
+    severalChannels: uniq(spans.map(span => span.channel)).length > 1,
     severalSources: sourceCount > 1,
   };
   return {
@@ -90,6 +93,7 @@ function scoreLead(context: MatchContext, lead: Lead): ScoredVenue | undefined {
     coreName: removeGenericWords(splitWords(venue.name)).join(''),
     features,
     score: sumWeights(features),
+    locationScore: sumWeights(locationFeatures),
     spans,
     addressRanges: address.ranges,
     areaRanges: area.ranges,

@@ -16,6 +16,8 @@ export interface ScoredVenue {
   features: Features;
   /** The log-odds that the post is about this venue. */
   score: number;
+  /** The part of `score` that is due to its address and position. */
+  locationScore: number;
   /** The spans that name it, best first. */
   spans: Span[];
   addressRanges: TextRange[];

@@ -1,17 +1,20 @@
-import { capitalize, dropRightWhile, maxBy } from 'es-toolkit';
+import { capitalize, dropRightWhile, dropWhile, maxBy } from 'es-toolkit';
 import { formatNameCase } from '../venues/displayCase.js';
 import { hasSyllabicScript, tokenizeText } from '../venues/names.js';
-import { findRegions } from '../venues/regions.js';
 import { removeOptionalWords } from '../venues/venueKeys.js';
 import { isGenericWord, isOrdinaryWord, VENUE_TYPE_WORDS } from '../venues/vocabulary.js';
 import { removeRuns } from './alignNames.js';
 import { isTag, type Span } from './extractSpans.js';
 import { AREA_ABBREVIATIONS, HANDLE_AFFIXES, isTopicWord, LANDMARK_WORDS } from './lexicon.js';
 import type { Post } from './post.js';
-import { isBeforeArea, type Metro } from './resolveAreas.js';
+import { isAreaName, isBeforeArea, type Metro } from './resolveAreas.js';
+import { isKnownWord } from './segmentTag.js';
 import { sumWeights, THRESHOLDS, type Features } from './weights.js';
 
 const MIN_ECHOED_KEY_LENGTH = 5;
+const OPENING_LENGTH = 400;
+/** Two lower-case words that are too long to be connecting words. */
+const SENTENCE_CASE_PATTERN = /(?:^| )\p{Ll}{4}.* \p{Ll}{4}/u;
 
 interface NameContext {
   post: Post;
@@ -34,9 +37,13 @@ function describeName({ post, spans, metros, areaKeys }: NameContext, span: Span
     ...span.getFeatures(),
     topicWordsOnly,
     beforeArea: isBeforeArea(post, metros, span),
-    hasLandmarkWord: words.some(word => LANDMARK_WORDS.has(word)),
+    hasLandmarkWord: !isGenericWord(lastWord) && words.some(word => LANDMARK_WORDS.has(word)),
     severalWords: !isTag(span) && words.length > 1,
-    repeated: echoes.length > 0,
+    echoedName: echoes.length > 0,
+    nearPostStart: Math.max(0, 1 - span.start / OPENING_LENGTH),
+    sentenceCase:
+      span.channel !== 'locationTag' &&
+      SENTENCE_CASE_PATTERN.test(post.text.slice(span.start, span.end)),
     spelledOutHandle: !isTag(span) && echoes.some(other => other.form === 'handle'),
     hasTypeWord:
       words.length > 1 &&
@@ -50,6 +57,17 @@ function describeName({ post, spans, metros, areaKeys }: NameContext, span: Span
   };
 }
 
+/** Keeps a space only between known words or beside a food word, because the others are a guess. */
+function formatHandleWords(words: string[]): string {
+  const nameWords = dropWhile(words, word => HANDLE_AFFIXES.has(word));
+  const parts = nameWords.map((word, index) => {
+    const pair = [nameWords[index - 1] ?? word, word];
+    const isBoundary = pair.every(isKnownWord) || pair.some(isTopicWord);
+    return index === 0 || (isBoundary && word !== 's') ? ` ${capitalize(word)}` : word;
+  });
+  return parts.join('').trim();
+}
+
 /** Drops what follows the name proper: "Kumo Ramen Portland" and `@kumoramenpdx` are "Kumo Ramen". */
 export function formatSuggestedName(post: Post, span: Span, areaKeys: Set<string>): string {
   const nameWords = removeRuns(span.words, areaKeys);
@@ -60,7 +78,7 @@ export function formatSuggestedName(post: Post, span: Span, areaKeys: Set<string
       AREA_ABBREVIATIONS.has(word) ||
       (isTag(span) && word !== 's' && HANDLE_AFFIXES.has(word)),
   );
-  if (isTag(span)) return words.map(capitalize).join(' ').replace(/ S\b/, 's');
+  if (isTag(span)) return formatHandleWords(words);
   const text = post.text.slice(span.start, span.end);
   return formatNameCase(text.slice(0, tokenizeText(text)[words.length - 1]?.end).normalize('NFKC'));
 }
@@ -71,8 +89,8 @@ export function findLikeliestName(context: NameContext): Span | undefined {
   const names = spans
     .filter(span => span.form !== 'hashtag' && span.channel !== 'speech')
     .filter(
-      ({ words }) =>
-        removeRuns(words, context.areaKeys).length > 0 && findRegions(words.join('')).length === 0,
+      span =>
+        removeRuns(span.words, context.areaKeys).length > 0 && !isAreaName(context.metros, span),
     )
     .map(span => ({ span, score: sumWeights(describeName({ ...context, spans }, span)) }));
   const bestName = maxBy(names, ({ score }) => score);

@@ -2,9 +2,15 @@ import { orderBy, sumBy, uniqBy } from 'es-toolkit';
 import { distance as getEditDistance } from 'fastest-levenshtein';
 import type { Queryable } from '../db/client.js';
 import type { Area } from '../db/schema/venues.js';
+import { listAddressKeys } from './addresses.js';
 import { getMetroScope, resolveArea } from './areas.js';
 import { getDistanceMeters, isInCircle, type Circle, type Coordinates } from './geo.js';
-import { findVenuesByKeys, getVenuesByExternalRefs, type VenueSummary } from './lookup.js';
+import {
+  findVenuesByKeys,
+  getVenuesByExternalRefs,
+  type VenueHit,
+  type VenueSummary,
+} from './lookup.js';
 import { hasSyllabicScript, splitWords } from './names.js';
 import type { Venue } from './schemas.js';
 import {
@@ -31,7 +37,7 @@ const SCORES = {
   exact: 1,
   prefix: 0.9,
   typo: 0.75,
-  addressWord: 0.7,
+  address: 0.7,
   /** The maximum for a query that matches word by word instead of as a whole. */
   words: 0.85,
   minimum: 0.45,
@@ -74,7 +80,7 @@ function scoreVenue(queryWords: string[], venue: VenueSummary): number {
           const isPrefix = words.slice(index).join('').startsWith(queryWord);
           return Math.max(scoreSpelling(queryWord, word), isPrefix ? SCORES.prefix : 0);
         }),
-        addressWords.includes(queryWord) ? SCORES.addressWord : 0,
+        addressWords.includes(queryWord) ? SCORES.address : 0,
       );
     const matchedWeight = sumBy(queryWords, word => scoreWord(word) * getWeight(word));
     return [
@@ -122,8 +128,13 @@ async function findMatches(
       limitPerKey: limit,
     })),
   ];
+  const addressKeys = listAddressKeys(query);
+  const isAtAddress = (hit: VenueHit): boolean => hit.keys.some(key => addressKeys.includes(key));
   return hits
-    .map(venue => ({ venue, score: scoreVenue(words, venue) }))
+    .map(venue => ({
+      venue,
+      score: Math.max(scoreVenue(words, venue), isAtAddress(venue) ? SCORES.address : 0),
+    }))
     .filter(({ score }) => score >= SCORES.minimum);
 }
 
