@@ -5,6 +5,7 @@ import {
   openBookings,
   openTrip,
   pressCalendarDay,
+  selectDay,
 } from '../support/tripSteps';
 
 const YEAR = new Date().getFullYear() + 1;
@@ -33,13 +34,6 @@ async function importItinerary(page) {
   await fillFields(page, { 'Your assistant’s answer': JSON.stringify(ITINERARY) });
   await getButton(page, 'Preview the trip').click();
   await getButton(page, 'Save trip').click();
-}
-
-async function swipeLeft(page) {
-  await page.mouse.move(370, 700);
-  await page.mouse.down();
-  await page.mouse.move(50, 700, { steps: 5 });
-  await page.mouse.up();
 }
 
 /** Attaches a PDF whose page is filled with `TICKET_COLOR`. */
@@ -96,7 +90,7 @@ test.describe('an imported trip with a ticket', () => {
 
     await expect(getButton(page, /^1\. Kissa Aoi/)).toBeVisible();
     await expect(page.getByTestId('offline-day-map').getByText('2', { exact: true })).toBeVisible();
-    await swipeLeft(page);
+    await selectDay(page, 2);
     await expect(getButton(page, /^1\. Yakitori Tomoshibi/)).toBeVisible();
     await openBookings(page);
     await expect(
@@ -155,4 +149,16 @@ test('a trip planned offline reaches the server after a restart', async ({ page,
         flights: [{ durationMinutes: 80 }],
       },
     ]);
+});
+
+test('a swipe to the left opens the next day', async ({ page, phone }) => {
+  await phone.launchApp(await createUser());
+  await importItinerary(page);
+  await getButton(page, /^1\. Kissa Aoi/).hover();
+
+  await page.mouse.down();
+  await page.mouse.move(20, 500, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(getButton(page, /^1\. Yakitori Tomoshibi/)).toBeVisible();
 });

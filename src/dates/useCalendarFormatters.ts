@@ -21,7 +21,7 @@ const LEADING_DIGIT_PATTERN = /^\d/;
 
 type DateStyle = keyof typeof OPTIONS_BY_STYLE;
 
-export interface CalendarFormatters {
+interface CalendarFormatters {
   formatCalendarDate(date: string, style: DateStyle): string;
   /** Such as "Apr 3 – 8", with the year when that is not the current one. */
   formatDateRange(range: DateRange): string;

@@ -1,7 +1,4 @@
-import { z } from 'zod';
-import { tripFlights, tripHotels } from '../db/schema/trips.js';
 import type { RoutePlugin } from '../dependencies.js';
-import { noContentSchema } from '../http/schemas.js';
 import { getFlightSchedule, saveFlight } from './flights.js';
 import { saveHotel } from './hotels.js';
 import {
@@ -12,7 +9,7 @@ import {
   itemParamsSchema,
   tripSchema,
 } from './schemas.js';
-import { deleteTripItem, editTrip } from './writeTrips.js';
+import { editTrip } from './writeTrips.js';
 
 export const bookingRoutes: RoutePlugin = async (app, { db }) => {
   // Stores nothing: the flight editor shows the time zones and the duration before a save.
@@ -44,23 +41,6 @@ export const bookingRoutes: RoutePlugin = async (app, { db }) => {
       ),
   );
 
-  app.delete(
-    '/trips/:id/flights/:itemId',
-    {
-      schema: {
-        operationId: 'deleteTripFlight',
-        params: itemParamsSchema,
-        response: { 204: noContentSchema },
-      },
-    },
-    async ({ user, params }, reply) => {
-      await editTrip(db, user.id, params.id, (tx, trip) =>
-        deleteTripItem(tx, tripFlights, trip.id, params.itemId),
-      );
-      return reply.status(204).send(null);
-    },
-  );
-
   app.put(
     '/trips/:id/hotels/:itemId',
     {
@@ -75,22 +55,5 @@ export const bookingRoutes: RoutePlugin = async (app, { db }) => {
       editTrip(db, user.id, params.id, (tx, trip) =>
         saveHotel(tx, trip.id, { ...body, id: params.itemId }),
       ),
-  );
-
-  app.delete(
-    '/trips/:id/hotels/:itemId',
-    {
-      schema: {
-        operationId: 'deleteTripHotel',
-        params: itemParamsSchema,
-        response: { 204: noContentSchema },
-      },
-    },
-    async ({ user, params }, reply) => {
-      await editTrip(db, user.id, params.id, (tx, trip) =>
-        deleteTripItem(tx, tripHotels, trip.id, params.itemId),
-      );
-      return reply.status(204).send(null);
-    },
   );
 };

@@ -1,6 +1,6 @@
 import type { RoutePlugin } from '../dependencies.js';
-import { idParamsSchema, noContentSchema } from '../http/schemas.js';
-import { attachDocument, deleteDocument, renameDocument } from './documents.js';
+import { idParamsSchema } from '../http/schemas.js';
+import { attachDocument, renameDocument } from './documents.js';
 import {
   documentChangesSchema,
   itemParamsSchema,
@@ -38,20 +38,5 @@ export const documentRoutes: RoutePlugin = async (app, { db }) => {
       editTrip(db, user.id, params.id, (tx, trip) =>
         renameDocument(tx, trip, params.itemId, body.name),
       ),
-  );
-
-  app.delete(
-    '/trips/:id/documents/:itemId',
-    {
-      schema: {
-        operationId: 'deleteTripDocument',
-        params: itemParamsSchema,
-        response: { 204: noContentSchema },
-      },
-    },
-    async ({ user, params }, reply) => {
-      await editTrip(db, user.id, params.id, (tx, trip) => deleteDocument(tx, trip, params.itemId));
-      return reply.status(204).send(null);
-    },
   );
 };

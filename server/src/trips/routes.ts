@@ -3,6 +3,7 @@ import type { RoutePlugin } from '../dependencies.js';
 import { idParamsSchema, noContentSchema } from '../http/schemas.js';
 import { bookingRoutes } from './bookingRoutes.js';
 import { documentRoutes } from './documentRoutes.js';
+import { itemDeletionRoutes } from './itemDeletionRoutes.js';
 import { getTrip, listTrips } from './readTrips.js';
 import { newTripSchema, tripChangesSchema, tripSchema } from './schemas.js';
 import { stopRoutes } from './stopRoutes.js';
@@ -71,4 +72,5 @@ export const tripRoutes: RoutePlugin = async (app, dependencies) => {
   await app.register(stopRoutes, dependencies);
   await app.register(bookingRoutes, dependencies);
   await app.register(documentRoutes, dependencies);
+  await app.register(itemDeletionRoutes, dependencies);
 };

@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import { tripStops } from '../db/schema/trips.js';
 import type { RoutePlugin } from '../dependencies.js';
-import { idParamsSchema, noContentSchema } from '../http/schemas.js';
+import { idParamsSchema } from '../http/schemas.js';
 import { placeIdSchema } from '../places/schemas.js';
 import { saveStopAsPlace } from './saveStopAsPlace.js';
 import {
@@ -12,7 +11,7 @@ import {
   tripSchema,
 } from './schemas.js';
 import { appendStops, orderStops, updateStop } from './stops.js';
-import { deleteTripItem, editTrip } from './writeTrips.js';
+import { editTrip } from './writeTrips.js';
 
 export const stopRoutes: RoutePlugin = async (app, { db }) => {
   app.post(
@@ -71,22 +70,5 @@ export const stopRoutes: RoutePlugin = async (app, { db }) => {
       editTrip(db, user.id, params.id, (tx, trip) =>
         saveStopAsPlace(tx, trip, params.itemId, body.newPlaceId),
       ),
-  );
-
-  app.delete(
-    '/trips/:id/stops/:itemId',
-    {
-      schema: {
-        operationId: 'deleteTripStop',
-        params: itemParamsSchema,
-        response: { 204: noContentSchema },
-      },
-    },
-    async ({ user, params }, reply) => {
-      await editTrip(db, user.id, params.id, (tx, trip) =>
-        deleteTripItem(tx, tripStops, trip.id, params.itemId),
-      );
-      return reply.status(204).send(null);
-    },
   );
 };

@@ -21,8 +21,6 @@ import { getTrip } from './readTrips.js';
 import type { NewTrip, Trip, TripChanges, TripPlan } from './schemas.js';
 import { appendStops, orderStops } from './stops.js';
 
-type TripItemTable = typeof tripStops | typeof tripFlights | typeof tripHotels;
-
 async function findTripRow(
   tx: Queryable,
   userId: string,
@@ -119,18 +117,6 @@ export async function saveTripPlan(tx: Queryable, userId: string, plan: TripPlan
   for (const flight of flights) await saveFlight(tx, id, addId(flight));
   for (const hotel of hotels) await saveHotel(tx, id, addId(hotel));
   return getTrip(tx, userId, id);
-}
-
-export async function deleteTripItem(
-  tx: Queryable,
-  table: TripItemTable,
-  tripId: string,
-  itemId: string,
-): Promise<void> {
-  const { rowCount } = await tx
-    .delete(table)
-    .where(and(eq(table.tripId, tripId), eq(table.id, itemId)));
-  if (!rowCount) throw createNotFoundError('trip item', itemId);
 }
 
 export function deleteTrip(db: Queryable, userId: string, tripId: string): Promise<void> {

@@ -8,7 +8,7 @@ import {
 } from '../../dates/calendarDates';
 import type { DayOrderInput, Trip, TripDay, TripStop } from '../schema';
 
-export interface Reschedule {
+interface Reschedule {
   dayOrders: DayOrderInput[];
   /** True when every day moves with the start date. */
   isShifted: boolean;

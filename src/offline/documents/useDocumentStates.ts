@@ -9,7 +9,7 @@ import { downloadDocumentFile, getDocumentPath, verifyDocumentFile } from './doc
 
 const DOWNLOAD_RETRY_INTERVAL_MS = 30_000;
 
-export type DocumentStatus =
+type DocumentStatus =
   'verifying' | 'stored' | 'upload_pending' | 'downloading' | 'download_failed' | 'missing';
 
 export interface DocumentState {

@@ -16,7 +16,7 @@ export interface Size {
   height: number;
 }
 
-export interface DayMapLayout<Stop> {
+interface DayMapLayout<Stop> {
   pins: { stop: Stop; x: number; y: number }[];
   scaleBar: { meters: number; lengthPoints: number };
 }

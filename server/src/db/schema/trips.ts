@@ -112,6 +112,5 @@ export const tripDocuments = pgTable(
 );
 
 export type TripRow = typeof trips.$inferSelect;
-export type TripStopRow = typeof tripStops.$inferSelect;
 export type TripFlightRow = typeof tripFlights.$inferSelect;
 export type TripHotelRow = typeof tripHotels.$inferSelect;

@@ -1,7 +1,7 @@
 import type { TripFlight } from '../../../api/schema';
 import { useQueuedWrites } from '../../../api/writeHooks';
 
-export interface RefusedFlight {
+interface RefusedFlight {
   entryId: string;
   flight: TripFlight;
 }

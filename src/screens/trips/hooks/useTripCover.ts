@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { usePlaces } from '../../../api/places/placeQueries';
 import type { Place, Trip } from '../../../api/schema';
 import { listStops } from '../../../api/trips/tripDays';
+import { ART_CATALOG } from '../../../components/art/artCatalog';
 import { selectFoodArt } from '../../../components/art/selectFoodArt';
 import type { ThumbnailContent } from '../../../components/art/Thumbnail';
 import { getPlaceThumbnail } from '../../../places/describePlace';
@@ -11,7 +12,7 @@ const COVER_TILE_COUNT = 3;
 const GENERIC_FOOD_ART = selectFoodArt();
 const TRAVEL_TILES: ThumbnailContent[] = [{ art: 'airplane' }, { art: 'luggage' }, { art: 'map' }];
 
-/** Distinct pictures of the trip's food, filled up with travel art. */
+/** Pictures of the trip's food in distinct colors, filled up with travel art. */
 function selectCoverTiles(trip: Trip, places?: Place[]): ThumbnailContent[] {
   const tiles: ThumbnailContent[] = [];
   for (const stop of listStops(trip)) {
@@ -20,9 +21,10 @@ function selectCoverTiles(trip: Trip, places?: Place[]): ThumbnailContent[] {
     const tile: ThumbnailContent = place
       ? getPlaceThumbnail(place)
       : { art: selectFoodArt(stop.name) };
-    const isDistinctArt =
-      tile.art !== GENERIC_FOOD_ART && !tiles.some(({ art }) => art === tile.art);
-    if (tile.fileKey || isDistinctArt) tiles.push(tile);
+    const isNewColor = tiles.every(
+      ({ art }) => ART_CATALOG[art].gradient !== ART_CATALOG[tile.art].gradient,
+    );
+    if (tile.fileKey || (tile.art !== GENERIC_FOOD_ART && isNewColor)) tiles.push(tile);
   }
   return [...tiles, ...TRAVEL_TILES].slice(0, COVER_TILE_COUNT);
 }
