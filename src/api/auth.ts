@@ -6,7 +6,7 @@ import type { Account, SignInResult } from './schema';
 
 type SignInCredential = { email: string } & ({ code: string } | { password: string });
 
-export type SignInMutation = UseMutationResult<void, Error, SignInCredential>;
+type SignInMutation = UseMutationResult<void, Error, SignInCredential>;
 
 /** Takes the email address. */
 export function useRequestSignInCode(): UseMutationResult<unknown, Error, string> {

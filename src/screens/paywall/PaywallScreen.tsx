@@ -4,7 +4,6 @@ import { useAccount } from '../../api/account';
 import { usePlans, usePurchasePlan } from '../../api/purchases';
 import type { Account, PlanId } from '../../api/schema';
 import { formatPrice } from '../../billing/prices';
-import { Button } from '../../components/common/Button';
 import { LoadingState } from '../../components/common/LoadingState';
 import { SkeletonRows } from '../../components/common/Skeleton';
 import { Header } from '../../components/layout/Header';
@@ -13,8 +12,8 @@ import { useFormatters } from '../../i18n/formatters';
 import { PaywallHero } from './components/PaywallHero';
 import { PlanPicker } from './components/PlanPicker';
 import { PurchaseButton } from './components/PurchaseButton';
+import { RestoreButton } from './components/RestoreButton';
 import { useCloseOnPlanChange } from './hooks/useCloseOnPlanChange';
-import { useRestoreAction } from './hooks/useRestoreAction';
 
 function getActivePlanId({ hasActivePlan, planTier }: Account): PlanId | null {
   return hasActivePlan && planTier !== 'none' ? planTier : null;
@@ -31,7 +30,6 @@ export function PaywallScreen(): ReactElement {
   const { data: account } = useAccount();
   const plansQuery = usePlans();
   const purchase = usePurchasePlan();
-  const { isRestoring, restorePurchases } = useRestoreAction();
   const [chosenPlanId, setChosenPlanId] = useState<PlanId>();
   const activePlanId = account && getActivePlanId(account);
   useCloseOnPlanChange(activePlanId);
@@ -42,18 +40,7 @@ export function PaywallScreen(): ReactElement {
   return (
     <Screen
       header={
-        <Header
-          backIcon="close"
-          action={
-            <Button
-              variant="text"
-              label={t('paywall.restore.label')}
-              isLoading={isRestoring}
-              isDisabled={purchase.isPending}
-              onPress={restorePurchases}
-            />
-          }
-        />
+        <Header backIcon="close" action={<RestoreButton isDisabled={purchase.isPending} />} />
       }
       footer={
         plan && (
@@ -64,7 +51,7 @@ export function PaywallScreen(): ReactElement {
               period: t(`paywall.plans.${plan.id}.period`),
             })}
             isLoading={purchase.isPending}
-            isDisabled={isCurrentPlan || isRestoring}
+            isDisabled={isCurrentPlan}
             error={purchase.error}
             onPress={() => purchase.mutate(plan.id)}
           />

@@ -14,10 +14,10 @@ const MIN_WINDOW_HEIGHT_FOR_ART = 780;
 export function PaywallHero({ title }: { title: string }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <View style={styles.hero}>
-      {height >= MIN_WINDOW_HEIGHT_FOR_ART && <ArtFan height={142} />}
+      {height >= MIN_WINDOW_HEIGHT_FOR_ART * fontScale && <ArtFan height={142} />}
       <Text role="heading" variant="title" isCentered>
         {title}
       </Text>

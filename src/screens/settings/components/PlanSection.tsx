@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Account } from '../../../api/schema';
-import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { IconTile } from '../../../components/common/IconTile';
 import { Row } from '../../../components/common/Row';
@@ -9,14 +8,13 @@ import { Section } from '../../../components/common/Section';
 import { useFormatters } from '../../../i18n/formatters';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { QuotaCard } from '../../inbox/components/QuotaCard';
-import { useRestoreAction } from '../../paywall/hooks/useRestoreAction';
+import { RestoreButton } from '../../paywall/components/RestoreButton';
 
 export function PlanSection({ account }: { account: Account }): ReactElement {
   const { planTier, planExpiresAt, hasActivePlan } = account;
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const navigation = useAppNavigation();
-  const { isRestoring, restorePurchases } = useRestoreAction();
 
   function describeStatus(): string {
     if (!planExpiresAt) return t('settings.plan.noneHint');
@@ -25,17 +23,7 @@ export function PlanSection({ account }: { account: Account }): ReactElement {
   }
 
   return (
-    <Section
-      title={t('settings.plan.title')}
-      action={
-        <Button
-          variant="text"
-          label={t('paywall.restore.label')}
-          isLoading={isRestoring}
-          onPress={restorePurchases}
-        />
-      }
-    >
+    <Section title={t('settings.plan.title')} action={<RestoreButton />}>
       <Card>
         <Row
           leading={<IconTile icon="sparkles" tone={hasActivePlan ? 'accent' : 'neutral'} />}

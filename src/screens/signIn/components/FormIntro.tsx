@@ -16,10 +16,10 @@ interface Props {
 
 export function FormIntro({ art, title, children }: Props): ReactElement {
   const styles = useStyles(createStyles);
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <View style={styles.intro}>
-      {height >= MIN_WINDOW_HEIGHT_FOR_ART && <Art name={art} style={styles.art} />}
+      {height >= MIN_WINDOW_HEIGHT_FOR_ART * fontScale && <Art name={art} style={styles.art} />}
       <Text role="heading" variant="title">
         {title}
       </Text>
