@@ -6,7 +6,8 @@ import { filterByRegion, scaleRegion } from './placeGeometry';
 
 export const MAX_MARKER_COUNT = 150;
 
-const CLUSTER_RADIUS_POINTS = 44;
+/** Just over the width of a cluster's marker. */
+const CLUSTER_RADIUS_POINTS = 48;
 const RADIUS_GROWTH_FACTOR = 1.5;
 /** Markers just outside the screen are mounted too, so that a short pan reveals no gap. */
 const OVERSCAN_FACTOR = 1.2;

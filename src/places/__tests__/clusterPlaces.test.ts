@@ -25,7 +25,7 @@ it('keeps a cluster a marker width away from the next pin', () => {
 
   const [first, second] = clusterPlaces(places, buildRegion(1), PHONE_WIDTH);
 
-  expect(Math.abs(first.lon - second.lon) * PHONE_WIDTH).toBeGreaterThan(44);
+  expect(Math.abs(first.lon - second.lon) * PHONE_WIDTH).toBeGreaterThan(46);
 });
 
 it('leaves out places outside the region', () => {
