@@ -71,7 +71,8 @@ export async function startDevServer({
   };
 
   await migrateDatabase(dependencies.db);
-  await seedDatabase(dependencies);
+  // Without ffmpeg, each sample video would log the failure that the entry point has announced.
+  await seedDatabase({ ...dependencies, logger: logger.child({}, { level: 'silent' }) });
 
   const app = await buildApp(dependencies, async app => {
     await app.register(cors, {

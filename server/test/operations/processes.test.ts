@@ -6,7 +6,6 @@ import { request as createRequest } from 'node:http';
 import { join } from 'node:path';
 import { afterAll, afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { parseFileStoreConfig } from '../../src/config.js';
-import { purgeUserFiles } from '../../src/files/fileDeletion.js';
 import { createFileStore } from '../../src/files/fileStore.js';
 import {
   createUniqueLink,
