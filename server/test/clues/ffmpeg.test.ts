@@ -3,7 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { beforeEach, expect, it } from 'vitest';
 import { getSampleVideoPath } from '../../dev/samples/mediaPaths.js';
-import { probeVideo } from '../../src/clues/ffmpeg.js';
+import { probeVideo } from '../../src/clues/probeVideo.js';
 import { createVideoThumbnail } from '../../src/clues/thumbnails.js';
 import { skipUnlessInstalled } from '../support/executables.js';
 import { runUntilTimeout } from './support/timeouts.js';

@@ -67,7 +67,7 @@ export async function renderCollage(size: Size, seed: number): Promise<Buffer> {
   const grain = createSvg(
     { width: COLLAGE_DISH_WIDTH_PX, height: COLLAGE_DISH_WIDTH_PX },
     `<filter id="grain"><feTurbulence baseFrequency="0.08" numOctaves="2" seed="${seed}"/></filter>
-     <rect width="100%" height="100%" filter="url(#grain)"/>`,
+     <rect width="100%" height="100%" filter="url(#grain)" opacity="0.3"/>`,
   );
   return sharp({ create: { ...size, channels: 3, background: '#5B3A29' } })
     .composite([...layers, { input: grain, tile: true, blend: 'multiply' }])

@@ -1,13 +1,13 @@
+import { parse } from '@plussub/srt-vtt-parser';
 import { decodeHTML } from 'entities';
-import { parseText } from 'media-captions';
+import { attempt } from 'es-toolkit';
 
 const MARKUP_TAG = /<[^<>]*>/g;
 
-/** Returns the spoken text of a WebVTT or SubRip file. Malformed cues are skipped. */
-export async function parseSubtitles(fileText: string): Promise<string> {
-  const type = fileText.includes('WEBVTT') ? 'vtt' : 'srt';
-  const { cues } = await parseText(fileText, { type });
-  const lines = cues
+/** Returns the spoken text of a WebVTT or SubRip file. A malformed file counts as no subtitles. */
+export function parseSubtitles(fileText: string): string {
+  const [, subtitles] = attempt(() => parse(fileText));
+  const lines = (subtitles?.entries ?? [])
     .flatMap(cue => cue.text.split('\n'))
     .map(line => decodeHTML(line.replace(MARKUP_TAG, '')).trim())
     .filter(Boolean);

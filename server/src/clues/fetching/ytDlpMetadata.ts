@@ -74,7 +74,7 @@ export async function readMetadata(directory: string, platform: Platform): Promi
     // The other platforms' titles are a truncated caption or a placeholder.
     caption:
       platform === 'tube_like' ? `${info.title}\n${info.description}`.trim() : info.description,
-    subtitles: subtitleFile ? await parseSubtitles(subtitleFile.toString()) : '',
+    subtitles: subtitleFile ? parseSubtitles(subtitleFile.toString()) : '',
     locationHints: [...new Set(locations.filter(Boolean))],
     creatorHandle: info[HANDLE_FIELDS[platform]].replace('@', '') || undefined,
     cover,

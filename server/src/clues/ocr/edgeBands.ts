@@ -6,6 +6,8 @@ const MIN_LUMA_STEP = 45;
 const MIN_EDGE_PIXELS_PER_ROW = 10;
 /** Ascenders and descenders have too few edges to count. */
 const MARGIN_PX = 32;
+/** OpenCV.js does not declare this member of cv::ReduceTypes. */
+const REDUCE_SUM = 0;
 
 export interface Band {
   top: number;
@@ -20,7 +22,7 @@ function countEdgePixelsPerSampledRow(image: Mat): number[] {
     cv.resize(image, rows, size, 0, 0, cv.INTER_NEAREST);
     cv.morphologyEx(rows, rows, cv.MORPH_GRADIENT, track(cv.Mat.ones(1, 3, cv.CV_8U)));
     cv.threshold(rows, rows, MIN_LUMA_STEP, 1, cv.THRESH_BINARY);
-    cv.reduce(rows, sums, 1, cv.REDUCE_SUM, cv.CV_32S);
+    cv.reduce(rows, sums, 1, REDUCE_SUM, cv.CV_32S);
     return [...sums.data32S];
   });
 }

@@ -53,8 +53,10 @@ export async function decodeFrames(
 
   const size = limitSize(media.video.frameSize, MAX_VIDEO_FRAME_PIXELS);
   const filters = `fps=1/${intervalSeconds}:eof_action=pass,scale=${size.width}:${size.height}`;
+  // Some HEVC encoders write nothing but B-frames between keyframes.
+  const skippedFrames = media.video.videoCodec === 'h264' ? 'bidir' : 'noref';
   await decodeVideo(media.video, {
-    inputOptions: ['-skip_frame', 'bidir', '-skip_loop_filter', 'all'],
+    inputOptions: ['-skip_frame', skippedFrames, '-skip_loop_filter', 'all'],
     outputOptions: ['-an', '-vf', filters, '-pix_fmt', 'gray', '-f', 'rawvideo'],
     consumeStdout: stdout => splitFrames(stdout, size, onFrame),
   });

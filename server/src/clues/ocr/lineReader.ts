@@ -1,21 +1,27 @@
 import { PSM } from 'tesseract.js';
+import { isAppControl } from './appLabels.js';
 import { getCoveredFraction } from './boxes.js';
 import type { TextLine } from './fitTextLine.js';
 import type { Frame } from './frames.js';
 import { extractLineImage } from './lineImage.js';
 import { locateTextLines } from './locateTextLines.js';
-import { joinWords, type Reading } from './readings.js';
+import { getReadingScore, joinWords, type Reading } from './readings.js';
 import type { RecognizeWords } from './tesseract.js';
 import { joinWrappedLines } from './textBlocks.js';
 
-/** Tried in order: the usual case, then thin strokes, then a background nearly the ink's luma. */
+/** Tried in order, until a reading is certain. */
 const ATTEMPTS = [
   { cutoff: 0.32, layout: PSM.SINGLE_LINE },
+  // Thin strokes.
   { cutoff: 0.55, layout: PSM.RAW_LINE },
+  // A background that has nearly the ink's luma.
   { cutoff: 0.15, layout: PSM.SINGLE_LINE },
+  // The located shapes were the text's outline or shadow.
+  { cutoff: 0.4, layout: PSM.SINGLE_LINE, isInverted: true },
 ];
-const CERTAIN_CONFIDENCE = 85;
-const MIN_CONFIDENCE = 50;
+const OPPOSITE_POLARITIES = { light: 'dark', dark: 'light' } as const;
+const CERTAIN_CONFIDENCE = 91;
+const MIN_CONFIDENCE = 68;
 const MAX_LINES_PER_FRAME = 80;
 /** Compression changes a pixel by less than this. */
 const MAX_LUMA_NOISE = 45;
@@ -37,10 +43,14 @@ async function recognizeLine(
   line: TextLine,
 ): Promise<Reading> {
   let best: Reading = { text: '', confidence: 0 };
-  for (const { cutoff, layout } of ATTEMPTS) {
-    const words = await recognizeWords(extractLineImage(frame, line, cutoff), layout);
+  for (const { cutoff, layout, isInverted } of ATTEMPTS) {
+    const polarity = isInverted ? OPPOSITE_POLARITIES[line.polarity] : line.polarity;
+    const words = await recognizeWords(
+      extractLineImage(frame, { ...line, polarity }, cutoff),
+      layout,
+    );
     const reading = joinWords(words.flat());
-    if (reading.confidence > best.confidence) best = reading;
+    if (getReadingScore(reading) > getReadingScore(best)) best = reading;
     if (best.confidence >= CERTAIN_CONFIDENCE) break;
   }
   return best;
@@ -78,7 +88,9 @@ export function createLineReader(
   }
 
   return async frame => {
-    const locatedLines = locateTextLines(frame).slice(0, MAX_LINES_PER_FRAME);
+    const locatedLines = locateTextLines(frame)
+      .filter(line => !isAppControl(line, frame))
+      .slice(0, MAX_LINES_PER_FRAME);
     const lines = await Promise.all(locatedLines.map(line => readLine(frame, line)));
     previous = { frame, lines };
     const legibleLines = lines.filter(({ reading }) => reading.confidence >= MIN_CONFIDENCE);

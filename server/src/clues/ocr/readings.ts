@@ -7,7 +7,8 @@ const SPACE_BETWEEN_IDEOGRAPHS =
   /(?<=[\p{scx=Han}\p{scx=Hira}\p{scx=Kana}]) (?=[\p{scx=Han}\p{scx=Hira}\p{scx=Kana}])/gu;
 const LEADING_SYMBOLS = /^[^\p{L}\p{N}\p{Sc}@#]+/u;
 const MAX_SPECK_LENGTH = 2;
-const MIN_SHORT_WORD_CONFIDENCE = 50;
+/** What Tesseract gives to a reading of mere texture. */
+const NOISE_CONFIDENCE = 60;
 
 /** Recognized text, with a confidence from 0 to 100. */
 export type Reading = Word;
@@ -19,7 +20,7 @@ export function getComparisonKey(text: string): string {
 /** Whether `word` is what Tesseract makes of an emoji, an icon or a piece of background. */
 function isSpeck({ text, confidence }: Word): boolean {
   const { length } = getComparisonKey(text);
-  return length === 0 || (length <= MAX_SPECK_LENGTH && confidence < MIN_SHORT_WORD_CONFIDENCE);
+  return length === 0 || (length <= MAX_SPECK_LENGTH && confidence < NOISE_CONFIDENCE);
 }
 
 export function joinReadings(readings: Reading[]): Reading {
@@ -40,8 +41,8 @@ export function joinWords(words: Word[]): Reading {
 }
 
 /** Ranks the readings of one text: the complete and certain one first. */
-function getReadingScore({ text, confidence }: Reading): number {
-  return getComparisonKey(text).length * confidence;
+export function getReadingScore({ text, confidence }: Reading): number {
+  return getComparisonKey(text).length * (confidence - NOISE_CONFIDENCE);
 }
 
 /**

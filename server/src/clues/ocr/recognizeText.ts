@@ -9,7 +9,7 @@ import type { RecognizeWords } from './tesseract.js';
 const LINE_SAMPLE_INTERVAL_SECONDS = 1;
 const WHOLE_FRAME_COUNT = 6;
 /** Without line detection, Tesseract reads short words into any texture. */
-const MIN_WHOLE_FRAME_CONFIDENCE = 75;
+const MIN_WHOLE_FRAME_CONFIDENCE = 85;
 
 export interface RecognitionRequest {
   media: Media;

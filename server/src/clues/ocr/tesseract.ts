@@ -1,11 +1,18 @@
+import { meanBy } from 'es-toolkit';
 import { access } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { join } from 'node:path';
-import { createWorker, OEM, PSM, type Worker } from 'tesseract.js';
+import { dirname, join } from 'node:path';
+import { createWorker, OEM, PSM, type Word as TesseractWord, type Worker } from 'tesseract.js';
 import type { MediaSettings } from '../mediaSettings.js';
 import type { Frame } from './frames.js';
 
-const englishData: { langPath: string } = createRequire(import.meta.url)('@tesseract.js-data/eng');
+/** The file that tesseract.js would otherwise download from its CDN. */
+const ENGLISH_DATA_PATH = createRequire(import.meta.url).resolve(
+  '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz',
+);
+
+/** Tesseract multiplies the uncertainty of a word, but not of a symbol, by this factor. */
+const WORD_UNCERTAINTY_SCALE = 7;
 
 export type OcrSettings = Pick<MediaSettings, 'OCR_LANGUAGES' | 'OCR_DATA_DIRECTORY'>;
 
@@ -18,13 +25,19 @@ export interface Word {
 /** Returns the words of each line of text in `image`. */
 export type RecognizeWords = (image: Frame, layout: PSM) => Promise<Word[][]>;
 
+/** Tesseract's own word confidence is that of the worst symbol, so one speck reduces it to 0. */
+function getMeanConfidence({ symbols }: TesseractWord): number {
+  const uncertainty = meanBy(symbols, symbol => 100 - symbol.confidence);
+  return Math.max(0, 100 - WORD_UNCERTAINTY_SCALE * uncertainty);
+}
+
 /** PGM is raw pixels after a header, so neither side spends time on compression. */
 function encodePgm({ width, height, pixels }: Frame): Buffer {
   return Buffer.concat([Buffer.from(`P5 ${width} ${height} 255\n`), pixels]);
 }
 
 export async function createTesseractWorker(settings: OcrSettings): Promise<Worker> {
-  const langPath = settings.OCR_DATA_DIRECTORY ?? englishData.langPath;
+  const langPath = settings.OCR_DATA_DIRECTORY ?? dirname(ENGLISH_DATA_PATH);
   // createWorker reports a missing file as an uncaught exception.
   for (const language of settings.OCR_LANGUAGES.split('+')) {
     await access(join(langPath, `${language}.traineddata.gz`));
@@ -53,6 +66,8 @@ export async function startTesseract(settings: OcrSettings): Promise<RecognizeWo
     return (data.blocks ?? [])
       .flatMap(block => block.paragraphs)
       .flatMap(paragraph => paragraph.lines)
-      .map(line => line.words.map(({ text, confidence }) => ({ text, confidence })));
+      .map(line =>
+        line.words.map(word => ({ text: word.text, confidence: getMeanConfidence(word) })),
+      );
   };
 }

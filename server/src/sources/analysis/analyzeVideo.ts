@@ -1,5 +1,6 @@
 import type { Clues } from '../../clues/clues.js';
-import { probeVideo, type VideoFile } from '../../clues/ffmpeg.js';
+import type { VideoFile } from '../../clues/ffmpeg.js';
+import { probeVideo } from '../../clues/probeVideo.js';
 import { SubprocessError } from '../../clues/subprocess.js';
 import { createVideoThumbnail } from '../../clues/thumbnails.js';
 import { MAX_VIDEO_DURATION_SECONDS, MAX_VIDEO_SIZE_BYTES } from '../../clues/videoFetcher.js';
