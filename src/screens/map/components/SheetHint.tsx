@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Thumbnail } from '../../../components/art/Thumbnail';
-import { Button } from '../../../components/common/Button';
+import { Chip } from '../../../components/common/Chip';
 import { Text } from '../../../components/common/Text';
 import { spacing } from '../../../styles/tokens';
 
@@ -16,19 +16,16 @@ export function SheetHint({ reason, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.hint}>
-      <View style={styles.row}>
-        <Thumbnail art={reason === 'noMatches' ? 'magnifier' : 'compass'} />
-        <Text color="textMuted" style={styles.message}>
-          {t(`map.${reason}.message`)}
-        </Text>
+      <Thumbnail art={reason === 'noMatches' ? 'magnifier' : 'compass'} />
+      <View style={styles.text}>
+        <Text color="textMuted">{t(`map.${reason}.message`)}</Text>
+        <Chip label={t(`map.${reason}.action`)} color="accentText" onPress={onPress} />
       </View>
-      <Button variant="secondary" label={t(`map.${reason}.action`)} onPress={onPress} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  hint: { paddingTop: spacing.sm, gap: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  message: { flex: 1 },
+  hint: { paddingTop: spacing.sm, flexDirection: 'row', gap: spacing.md },
+  text: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
 });
