@@ -29,7 +29,7 @@ export default async function startServers(): Promise<() => Promise<void>> {
   const viteConfig = {
     configFile: VITE_CONFIG_FILE,
     logLevel: 'error' as const,
-    build: { outDir: path.join(runDirectory, 'preview') },
+    build: { outDir: path.join(runDirectory, 'preview'), emptyOutDir: true },
   };
   const [serverUrl] = await Promise.all([waitForServerUrl(serverProcess), vite.build(viteConfig)]);
   const preview = await vite.preview({

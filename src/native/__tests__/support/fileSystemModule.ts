@@ -34,7 +34,7 @@ export const fileSystemModule = {
   pathForGroup: async () => directories.appGroup,
   exists: async filePath => fs.existsSync(filePath),
   stat: async filePath => ({ size: fs.statSync(filePath).size }),
-  mkdir: async directory => void fs.mkdirSync(directory, { recursive: true }),
+  mkdir: async directory => fs.mkdirSync(directory, { recursive: true }),
   unlink: async filePath => fs.rmSync(filePath, { recursive: true }),
   // Neither platform sorts a directory listing.
   readDir: async directory =>
