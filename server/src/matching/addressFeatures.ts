@@ -14,7 +14,7 @@ import type { MatchContext } from './matchContext.js';
 import type { Evidence } from './scoredVenue.js';
 
 export const MAPS_LINK_RADIUS_METERS = 60;
-const MIN_STREET_RARITY = 3;
+const MIN_STREET_RARITY = 4;
 /** The last characters of a British postcode select a building within its sector and district. */
 const POSTCODE_UNIT_LENGTH = 2;
 const POSTCODE_INWARD_LENGTH = 3;

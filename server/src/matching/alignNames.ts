@@ -60,7 +60,7 @@ export function getEditRate(first: string, second: string): number {
   return getEditDistance(first, second) / Math.max(1, first.length, second.length);
 }
 
-/** "Katz" and "Katz's", or "deli" and "delicatessen". */
+/** "Luigi" and "Luigi's", or "deli" and "delicatessen". */
 function isInflection(first: string, second: string): boolean {
   const [shorter = '', longer = ''] =
     first.length < second.length ? [first, second] : [second, first];

@@ -13,8 +13,11 @@ import { AREA_VOTES, type Features } from './weights.js';
 const MAX_DISTRICT_OFFSET = 40;
 
 /** From 1 at the center of a named neighborhood or suburb to 0 at twice its radius. */
-function getProximity(venue: VenueSummary, { area, span }: AreaVote): number {
-  const proximity = Math.max(0, 1 - getDistanceMeters(venue, area) / (2 * area.radiusMeters));
+function getProximity(venue: VenueSummary, { namesakes, span }: AreaVote): number {
+  const proximity = Math.max(
+    0,
+    ...namesakes.map(area => 1 - getDistanceMeters(venue, area) / (2 * area.radiusMeters)),
+  );
   return span.form === 'hashtag' ? proximity * AREA_VOTES.hashtagProximityFactor : proximity;
 }
 

@@ -130,9 +130,11 @@ function compareBySpelling(
   venueWords: string[],
   { areaKeys }: PostVocabulary,
 ): Features | undefined {
-  const spanWords = removeOptionalWords(removeRuns(span.words, areaKeys));
   const requiredWords = removeOptionalWords(venueWords);
-  const [spanText, venueText] = [spanWords.join(''), requiredWords.join('')];
+  const venueText = requiredWords.join('');
+  const areasOutsideName = { has: (run: string) => areaKeys.has(run) && !venueText.includes(run) };
+  const spanWords = removeOptionalWords(removeRuns(span.words, areasOutsideName));
+  const spanText = spanWords.join('');
   const editRate = getEditRate(spanText, venueText);
   if (editRate === 0 || editRate > (isHeard(span) ? MAX_MISHEARD_EDIT_RATE : MAX_EDIT_RATE))
     return undefined;

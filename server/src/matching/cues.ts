@@ -78,6 +78,7 @@ export function detectCues(post: Post, range: TextRange): Features {
     wholeLine: isAtLineStart && AFTER.lineEnd.test(after),
     introduced: BEFORE.introduction.test(before),
     afterPreposition: BEFORE.preposition.test(before),
+    afterColon: before.endsWith(': '),
     afterLocative: BEFORE.locative.test(before),
     beforePredicate: AFTER.predicate.test(after),
     beforePrice: AFTER.price.test(after),

@@ -6,8 +6,8 @@ import {
   splitWords,
   type TextRange,
 } from '../venues/names.js';
-import { getWordCount } from '../venues/vocabulary.js';
 import { detectCues } from './cues.js';
+import { isFunctionWord } from './lexicon.js';
 import { findProperNouns, splitPhrases, type Word } from './phrases.js';
 import { getChannelAt, type Channel, type Post } from './post.js';
 import { segmentTag } from './segmentTag.js';
@@ -15,8 +15,6 @@ import type { Features } from './weights.js';
 
 const MAX_FRAGMENT_WORD_COUNT = 5;
 const MAX_NAME_WORD_COUNT = 8;
-/** Words this frequent are capitalized for starting a sentence, not for being part of a name. */
-const MIN_FUNCTION_WORD_COUNT = 8000;
 const HANDLE = String.raw`(?<![\p{L}\d])@[\p{L}\d_](?:[\p{L}\d_.]{0,28}[\p{L}\d_])?`;
 const HASHTAG = String.raw`[#＃][\p{L}\p{M}\d_]{1,60}`;
 const LINK = String.raw`(?:https?://|www\.)\S+`;
@@ -75,7 +73,7 @@ function getRange(words: Word[]): TextRange {
 }
 
 function continuesName(word: Word | undefined): boolean {
-  return !!word?.isCapitalized && getWordCount(word.word) < MIN_FUNCTION_WORD_COUNT;
+  return !!word?.isCapitalized && !isFunctionWord(word.word);
 }
 
 function isLowerCase(words: Word[]): boolean {

@@ -41,6 +41,8 @@ function areRivals(leader: ScoredVenue, other: ScoredVenue): boolean {
 function canBeBranch({ features }: ScoredVenue, leader: ScoredVenue): boolean {
   const differs =
     features.addedWords ||
+    features.endOfLongerName ||
+    (features.startOfLongerName && !leader.features.startOfLongerName) ||
     features.addedFoodWord ||
     features.omittedFirstWord ||
     features.misspelled ||
@@ -60,9 +62,11 @@ function areTied(leader: ScoredVenue, rival: ScoredVenue): boolean {
 
 /** Speech recognition mishears too often, and an address alone outlives its tenants. */
 function isVerifiable({ spans, features }: ScoredVenue): boolean {
-  const isContradicted =
-    features.differentAddress ||
-    (features.outsideArea && !features.inArea && !features.sameAddress);
+  const isElsewhere =
+    features.farFromOwnDistrict ||
+    features.handleOfOtherArea ||
+    (features.outsideArea && !features.inArea);
+  const isContradicted = features.differentAddress || (isElsewhere && !features.sameAddress);
   return !isContradicted && spans.some(span => span.channel !== 'speech');
 }
 

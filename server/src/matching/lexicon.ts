@@ -4,12 +4,14 @@ import { CITY_ABBREVIATIONS } from '../venues/cityAbbreviations.js';
 import {
   createWordSet,
   FOOD_WORDS,
+  getWordCount,
   getWordRarity,
   isGenericWord,
   VENUE_TYPE_WORDS,
 } from '../venues/vocabulary.js';
 
 const TOPIC_WORD_RARITY = 1.5;
+const MIN_FUNCTION_WORD_COUNT = 8000;
 
 export const AREA_ABBREVIATIONS = createWordSet(Object.values(CITY_ABBREVIATIONS).join(' '));
 
@@ -26,10 +28,23 @@ export const CONNECTING_WORDS = createWordSet(
 
 export const NEUTRAL_TYPE_WORDS = createWordSet('restaurant restaurants restaurante ristorante');
 
+const SIGHT_WORDS = createWordSet(`
+  museum gallery temple shrine church cathedral castle palace tower bridge park gardens beach lake
+  mount mt market markets
+`);
+
 /** Words in the names of sights, streets and buildings. */
-export const LANDMARK_WORDS = createWordSet(`
-  hotel resort mall centre center plaza building station airport museum gallery temple shrine church
-  castle palace tower bridge park gardens market beach island lake road street avenue boulevard mount mt district university
+export const LANDMARK_WORDS = new Set([
+  ...SIGHT_WORDS,
+  ...createWordSet(`
+    hotel resort mall centre center plaza building station airport university island district road
+    street avenue boulevard
+  `),
+]);
+
+const ACTIVITY_WORDS = createWordSet(`
+  travel sightseeing attraction attractions tickets ticket exhibition exhibit art architecture hike
+  hiking concert shopping festival fair arcade
 `);
 
 const SOCIAL_MEDIA_WORDS = createWordSet(`
@@ -63,11 +78,20 @@ const MENU_WORDS = createWordSet(`
 const GENERAL_BUSINESS_WORDS = createWordSet('shop store house market express lounge truck 店 屋');
 const TOPIC_WORDS = new Set([...SOCIAL_MEDIA_WORDS, ...MENU_WORDS]);
 
+export function isSightseeingWord(word: string): boolean {
+  return ACTIVITY_WORDS.has(word) || SIGHT_WORDS.has(word);
+}
+
 export function isFoodWord(word: string): boolean {
   const isEatery = VENUE_TYPE_WORDS.has(word) && !GENERAL_BUSINESS_WORDS.has(word);
   return (
     isEatery || MENU_WORDS.has(word) || FOOD_WORDS.has(word) || /^(?:eat|ate|eating)$/.test(word)
   );
+}
+
+/** Whether `word` is so frequent that a capital letter marks a sentence, not a name. */
+export function isFunctionWord(word: string): boolean {
+  return getWordCount(word) >= MIN_FUNCTION_WORD_COUNT;
 }
 
 export function isTopicWord(word: string): boolean {

@@ -1,4 +1,4 @@
-import { groupBy, uniq, uniqBy } from 'es-toolkit';
+import { groupBy, partition, uniq, uniqBy } from 'es-toolkit';
 import type { Queryable } from '../db/client.js';
 import { getMetroScope } from '../venues/areas.js';
 import type { Coordinates } from '../venues/geo.js';
@@ -25,8 +25,9 @@ import type { MatchContext } from './matchContext.js';
 import type { Post } from './post.js';
 import { isKnownWord } from './segmentTag.js';
 
+/** Enough for the branches of a local chain. */
 const SCOPED_LIMIT_PER_KEY = 25;
-const GLOBAL_LIMIT_PER_KEY = 6;
+const SMALL_LIMIT_PER_KEY = 6;
 const MAX_SCOPE_COUNT = 3;
 const MIN_NAME_RARITY = 3;
 const MIN_PART_RARITY = 3;
@@ -46,6 +47,7 @@ export interface Lead {
 
 interface SpanKey extends VenueKey {
   span: Span;
+  limit?: number;
 }
 
 /** A tag's word boundaries are a guess, so the name may end at any of its letters. */
@@ -101,7 +103,10 @@ function isNameOrHandle({ form }: Span): boolean {
 function listSpanKeys({ post, areaKeys }: MatchContext, span: Span): SpanKey[] {
   const isLikelyName = isNameOrHandle(span) || (isHeard(span) && isIntroduced(post, span));
   const keys = isLikelyName ? listLooseKeys(span, areaKeys) : listStrictKeys(span, areaKeys);
-  return keys.map(({ kind, key }) => ({ kind, key, span }));
+  return keys.map(({ kind, key }) => {
+    const isSpeculative = kind === 'phonetic' || (kind === 'part' && !isLikelyName);
+    return { kind, key, span, limit: isSpeculative ? SMALL_LIMIT_PER_KEY : undefined };
+  });
 }
 
 /** The spellings at one edit from the first unknown words of on-screen names. */
@@ -122,7 +127,7 @@ function listMisreadingKeys(spans: Span[]): SpanKey[] {
 async function findVenuesAtMapsLink(db: Queryable, { mapsLocation }: Post): Promise<VenueHit[]> {
   if (!mapsLocation) return [];
   const circle = { ...mapsLocation, radiusMeters: MAPS_LINK_RADIUS_METERS };
-  const venues = await findVenuesNear(db, circle, GLOBAL_LIMIT_PER_KEY);
+  const venues = await findVenuesNear(db, circle, SMALL_LIMIT_PER_KEY);
   return venues.map(venue => ({ ...venue, keys: [] }));
 }
 
@@ -130,7 +135,9 @@ async function findVenuesAtMapsLink(db: Queryable, { mapsLocation }: Post): Prom
 export async function lookUpVenues(db: Queryable, context: MatchContext): Promise<Lead[]> {
   const { post, spans, metros, savedCities } = context;
   const spanKeys = [
-    ...spans.flatMap(span => listSpanKeys(context, span)),
+    ...partition(spans, isNameOrHandle)
+      .flat()
+      .flatMap(span => listSpanKeys(context, span)),
     ...listMisreadingKeys(spans),
   ];
   const addressKeys = createAddressKeys(post.text);
@@ -146,7 +153,7 @@ export async function lookUpVenues(db: Queryable, context: MatchContext): Promis
     ...(await findVenuesAtMapsLink(db, post)),
     ...(await findVenuesByKeys(db, {
       keys: [...globalKeys, ...addressKeys],
-      limitPerKey: GLOBAL_LIMIT_PER_KEY,
+      limitPerKey: SMALL_LIMIT_PER_KEY,
     })),
   ];
   for (const center of centers.slice(0, MAX_SCOPE_COUNT)) {

@@ -10,6 +10,8 @@ const CAPITALIZED_PATTERN = /^(?!I(?:$|['’]))(?:\d|.*\p{Lu})/u;
 const KOREAN_PARTICLE_PATTERN =
   /(?<=[가-힣]{3})(?:은|는|을|를|에서|에|의|입니다|이에요|예요)(?![가-힣])/g;
 const MIN_EVERYDAY_WORD_COUNT = 100;
+/** Words that end a name even in a line of capitals. */
+const SEPARATING_WORDS = createWordSet('at in with near');
 const ABBREVIATIONS = createWordSet('st mr mrs ms dr mt no');
 
 export interface Word extends Token {
@@ -51,7 +53,7 @@ export function splitPhrases({ text, addresses }: Pick<Post, 'text' | 'addresses
 /** The longest runs of capitalized words in `phrase`. */
 export function findProperNouns(phrase: Word[]): Word[][] {
   const canBeInName = ({ isCapitalized, word }: Word): boolean =>
-    word !== 'at' && word !== 'in' && (isCapitalized || CONNECTING_WORDS.has(word));
+    !SEPARATING_WORDS.has(word) && (isCapitalized || CONNECTING_WORDS.has(word));
   const isSentenceStart = (word: Word): boolean =>
     word === phrase[0] &&
     phrase.length > 1 &&

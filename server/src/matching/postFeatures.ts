@@ -49,7 +49,8 @@ function compareWithRivals(scored: ScoredVenue, rivals: ScoredVenue[]): Features
   const getProximity = ({ features }: ScoredVenue): number => Number(features.nearDistrict ?? 0);
   const proximityDeficit =
     Math.max(...[scored, ...betterRivals].map(getProximity)) - getProximity(scored);
-  const isPartial = !scored.features.exactName || scored.features.secondaryName;
+  const isPartial =
+    (!scored.features.exactName || scored.features.secondaryName) && !scored.features.sameAddress;
   const equalRivals = rivals.filter(
     ({ features }) => Number(features.nameRarity) >= Number(scored.features.nameRarity),
   );
@@ -94,7 +95,7 @@ function compareWithOthers(
 export function addPostFeatures(context: MatchContext, scoredVenues: ScoredVenue[]): ScoredVenue[] {
   const namedVenues = scoredVenues.filter(({ spans }) => spans.length > 0);
   const markedSpans = listMarkedSpans(context);
-  const postType = describePostType(context.post.text, context.spans);
+  const postType = describePostType(context);
 
   return scoredVenues
     .filter(({ score }) => score > THRESHOLDS.possibleScore)

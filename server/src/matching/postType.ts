@@ -1,6 +1,7 @@
 import { partition } from 'es-toolkit';
 import type { Span } from './extractSpans.js';
-import { isFoodWord } from './lexicon.js';
+import { isFoodWord, isSightseeingWord } from './lexicon.js';
+import type { MatchContext } from './matchContext.js';
 import type { Features } from './weights.js';
 
 const MIN_FOOD_HASHTAG_SHARE = 0.25;
@@ -10,7 +11,7 @@ const RECIPE_PATTERN =
 
 /** Emoji of food and drink, and the characters for "eat" and "taste". */
 const FOOD_SYMBOL_PATTERN =
-  /[\u{1F32D}-\u{1F330}\u{1F345}-\u{1F37F}\u{1F942}-\u{1F944}\u{1F950}-\u{1F96F}\u{1F9C0}-\u{1F9CB}☕食味맛]/u;
+  /[\u{1F32D}-\u{1F330}\u{1F345}-\u{1F37F}\u{1F942}-\u{1F944}\u{1F950}-\u{1F96F}\u{1F9C0}-\u{1F9CB}☕食味맛]/gu;
 
 const NUMBER_WORDS = 'two three four five six seven eight nine ten'.split(' ');
 const SMALLEST_NUMBER_WORD = 2;
@@ -24,19 +25,25 @@ const PLACE_COUNT_PATTERNS = [
   String.raw`${COUNT}(?:選|곳)`,
 ].map(pattern => new RegExp(pattern, 'iu'));
 
-export function describePostType(text: string, spans: Span[]): Features {
-  const recipeCueCount = text.match(RECIPE_PATTERN)?.length ?? 0;
+function isAboutFood({ words }: Span): boolean {
+  return words.some(isFoodWord) || (words.length === 2 && isFoodWord(words.join('')));
+}
+
+export function describePostType({ post, spans, postWords }: MatchContext): Features {
+  const recipeCueCount = post.text.match(RECIPE_PATTERN)?.length ?? 0;
+  const foodSymbolCount = new Set(post.text.match(FOOD_SYMBOL_PATTERN)).size;
+  const foodWordCount = [...postWords].filter(isFoodWord).length;
+  const sightWordCount = [...postWords].filter(isSightseeingWord).length;
+
   const [hashtags, otherSpans] = partition(spans, span => span.form === 'hashtag');
-  const isAboutFood = (span: Span): boolean =>
-    span.words.some(isFoodWord) || isFoodWord(span.words.join(''));
-  const noFoodWords = !FOOD_SYMBOL_PATTERN.test(text) && !otherSpans.some(isAboutFood);
-  // Food creators put a few food hashtags under their travel posts too.
-  const hasOtherTopic =
-    hashtags.filter(isAboutFood).length < hashtags.length * MIN_FOOD_HASHTAG_SHARE;
+  const hasFoodInProse = foodSymbolCount > 0 || otherSpans.some(isAboutFood);
+  // Food creators put a few food hashtags under their other posts too.
+  const hasFoodHashtags =
+    hashtags.filter(isAboutFood).length >= hashtags.length * MIN_FOOD_HASHTAG_SHARE;
   return {
     recipe: Math.min(1, recipeCueCount / DECISIVE_RECIPE_CUE_COUNT),
-    noFoodWords,
-    otherTopic: noFoodWords && hasOtherTopic,
+    otherTopic: !hasFoodInProse && !hasFoodHashtags,
+    sightseeing: sightWordCount > Math.max(1, foodWordCount + foodSymbolCount),
   };
 }
 

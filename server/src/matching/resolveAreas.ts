@@ -19,6 +19,8 @@ export interface AreaVote {
   key: string;
   area: Area;
   vote: number;
+  /** `area` and the others of its name in the same metropolitan area. */
+  namesakes: Area[];
 }
 
 /** A metropolitan area that the post refers to, by its city, its neighborhoods or its suburbs. */
@@ -40,7 +42,9 @@ function collectVotes(center: Area, references: AreaReference[]): AreaVote[] {
   return references.flatMap(({ span, key, votes }) => {
     const nearbyVotes = votes.filter(({ area }) => isInCircle(area, scope));
     const bestVote = maxBy(nearbyVotes, ({ vote }) => vote);
-    return bestVote ? { span, key, ...bestVote } : [];
+    return bestVote
+      ? { span, key, ...bestVote, namesakes: nearbyVotes.map(({ area }) => area) }
+      : [];
   });
 }
 

@@ -1,20 +1,33 @@
 import { capitalize, dropRightWhile, dropWhile, maxBy } from 'es-toolkit';
 import { formatNameCase } from '../venues/displayCase.js';
-import { hasSyllabicScript, tokenizeText } from '../venues/names.js';
+import { tokenizeText } from '../venues/names.js';
 import { removeOptionalWords } from '../venues/venueKeys.js';
-import { isGenericWord, isOrdinaryWord, VENUE_TYPE_WORDS } from '../venues/vocabulary.js';
+import {
+  FOOD_WORDS,
+  isGenericWord,
+  isOrdinaryWord,
+  VENUE_TYPE_WORDS,
+} from '../venues/vocabulary.js';
 import { removeRuns } from './alignNames.js';
 import { isTag, type Span } from './extractSpans.js';
-import { AREA_ABBREVIATIONS, HANDLE_AFFIXES, isTopicWord, LANDMARK_WORDS } from './lexicon.js';
+import {
+  AREA_ABBREVIATIONS,
+  CONNECTING_WORDS,
+  HANDLE_AFFIXES,
+  isFunctionWord,
+  isTopicWord,
+  LANDMARK_WORDS,
+} from './lexicon.js';
 import type { Post } from './post.js';
 import { isAreaName, isBeforeArea, type Metro } from './resolveAreas.js';
 import { isKnownWord } from './segmentTag.js';
-import { sumWeights, THRESHOLDS, type Features } from './weights.js';
+import { sumNameWeights, THRESHOLDS, type NameFeatures } from './weights.js';
 
-const MIN_ECHOED_KEY_LENGTH = 5;
+const MIN_ECHOED_KEY_LENGTH = 4;
 const OPENING_LENGTH = 400;
-/** Two lower-case words that are too long to be connecting words. */
-const SENTENCE_CASE_PATTERN = /(?:^| )\p{Ll}{4}.* \p{Ll}{4}/u;
+const MAX_TYPICAL_WORD_COUNT = 4;
+/** A lower-case word that is too long to be a connecting word. */
+const SENTENCE_CASE_PATTERN = / \p{Ll}{4}/u;
 
 interface NameContext {
   post: Post;
@@ -23,38 +36,60 @@ interface NameContext {
   areaKeys: Set<string>;
 }
 
-function describeName({ post, spans, metros, areaKeys }: NameContext, span: Span): Features {
+export function describeName(
+  { post, spans, metros, areaKeys }: NameContext,
+  span: Span,
+): NameFeatures {
   const words = removeOptionalWords(removeRuns(span.words, areaKeys));
   const key = words.join('');
-  const isEchoed = (other: Span): boolean =>
-    other !== span &&
-    key.length >= MIN_ECHOED_KEY_LENGTH &&
-    removeOptionalWords(other.words).join('').startsWith(key);
-  const topicWordsOnly = words.every(isTopicWord);
-  const echoes = topicWordsOnly ? [] : spans.filter(isEchoed);
   const lastWord = words.at(-1) ?? '';
+  const topicWordsOnly = words.every(word => isTopicWord(word) || /^\d+$/.test(word));
+  const canBeEchoed = !topicWordsOnly && key.length >= MIN_ECHOED_KEY_LENGTH;
+  const echoForms = spans
+    .filter(
+      other =>
+        canBeEchoed && other !== span && removeOptionalWords(other.words).join('').startsWith(key),
+    )
+    .map(other => other.form);
+  const isProse = !isTag(span);
   return {
     ...span.getFeatures(),
     topicWordsOnly,
-    beforeArea: isBeforeArea(post, metros, span),
-    hasLandmarkWord: !isGenericWord(lastWord) && words.some(word => LANDMARK_WORDS.has(word)),
-    severalWords: !isTag(span) && words.length > 1,
-    echoedName: echoes.length > 0,
+    beforeArea: isProse && isBeforeArea(post, metros, span),
     nearPostStart: Math.max(0, 1 - span.start / OPENING_LENGTH),
-    sentenceCase:
-      span.channel !== 'locationTag' &&
-      SENTENCE_CASE_PATTERN.test(post.text.slice(span.start, span.end)),
-    spelledOutHandle: !isTag(span) && echoes.some(other => other.form === 'handle'),
-    hasTypeWord:
-      words.length > 1 &&
-      (isGenericWord(lastWord) || words.some(word => VENUE_TYPE_WORDS.has(word))),
-    ordinaryWordsOnly:
-      !isTag(span) &&
-      words.every(
-        word =>
-          isOrdinaryWord(word) || isTopicWord(word) || /^\d/.test(word) || hasSyllabicScript(word),
+    echoedInProse: isProse && echoForms.includes('name'),
+    echoedInHandle: isProse && echoForms.includes('handle'),
+    echoedInHashtag: echoForms.includes('hashtag'),
+    severalWords: isProse && words.length > 1,
+    manyWords: words.length > MAX_TYPICAL_WORD_COUNT,
+    sentenceCase: SENTENCE_CASE_PATTERN.test(post.text.slice(span.start, span.end)),
+    ordinaryWordsOnly: words.every(
+      word => isOrdinaryWord(word) || isTopicWord(word) || /^\d/.test(word),
+    ),
+    hasFunctionWord:
+      isProse &&
+      words.some(
+        word => isFunctionWord(word) && !CONNECTING_WORDS.has(word) && !isGenericWord(word),
       ),
+    hasTypeWord: words.length > 1 && words.some(word => VENUE_TYPE_WORDS.has(word)),
+    endsInFoodWord: FOOD_WORDS.has(lastWord),
+    hasLandmarkWord: !isGenericWord(lastWord) && words.some(word => LANDMARK_WORDS.has(word)),
   };
+}
+
+/** The span that reads most like a restaurant's name, judged without the index. */
+export function findLikeliestName(context: NameContext): Span | undefined {
+  const spans = context.spans.filter(span => span.form !== 'fragment');
+  const names = spans
+    .filter(span => span.channel !== 'speech')
+    .filter(
+      span =>
+        removeRuns(span.words, context.areaKeys).length > 0 &&
+        !isAreaName(context.metros.slice(0, 1), span),
+    )
+    .map(span => ({ span, score: sumNameWeights(describeName({ ...context, spans }, span)) }));
+  const bestName = maxBy(names, ({ score }) => score);
+  return bestName && bestName.score >= THRESHOLDS.suggestionScore ? bestName.span : undefined;
 }
 
 /** Keeps a space only between known words or beside a food word, because the others are a guess. */
@@ -70,29 +105,22 @@ function formatHandleWords(words: string[]): string {
 
 /** Drops what follows the name proper: "Kumo Ramen Portland" and `@kumoramenpdx` are "Kumo Ramen". */
 export function formatSuggestedName(post: Post, span: Span, areaKeys: Set<string>): string {
-  const nameWords = removeRuns(span.words, areaKeys);
-  const words = dropRightWhile(
-    span.words,
-    word =>
-      !nameWords.includes(word) ||
-      AREA_ABBREVIATIONS.has(word) ||
-      (isTag(span) && word !== 's' && HANDLE_AFFIXES.has(word)),
-  );
-  if (isTag(span)) return formatHandleWords(words);
   const text = post.text.slice(span.start, span.end);
-  return formatNameCase(text.slice(0, tokenizeText(text)[words.length - 1]?.end).normalize('NFKC'));
-}
+  if (span.channel === 'locationTag') return formatNameCase(text);
 
-/** The span that reads most like a restaurant's name, judged without the index. */
-export function findLikeliestName(context: NameContext): Span | undefined {
-  const spans = context.spans.filter(span => span.form !== 'fragment');
-  const names = spans
-    .filter(span => span.form !== 'hashtag' && span.channel !== 'speech')
-    .filter(
-      span =>
-        removeRuns(span.words, context.areaKeys).length > 0 && !isAreaName(context.metros, span),
-    )
-    .map(span => ({ span, score: sumWeights(describeName({ ...context, spans }, span)) }));
-  const bestName = maxBy(names, ({ score }) => score);
-  return bestName && bestName.score >= THRESHOLDS.suggestionScore ? bestName.span : undefined;
+  const otherWords = removeRuns(span.words, areaKeys);
+  const nameWords = otherWords.every(isGenericWord) ? span.words : otherWords;
+  const isAreaWord = (word: string): boolean =>
+    !nameWords.includes(word) ||
+    (AREA_ABBREVIATIONS.has(word) && (!/[aeiou]$/.test(word) || span.words.every(isKnownWord)));
+  if (isTag(span)) {
+    return formatHandleWords(
+      dropRightWhile(
+        span.words,
+        word => isAreaWord(word) || (word !== 's' && HANDLE_AFFIXES.has(word)),
+      ),
+    );
+  }
+  const lastToken = tokenizeText(text)[dropRightWhile(span.words, isAreaWord).length - 1];
+  return formatNameCase(text.slice(0, lastToken?.end).normalize('NFKC'));
 }

@@ -31,10 +31,11 @@ const WEIGHTS = {
   beforeArea: 1,
   introduced: 1.5,
   afterPreposition: 0.9,
+  afterColon: 0.4,
   afterLocative: -2,
   beforePredicate: 0.5,
   beforePrice: -2,
-  namedAsContext: -4,
+  namedAsContext: -5,
   insideAddress: -5,
 
   // The span against the venue's name. Rarities and editRate range from 0 to 1.
@@ -61,10 +62,11 @@ const WEIGHTS = {
   differingRarity: -1.2,
   conflictingWords: -1.5,
   secondaryName: -1.3,
-  unnamed: -0.5,
+  hasLandmarkWord: -2,
+  unnamed: -1.1,
 
   // The venue's address
-  sameAddress: 4.8,
+  sameAddress: 5.6,
   nearbyAddress: 3,
   sameDistrict: 1,
   sameStreet: 1.2,
@@ -83,8 +85,8 @@ const WEIGHTS = {
 
   // The rest of the post
   repeated: 0.4,
-  noFoodWords: -0.6,
-  otherTopic: -2.8,
+  sightseeing: -2.5,
+  otherTopic: -3.4,
   nearOtherMention: 1.5,
   severalChannels: 0.7,
   severalSources: 0.3,
@@ -97,19 +99,51 @@ const WEIGHTS = {
   closerNamedRival: -1.2,
   unlikeLeader: -1.5,
   recipe: -4.5,
+};
 
-  // A name that the index lacks
-  spelledOutHandle: 3,
-  echoedName: 0.8,
-  nearPostStart: 1,
-  sentenceCase: -2,
-  hasLandmarkWord: -2,
-  hasTypeWord: 0.8,
-  ordinaryWordsOnly: -1.2,
+/** What makes a span read like a restaurant's name when no venue confirms it. */
+const NAME_WEIGHTS = {
+  handle: 2.7,
+  hashtag: -1,
+  firstHashtag: 1,
+  locationTag: 5.2,
+  onScreen: 0.5,
+  lowerCase: -2.2,
+  creatorHandle: -4,
+  pinned: 3.7,
+  listItem: -1,
+  numbered: 1.8,
+  bracketed: 2,
+  atLineStart: 0.7,
+  wholeLine: 0.4,
+  introduced: 2.5,
+  afterPreposition: 1.3,
+  afterColon: 1.4,
+  afterLocative: -1.8,
+  beforePredicate: 1.5,
+  beforeArea: 1.1,
+  beforePrice: -2.2,
+  namedAsContext: -3.1,
+  insideAddress: -5.6,
+  nearPostStart: 1.2,
+  echoedInProse: 0.6,
+  echoedInHandle: 3.6,
+  echoedInHashtag: 1.3,
+  severalWords: 1,
+  manyWords: -1,
+  sentenceCase: -2.5,
+  topicWordsOnly: -1.6,
+  ordinaryWordsOnly: -1.3,
+  hasFunctionWord: -0.9,
+  hasTypeWord: 1,
+  endsInFoodWord: 0.5,
+  hasLandmarkWord: -1.8,
 };
 
 /** A flag counts as 0 or 1. */
-export type Features = Partial<Record<keyof typeof WEIGHTS, number | boolean>>;
+type FeatureValues<Name extends string> = Partial<Record<Name, number | boolean>>;
+export type Features = FeatureValues<keyof typeof WEIGHTS>;
+export type NameFeatures = FeatureValues<keyof typeof NAME_WEIGHTS>;
 
 export const THRESHOLDS = {
   // Confidences
@@ -119,10 +153,10 @@ export const THRESHOLDS = {
   runnerUpFactor: 0.5,
   maxConfidence: 0.99,
   // Log-odds
-  possibleNameScore: -9,
+  possibleNameScore: -8.2,
   possibleScore: -6,
   likelyScore: -1.5,
-  suggestionScore: -7,
+  suggestionScore: 1,
   tieScoreMargin: 1,
   branchScoreMargin: 0.25,
   mentionScore: -2,
@@ -153,12 +187,21 @@ export function convertToConfidence(score: number): number {
   return 1 / (1 + Math.exp(-getLogOdds(mention) - slope * (score - mentionScore)));
 }
 
-export function sumWeights(features: Features): number {
-  let score = PRIOR_SCORE;
-  let name: keyof Features;
-  for (name in features) {
-    const value = features[name];
-    if (value) score += WEIGHTS[name] * Number(value);
+function sumProducts<Name extends string>(
+  weights: Record<Name, number>,
+  values: FeatureValues<Name>,
+): number {
+  let sum = 0;
+  for (const name in values) {
+    if (values[name] && name in weights) sum += weights[name] * Number(values[name]);
   }
-  return score;
+  return sum;
+}
+
+export function sumWeights(features: Features): number {
+  return PRIOR_SCORE + sumProducts(WEIGHTS, features);
+}
+
+export function sumNameWeights(features: NameFeatures): number {
+  return sumProducts(NAME_WEIGHTS, features);
 }

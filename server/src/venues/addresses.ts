@@ -88,6 +88,7 @@ function normalizeStreet(streetName: string): string {
 
 export function parseStreetAddresses(text: string): StreetAddress[] {
   const addresses: StreetAddress[] = [];
+  if (!/\d/.test(text)) return addresses;
   for (const match of STREET_ADDRESS_PATTERNS.flatMap(pattern => [...text.matchAll(pattern)])) {
     const { number = '', street = '' } = match.groups ?? {};
     const range = getMatchRange(match);

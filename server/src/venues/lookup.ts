@@ -30,23 +30,24 @@ export interface VenueHit extends VenueSummary {
 }
 
 interface KeyQuery {
-  keys: VenueKey[];
+  /** A key's own `limit` overrides `limitPerKey`. Of two equal keys, the first counts. */
+  keys: (VenueKey & { limit?: number })[];
   /** Restricts the look-up, and prefers the venues nearest to its center. */
   scope?: Circle;
   limitPerKey: number;
   isPrefix?: boolean;
 }
 
-function buildEntryQuery({ scope, limitPerKey, isPrefix }: KeyQuery): SQL {
+function buildEntryQuery({ scope, isPrefix }: KeyQuery): SQL {
   const keyCondition = isPrefix
     ? sql`${venueKeys.key} ~>=~ probe.key and ${venueKeys.key} ~<~ (probe.key || ${LAST_CODE_POINT})`
     : sql`${venueKeys.key} = probe.key`;
   const entries = sql`select venue_id, lat, lon from ${venueKeys}
     where ${venueKeys.kind} = probe.kind and ${keyCondition}`;
-  if (!scope) return sql`${entries} limit ${limitPerKey}`;
+  if (!scope) return sql`${entries} limit probe.max_count`;
   return sql`select venue_id from (
       ${entries} and ${buildBoxCondition(venueKeys, scope)} limit ${MAX_SCANNED_ENTRIES_PER_KEY}
-    ) ${venueKeys} order by ${buildDistanceOrder(venueKeys, scope)} limit ${limitPerKey}`;
+    ) ${venueKeys} order by ${buildDistanceOrder(venueKeys, scope)} limit probe.max_count`;
 }
 
 /** Looks up all `keys` in one statement, with one index probe each. */
@@ -55,11 +56,14 @@ export async function findVenuesByKeys(db: Queryable, query: KeyQuery): Promise<
   if (probes.length === 0) return [];
   const kinds = sql.param(probes.map(probe => probe.kind));
   const keys = sql.param(probes.map(probe => probe.key));
+  const limits = sql.param(probes.map(probe => probe.limit ?? query.limitPerKey));
   // The subselects hide the arrays' length from the planner, which would otherwise expect every
   // probe to reach its limit, and choose JIT compilation and a sequential scan of venues.
   const hits = sql`(
     select entry.venue_id, array_agg(probe.key) as keys
-    from unnest((select ${kinds}::venue_key_kind[]), (select ${keys}::text[])) as probe(kind, key)
+    from unnest(
+      (select ${kinds}::venue_key_kind[]), (select ${keys}::text[]), (select ${limits}::int[])
+    ) as probe(kind, key, max_count)
     cross join lateral (${buildEntryQuery(query)}) entry
     group by entry.venue_id
   ) hit`;

@@ -37,7 +37,7 @@ export async function saveNeighborhoods(
     const { name, altNames, lat, lon } = record;
     const city = await resolveCity(record);
     neighborhoods.push({
-      id: `${city?.id ?? record.city}:${normalizeName(name)}`,
+      id: `${normalizeName(name)}@${lat.toFixed(1)},${lon.toFixed(1)}`,
       kind: 'neighborhood',
       name: formatNameCase(name),
       altNames: [...altNames, ...listShortNames(name)],
