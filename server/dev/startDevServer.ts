@@ -63,7 +63,7 @@ export async function startDevServer({
     config,
     logger,
     db: connectDatabase(databaseUrl, logger, config.DATABASE_POOL_SIZE),
-    fileStore: createFileStore({ FILES_DIRECTORY: join(dataDirectory, 'files') }),
+    fileStore: await createFileStore({ FILES_DIRECTORY: join(dataDirectory, 'files') }),
     mailer: createSmtpMailer(config.SMTP_URL, 'Bitepin <no-reply@bitepin.test>'),
     purchaseVerifier: fakePurchaseVerifier,
     videoFetcher,

@@ -54,7 +54,8 @@ const s3StoreSchema = z.object({
 export type ProcessConfig = z.infer<typeof processSchema>;
 export type Config = z.infer<typeof apiSchema>;
 export type WorkerConfig = z.infer<typeof workerSchema>;
-export type FileStoreConfig = z.infer<typeof directoryStoreSchema | typeof s3StoreSchema>;
+export type S3StoreConfig = z.infer<typeof s3StoreSchema>;
+export type FileStoreConfig = z.infer<typeof directoryStoreSchema> | S3StoreConfig;
 
 function parseEnvironment<Output>(
   schema: z.ZodType<Output>,

@@ -24,7 +24,7 @@ export interface Service {
 /** Connects what the API and the worker both need, and rejects when any of it is unusable. */
 export async function openResources(config: ProcessConfig): Promise<Resources> {
   const logger = createLogger(config.LOG_LEVEL);
-  const fileStore = createFileStore(parseFileStoreConfig(process.env));
+  const fileStore = await createFileStore(parseFileStoreConfig(process.env));
   const db = connectDatabase(config.DATABASE_URL, logger, config.DATABASE_POOL_SIZE);
   await checkDatabase(db).catch((error: Error) => {
     throw new Error(`Check DATABASE_URL and run the migrate command: ${error.cause}`);

@@ -167,7 +167,7 @@ describe('two API processes and two workers on an S3 store', () => {
     spawnEntryPoint('worker.js', environment);
     spawnEntryPoint('worker.js', environment);
     const apis = await Promise.all([startApi(environment), startApi(environment)]);
-    return { apis, fileStore: createFileStore(parseFileStoreConfig(environment)) };
+    return { apis, fileStore: await createFileStore(parseFileStoreConfig(environment)) };
   });
   let apis, fileStore;
 

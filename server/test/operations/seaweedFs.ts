@@ -10,15 +10,7 @@ const HOST = '127.0.0.1';
 const BUCKET = 'bitepin';
 const ACCESS_KEY = 'test-access-key';
 const SECRET_KEY = 'test-secret-key';
-const INTERNAL_PORT_OPTIONS = [
-  'master.port',
-  'master.port.grpc',
-  'volume.port',
-  'volume.port.grpc',
-  'filer.port',
-  'filer.port.grpc',
-  's3.port.grpc',
-];
+const SERVICE_NAMES = ['s3', 'master', 'volume', 'filer'];
 
 /** Waits for the server, creates a bucket and returns its environment variables. */
 async function createBucket(endpoint) {
@@ -46,23 +38,33 @@ export async function startSeaweedFs() {
     actions: ['Admin'],
   };
   await writeFile(join(dataDirectory, 's3.json'), JSON.stringify({ identities: [identity] }));
-  const s3Port = await getPort({ host: HOST });
+  const services = await Promise.all(
+    SERVICE_NAMES.map(async name => ({
+      name,
+      port: await getPort({ host: HOST }),
+      grpcPort: await getPort({ host: HOST }),
+    })),
+  );
   const args = [
     ['server', '-dir=.', `-ip=${HOST}`, `-ip.bind=${HOST}`],
     ['-master.telemetry=false', '-master.peers=none', '-master.volumeSizeLimitMB=64'],
-    ['-s3', '-s3.config=s3.json', `-s3.port=${s3Port}`, '-s3.port.iceberg=0'],
+    ['-s3', '-s3.config=s3.json', '-s3.port.iceberg=0'],
     ['-filer.localSocket=filer.sock', '-s3.localSocket=s3.sock'],
-    await Promise.all(
-      INTERNAL_PORT_OPTIONS.map(async name => `-${name}=${await getPort({ host: HOST })}`),
-    ),
+    services.flatMap(({ name, port, grpcPort }) => [
+      `-${name}.port=${port}`,
+      `-${name}.port.grpc=${grpcPort}`,
+    ]),
   ].flat();
   const subprocess = execa('weed', args, { cwd: dataDirectory, stdio: 'ignore', reject: false });
   return {
-    createBucket: () => createBucket(`http://${HOST}:${s3Port}`),
+    createBucket: () => createBucket(`http://${HOST}:${services[0].port}`),
     async stop() {
       subprocess.kill('SIGKILL');
       await subprocess;
       await rm(dataDirectory, { recursive: true });
+      for (const { name, grpcPort } of services) {
+        await rm(`/tmp/seaweedfs-${name}-grpc-${grpcPort}.sock`, { force: true });
+      }
     },
   };
 }

@@ -31,7 +31,7 @@ export const dependencies = {
   logger,
   db,
   mailer: { sendEmail: async email => void sentEmails.push(email) },
-  fileStore: createFileStore({ FILES_DIRECTORY: filesDirectory }),
+  fileStore: await createFileStore({ FILES_DIRECTORY: filesDirectory }),
   purchaseVerifier: fakePurchaseVerifier,
   videoFetcher: offlineVideoFetcher,
 };
