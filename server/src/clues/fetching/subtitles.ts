@@ -7,7 +7,8 @@ const MARKUP_TAG = /<[^<>]*>/g;
 /** Returns the spoken text of a WebVTT or SubRip file. A malformed file counts as no subtitles. */
 export function parseSubtitles(fileText: string): string {
   const [, subtitles] = attempt(() => parse(fileText));
-  const lines = (subtitles?.entries ?? [])
+  const cues: { text: string }[] = subtitles?.entries ?? [];
+  const lines = cues
     .flatMap(cue => cue.text.split('\n'))
     .map(line => decodeHTML(line.replace(MARKUP_TAG, '')).trim())
     .filter(Boolean);
