@@ -39,6 +39,12 @@ describe('on a busy picture', () => {
     expect(await recognizeImage(image)).toEqual([`dinner at ${NAME}`]);
   });
 
+  it('keeps the items of a list on separate lines', async () => {
+    const lines = ['1. Casa Sol', '2. Little Fold'];
+
+    expect(await recognizeImage(await addOverlay(collage, { lines }))).toEqual(lines);
+  });
+
   it('finds no text where there is none', async () => {
     expect(await recognizeImage(collage)).toEqual([]);
   });

@@ -37,6 +37,11 @@ interface RecognizedLine {
   readCount: number;
 }
 
+interface RecognizedFrame {
+  frame: Frame;
+  lines: RecognizedLine[];
+}
+
 async function recognizeLine(
   recognizeWords: RecognizeWords,
   frame: Frame,
@@ -65,24 +70,30 @@ function isUnchanged(line: TextLine, frame: Frame, previousFrame: Frame): boolea
   );
 }
 
+function findUnchangedLine(
+  line: TextLine,
+  frame: Frame,
+  previous: RecognizedFrame,
+): RecognizedLine | undefined {
+  if (!isUnchanged(line, frame, previous.frame)) return undefined;
+  return previous.lines.find(
+    other => getCoveredFraction(line, other.line) > MIN_SAME_LINE_COVERAGE,
+  );
+}
+
+function isFinal({ reading, readCount }: RecognizedLine): boolean {
+  return reading.confidence >= CERTAIN_CONFIDENCE || readCount >= MAX_READ_COUNT;
+}
+
 /** Returns a function that reads consecutive frames, and reuses the readings of unchanged lines. */
 export function createLineReader(
   recognizeWords: RecognizeWords,
 ): (frame: Frame) => Promise<Reading[]> {
-  let previous: { frame: Frame; lines: RecognizedLine[] } | undefined;
+  let previous: RecognizedFrame | undefined;
 
   async function readLine(frame: Frame, line: TextLine): Promise<RecognizedLine> {
-    const known =
-      previous && isUnchanged(line, frame, previous.frame)
-        ? previous.lines.find(
-            other => getCoveredFraction(line, other.line) > MIN_SAME_LINE_COVERAGE,
-          )
-        : undefined;
-    if (
-      known &&
-      (known.reading.confidence >= CERTAIN_CONFIDENCE || known.readCount >= MAX_READ_COUNT)
-    )
-      return known;
+    const known = previous && findUnchangedLine(line, frame, previous);
+    if (known && isFinal(known)) return known;
     const reading = await recognizeLine(recognizeWords, frame, line);
     return { line, reading, readCount: (known?.readCount ?? 0) + 1 };
   }

@@ -13,7 +13,7 @@ const NOISE_CONFIDENCE = 60;
 /** Recognized text, with a confidence from 0 to 100. */
 export type Reading = Word;
 
-export function getComparisonKey(text: string): string {
+function getComparisonKey(text: string): string {
   return text.toLowerCase().replace(NON_ALPHANUMERIC, '');
 }
 

@@ -4,9 +4,11 @@ import { joinReadings, type Reading } from './readings.js';
 // In multiples of the line height. An emoji, which is not part of its line, shifts the center.
 const MAX_LINE_GAP = 1.3;
 const MAX_CENTER_OFFSET = 1.3;
-const MAX_HEIGHT_RATIO = 1.6;
+/** A line with ascenders and descenders is almost twice as high as one without. */
+const MAX_HEIGHT_RATIO = 2;
 /** A caption starts within this fraction of the frame's width from the left edge. */
 const CAPTION_MARGIN = 0.06;
+const LIST_ITEM = /^#?\d{1,2}[.)] /;
 
 interface PositionedReading {
   line: Box;
@@ -34,7 +36,7 @@ export function joinWrappedLines(lines: PositionedReading[], frameWidth: number)
   const blocks: { lastLine: Box; readings: Reading[] }[] = [];
   for (const { line, reading } of lines.toSorted((a, b) => compareReadingOrder(a.line, b.line))) {
     const block = blocks.find(({ lastLine }) => continuesOverlay(lastLine, line, frameWidth));
-    if (block) {
+    if (block && !LIST_ITEM.test(reading.text)) {
       block.lastLine = line;
       block.readings.push(reading);
     } else {
