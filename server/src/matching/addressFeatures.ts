@@ -1,13 +1,15 @@
 import transliterate from 'any-ascii';
 import {
   compareStreetAddresses,
+  containsAddress,
   parsePostcodes,
   parseStreetAddresses,
   type Postcode,
+  type StreetAddress,
 } from '../venues/addresses.js';
 import { getDistanceMeters } from '../venues/geo.js';
 import type { VenueSummary } from '../venues/lookup.js';
-import { normalizeName } from '../venues/names.js';
+import { normalizeName, type TextRange } from '../venues/names.js';
 import { isOrdinaryWord } from '../venues/vocabulary.js';
 import { getNameRarity } from './lexicon.js';
 import type { MatchContext } from './matchContext.js';
@@ -29,6 +31,14 @@ function isStreetNamed(
   if (normalizeName(venue.name).startsWith(street)) return false;
   const isProperName = getNameRarity([street]) >= MIN_STREET_RARITY && !isOrdinaryWord(street);
   return post.streets.includes(street) || (isProperName && postWords.has(street));
+}
+
+/** People often omit "Street", without which an address is recognizable only by comparison. */
+function findShortAddress({ spans, postWords }: MatchContext, address: StreetAddress): TextRange[] {
+  if (!postWords.has(address.number) || /^\d/.test(address.street)) return [];
+  return spans
+    .filter(({ words }) => words[0] === address.number && containsAddress(words, address))
+    .slice(0, 1);
 }
 
 function isDistrictNamed(
@@ -62,7 +72,8 @@ export function compareAddresses(context: MatchContext, venue: VenueSummary): Ev
   // A postcode stands in for the street address only when one side lacks that.
   const precisePostcodes = relations.length === 0 && postcode?.isPrecise ? postcodes : [];
 
-  const ranges = [
+  const ranges: TextRange[] = [
+    ...(address && relations.length === 0 ? findShortAddress(context, address) : []),
     ...post.addresses.filter((_, index) => relations[index] === 'same'),
     ...precisePostcodes.filter(({ code }) => code === postcode?.code),
   ];

@@ -3,7 +3,7 @@ import { getMetroScope } from '../venues/areas.js';
 import { getDistanceMeters, isInCircle } from '../venues/geo.js';
 import type { VenueSummary } from '../venues/lookup.js';
 import { doRangesOverlap, normalizeName } from '../venues/names.js';
-import type { Span } from './extractSpans.js';
+import { isTag, type Span } from './extractSpans.js';
 import type { MatchContext } from './matchContext.js';
 import { sumVotes, type AreaVote, type Metro } from './resolveAreas.js';
 import type { Evidence } from './scoredVenue.js';
@@ -11,6 +11,21 @@ import { AREA_VOTES, type Features } from './weights.js';
 
 /** A district that starts this many characters after a name, or fewer, belongs to that name. */
 const MAX_DISTRICT_OFFSET = 40;
+const MAX_CITY_OFFSET = 4;
+const FAR_DISTANCE_METERS = 2500;
+
+function isFollowedBy(name: Span, area: Span, maxOffset: number): boolean {
+  return name.form !== 'hashtag' && name.start <= area.start && area.start - name.end <= maxOffset;
+}
+
+function isFarFrom(venue: VenueSummary, { namesakes, span }: AreaVote): boolean {
+  return (
+    span.form !== 'hashtag' &&
+    namesakes.every(
+      area => getDistanceMeters(venue, area) > area.radiusMeters + FAR_DISTANCE_METERS,
+    )
+  );
+}
 
 /** From 1 at the center of a named neighborhood or suburb to 0 at twice its radius. */
 function getProximity(venue: VenueSummary, { namesakes, span }: AreaVote): number {
@@ -26,12 +41,7 @@ function compareDistricts(metro: Metro, venue: VenueSummary, nameSpans: Span[]):
     ({ area }) => area.id !== metro.area.id || area.kind === 'neighborhood',
   );
   const adjacentVotes = votes.filter(({ span }) =>
-    nameSpans.some(
-      name =>
-        name.form !== 'hashtag' &&
-        name.start <= span.start &&
-        span.start - name.end <= MAX_DISTRICT_OFFSET,
-    ),
+    nameSpans.some(name => isFollowedBy(name, span, MAX_DISTRICT_OFFSET)),
   );
   const relevantVotes = adjacentVotes.length > 0 ? adjacentVotes : votes;
   const districts = uniqBy(orderBy(relevantVotes, ['vote'], ['desc']), ({ key }) => key);
@@ -40,8 +50,7 @@ function compareDistricts(metro: Metro, venue: VenueSummary, nameSpans: Span[]):
   return {
     nearDistrict: proximity / Math.sqrt(Math.max(1, districts.length)),
     farFromDistrict: proximity === 0 && districts.some(({ span }) => span.form !== 'hashtag'),
-    farFromOwnDistrict:
-      proximity === 0 && adjacentVotes.some(({ span }) => span.form !== 'hashtag'),
+    farFromOwnDistrict: proximity === 0 && adjacentVotes.some(vote => isFarFrom(venue, vote)),
     districtInName: districts.some(({ key }) => venueKey.includes(key)),
   };
 }
@@ -60,7 +69,15 @@ export function compareAreas(
   const otherVotes = metros
     .filter(metro => metro !== ownMetro)
     .map(({ votes }) => votes.filter(vote => !isInName(vote)));
-  const otherTotal = Math.max(0, ...otherVotes.map(sumVotes));
+  // In a list that spans cities, the city beside a name overrides the others.
+  const isLabeled = ownMetro?.votes.some(
+    ({ span }) =>
+      !isTag(span) &&
+      nameSpans.some(
+        name => isFollowedBy(name, span, MAX_CITY_OFFSET) && !doRangesOverlap(name, span),
+      ),
+  );
+  const otherTotal = isLabeled ? 0 : Math.max(0, ...otherVotes.map(sumVotes));
   const ownTotal = sumVotes(ownMetro?.votes ?? []);
   const maxTotal = Math.max(ownTotal, otherTotal, AREA_VOTES.hashtag);
   const outsideArea =

@@ -56,8 +56,13 @@ function describeSharedWords(spanWords: string[], venueWords: string[]): Feature
   };
 }
 
-function isIdentifying(word: string): boolean {
-  return !isGenericWord(word) && !/^\d+$/.test(word);
+function listIdentifyingWords(words: string[]): string[] {
+  return removeRuns(words, { has: isGenericWord }).filter(word => !/^\d+$/.test(word));
+}
+
+/** Filler that may as well belong to the name: `@zelmoto` is not "Zelmo" and "to". */
+function isSyllable(word: string): boolean {
+  return /^(?:.|ch)?[aeiou]$/.test(word);
 }
 
 /** Removes the words whose presence or absence says nothing about a name. */
@@ -88,10 +93,10 @@ function compareByWords(
       postWords.has(word) &&
       getNameRarity([word]) >= MIN_BRANCH_WORD_RARITY,
   );
-  const addedNameWords = removeRuns(addedWords, FOOD_WORDS).filter(isIdentifying);
-  const omittedNameWords = removeRuns(omittedWords, FOOD_WORDS).filter(
+  const addedNameWords = listIdentifyingWords(addedWords);
+  const omittedNameWords = listIdentifyingWords(omittedWords).filter(
     // Words in another script are usually the same name again.
-    word => isIdentifying(word) && hasSyllabicScript(word) === isSyllabic,
+    word => hasSyllabicScript(word) === isSyllabic,
   );
   const wordsBesideArea = removeRuns(sharedWords, areaKeys).filter(
     word => !AREA_ABBREVIATIONS.has(word),
@@ -111,13 +116,14 @@ function compareByWords(
       omittedNameWords.length === 0 &&
       !isConflicting &&
       !alignment.isMisspelled,
+    leftoverSyllable: isTag(span) && removeRuns(alignment.addedWords, areaKeys).some(isSyllable),
     inflected: alignment.isInflected,
     misspelled: alignment.isMisspelled,
     addedFoodWord: addedWords.some(word => FOOD_WORDS.has(word)),
     addedWords: addedNameWords.length > 0,
-    addedFirstWord: addedNameWords.includes(alignment.spanWords.find(isIdentifying) ?? ''),
+    addedFirstWord: addedNameWords.includes(listIdentifyingWords(alignment.spanWords)[0] ?? ''),
     omittedWords: omittedNameWords.length > 0,
-    omittedFirstWord: omittedNameWords.includes(venueWords.find(isIdentifying) ?? ''),
+    omittedFirstWord: omittedNameWords.includes(listIdentifyingWords(venueWords)[0] ?? ''),
     omittedWordElsewhere: branchWords.length > 0,
     differingRarity: scaleRarity([...addedNameWords, ...omittedNameWords]),
     conflictingWords: isConflicting,

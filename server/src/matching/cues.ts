@@ -21,6 +21,7 @@ const BEFORE = {
   // A parenthesis after Japanese or Korean text holds the name in Latin letters.
   openingBracket: /[【「『《[]\s?$|[^\0-\u2fff] ?[(（]$/u,
   introduction: /(?:\b(?<!located )(?:at|called|named|chez|bei)|@) (?:the )?[“"]?$/i,
+  enumeration: /(?:[,:、]| and| &|\p{Extended_Pictographic}) ?$/u,
   locative: /\b(?:in|heart of) (?:the )?$/i,
   preposition:
     /\b(?:from|to|by|try|tried|trying|visit|visited|visiting|out|is|its|it['’]s) (?:the )?$/i,
@@ -34,6 +35,7 @@ const AFTER = {
   closingBracket: /^\s?[】」』》\])）]/u,
   predicate:
     /^(?:['’]s)?,? (?:is|has|serves|offers|opened|just|located|in|on|brings|specializes)\b/i,
+  enumeration: /^(?:[,、.!\n]| and | & | \(| #)/,
   price: /^[ (/:–-]{1,4}[$£€¥]\d/,
   addressGap: /^[^\p{L}\d]{0,8}(?:address|adresse|at)?[^\p{L}\d]{0,4}$/iu,
 };
@@ -78,6 +80,7 @@ export function detectCues(post: Post, range: TextRange): Features {
     wholeLine: isAtLineStart && AFTER.lineEnd.test(after),
     introduced: BEFORE.introduction.test(before),
     afterPreposition: BEFORE.preposition.test(before),
+    enumerated: BEFORE.enumeration.test(before) && AFTER.enumeration.test(after),
     afterColon: before.endsWith(': '),
     afterLocative: BEFORE.locative.test(before),
     beforePredicate: AFTER.predicate.test(after),

@@ -1,4 +1,4 @@
-import { once, uniqBy } from 'es-toolkit';
+import { once, partition } from 'es-toolkit';
 import {
   getMatchRange,
   hasSyllabicScript,
@@ -13,6 +13,10 @@ import { getChannelAt, type Channel, type Post } from './post.js';
 import { segmentTag } from './segmentTag.js';
 import type { Features } from './weights.js';
 
+const MIN_CASELESS_NAME_LENGTH = 4;
+const MAX_TAG_COUNT = 100;
+const MAX_NAME_COUNT = 200;
+const MAX_REPETITION_COUNT = 5;
 const MAX_FRAGMENT_WORD_COUNT = 5;
 const MAX_NAME_WORD_COUNT = 8;
 const HANDLE = String.raw`(?<![\p{L}\d])@[\p{L}\d_](?:[\p{L}\d_.]{0,28}[\p{L}\d_])?`;
@@ -45,6 +49,7 @@ export function isHeard(span: Span): boolean {
 function extractTagSpans(post: Post): Span[] {
   return [...post.text.matchAll(NON_PROSE_PATTERN)]
     .filter(([tag]) => /^[@#＃]/.test(tag))
+    .slice(0, MAX_TAG_COUNT)
     .map(match => {
       const [tag] = match;
       const range = getMatchRange(match);
@@ -91,16 +96,20 @@ function isInsideCompound(text: string, { start, end }: TextRange): boolean {
 function describeWords(post: Post, phrase: Word[], words: Word[]): Features {
   const range = getRange(words);
   const channel = getChannelAt(post, range.start);
+  const firstIndex = phrase.findIndex(word => word === words[0]);
   return Object.assign(detectCues(post, range), {
     locationTag: channel === 'locationTag',
     onScreen: channel === 'ocr',
     subtitles: channel === 'subtitles',
     recognizedSpeech: channel === 'speech',
-    lowerCase: isLowerCase(words),
-    uncasedPhrase: isLowerCase(phrase),
+    lowerCase: channel !== 'locationTag' && isLowerCase(words),
+    uncasedPhrase: channel !== 'locationTag' && isLowerCase(phrase),
+    caseless:
+      hasSyllabicScript(post.text.charAt(range.start)) &&
+      range.end - range.start >= MIN_CASELESS_NAME_LENGTH,
     insideCompound: isInsideCompound(post.text, range),
-    endOfLongerName: continuesName(phrase.findLast(word => word.end <= range.start)),
-    startOfLongerName: continuesName(phrase.find(word => word.start >= range.end)),
+    endOfLongerName: continuesName(phrase[firstIndex - 1]),
+    startOfLongerName: continuesName(phrase[firstIndex + words.length]),
   });
 }
 
@@ -143,13 +152,30 @@ function extractPhraseSpans(post: Post, phrase: Word[]): Span[] {
   ];
 }
 
+/** Further repetitions add no evidence, and later steps compare spans pairwise. */
+function limitRepetitions(spans: Span[]): Span[] {
+  const countsByText = new Map<string, number>();
+  return spans.filter(span => {
+    const text = span.channel + span.form + span.words.join('');
+    const count = (countsByText.get(text) ?? 0) + 1;
+    countsByText.set(text, count);
+    return count <= MAX_REPETITION_COUNT;
+  });
+}
+
 /** Step 1: every handle, hashtag, delimited name and short run of words in the post. */
 export function extractSpans(post: Post): Span[] {
   const prose = post.text.replace(NON_PROSE_PATTERN, tag =>
     DISPLAY_NAME_PATTERN.test(tag) ? tag : '|'.repeat(tag.length),
   );
+  const wordSpans = splitPhrases({ ...post, text: prose }).flatMap(phrase =>
+    extractPhraseSpans(post, phrase),
+  );
+  const [names, fragments] = partition(wordSpans, span => span.form === 'name');
   return [
-    ...extractTagSpans(post),
-    ...splitPhrases({ ...post, text: prose }).flatMap(phrase => extractPhraseSpans(post, phrase)),
+    ...limitRepetitions(extractTagSpans(post)),
+    // The location tags come last, and must survive the limit.
+    ...limitRepetitions(names).slice(-MAX_NAME_COUNT),
+    ...limitRepetitions(fragments),
   ];
 }

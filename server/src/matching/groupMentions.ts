@@ -87,7 +87,7 @@ function createGroup(leader: ScoredVenue, rivals: ScoredVenue[]): VenueGroup {
   return { leader, isConfident, candidates };
 }
 
-/** Step 5: groups `scoredVenues`, which are sorted best first, in the order of the post. */
+/** Step 6: groups `scoredVenues`, which are sorted best first, in the order of the post. */
 export function groupMentions(scoredVenues: ScoredVenue[]): VenueGroup[] {
   const groups: { leader: ScoredVenue; rivals: ScoredVenue[] }[] = [];
   for (const scored of scoredVenues) {

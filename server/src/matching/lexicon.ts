@@ -17,7 +17,7 @@ export const AREA_ABBREVIATIONS = createWordSet(Object.values(CITY_ABBREVIATIONS
 
 /** What a restaurant adds to its name to get a free handle. */
 export const HANDLE_AFFIXES = createWordSet(`
-  eat eats at in dine drink visit try get go love hello we are its this is my official original real
+  eat eats eatat at in dine dineat drink visit try get go love hello weare we are its this is my official original real
   group hospitality hq us usa uk ca canada au jp japan kr korea fr s
 `);
 

@@ -41,6 +41,7 @@ const MIN_PREFIX_LENGTH = 3;
 export interface Lead {
   venue: VenueSummary;
   spans: Span[];
+  keys: string[];
   /** Whether an address or a maps link led to it. */
   isFoundByPosition: boolean;
 }
@@ -180,6 +181,7 @@ export async function lookUpVenues(db: Queryable, context: MatchContext): Promis
       venue.keys.length === 0 || addressKeys.some(({ key }) => keys.includes(key));
     return {
       venue,
+      keys,
       isFoundByPosition,
       spans: uniq([...keyedSpans, ...(isFoundByPosition ? spans.filter(isNameOrHandle) : [])]),
     };

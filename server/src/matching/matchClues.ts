@@ -6,6 +6,7 @@ import { getVenuesByExternalRefs } from '../venues/lookup.js';
 import { doRangesOverlap } from '../venues/names.js';
 import { extractSpans } from './extractSpans.js';
 import { groupMentions, type VenueGroup } from './groupMentions.js';
+import { inferDistricts } from './inferDistricts.js';
 import { lookUpVenues } from './lookUpVenues.js';
 import { createMatchContext, type MatchContext } from './matchContext.js';
 import type { MatchResult, Mention } from './matchResult.js';
@@ -66,8 +67,14 @@ export async function matchClues(
   const post = createPost(clues);
   const spans = extractSpans(post);
   const metros = await resolveAreas(db, post, spans);
-  const context = createMatchContext({ post, spans, metros, savedCities });
-  const leads = await lookUpVenues(db, context);
+  const initialContext = createMatchContext({ post, spans, metros, savedCities });
+  const initialLeads = await lookUpVenues(db, initialContext);
+  const context = createMatchContext({
+    ...initialContext,
+    metros: inferDistricts(initialContext, initialLeads),
+  });
+  const hasNewArea = context.metros.length > metros.length;
+  const leads = hasNewArea ? await lookUpVenues(db, context) : initialLeads;
   const groups = groupMentions(scoreVenues(context, leads));
   const mentions = await loadMentions(db, groups);
   return {

@@ -1,6 +1,6 @@
 import { hasSyllabicScript, tokenizeText, type Token } from '../venues/names.js';
 import { createWordSet, getWordCount, isOrdinaryWord } from '../venues/vocabulary.js';
-import { CONNECTING_WORDS } from './lexicon.js';
+import { CONNECTING_WORDS, isFunctionWord } from './lexicon.js';
 import type { Post } from './post.js';
 
 /** What may stand between two words of one name. */
@@ -50,6 +50,16 @@ export function splitPhrases({ text, addresses }: Pick<Post, 'text' | 'addresses
   });
 }
 
+/** "and" joins two names as often as it belongs to one. */
+function addConjuncts(run: Word[]): Word[][] {
+  const index = run.findIndex(
+    ({ word, start, end }) => word === 'and' && end - start === word.length,
+  );
+  return index > 0 && index < run.length - 1
+    ? [run, run.slice(0, index), run.slice(index + 1)]
+    : [run];
+}
+
 /** The longest runs of capitalized words in `phrase`. */
 export function findProperNouns(phrase: Word[]): Word[][] {
   const canBeInName = ({ isCapitalized, word }: Word): boolean =>
@@ -61,11 +71,20 @@ export function findProperNouns(phrase: Word[]): Word[][] {
     isOrdinaryWord(word.word);
   return splitAt(phrase, (previous, word) => !canBeInName(previous) || !canBeInName(word))
     .filter(run => run.every(canBeInName))
+    .flatMap(addConjuncts)
     .map(run =>
       run.slice(
         run.findIndex(word => word.isCapitalized),
         run.findLastIndex(word => word.isCapitalized) + 1,
       ),
     )
-    .filter(([first, second]) => first && (second || !isSentenceStart(first)));
+    .flatMap(([first, ...rest]) => {
+      if (!first) return [];
+      if (!isSentenceStart(first)) return [[first, ...rest]];
+      if (rest.length === 0) return [];
+      // "Try Zelmo" starts with a verb, and "Little Zelmo" does not.
+      const canBeVerb =
+        isFunctionWord(first.word) && first.word !== 'the' && rest[0]?.isCapitalized;
+      return canBeVerb ? [[first, ...rest], rest] : [[first, ...rest]];
+    });
 }

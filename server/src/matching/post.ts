@@ -12,6 +12,7 @@ import { normalizeName, type TextRange } from '../venues/names.js';
 
 /** The platforms limit a caption to 5,000 characters or fewer. */
 const MAX_CHANNEL_LENGTH = 8000;
+const MAX_ADDRESS_COUNT = 40;
 
 export type Channel = 'caption' | 'subtitles' | 'speech' | 'ocr' | 'locationTag';
 
@@ -44,10 +45,10 @@ export function createPost(clues: Clues): Post {
   return {
     text,
     sections,
-    addresses: parseStreetAddresses(text),
-    blockAddresses: findBlockAddresses(text),
+    addresses: parseStreetAddresses(text).slice(0, MAX_ADDRESS_COUNT),
+    blockAddresses: findBlockAddresses(text).slice(0, MAX_ADDRESS_COUNT),
     streets: parseStreets(text),
-    postcodes: parsePostcodes(text),
+    postcodes: parsePostcodes(text).slice(0, MAX_ADDRESS_COUNT),
     mapsLocation,
     creatorKey: clues.creatorHandle && normalizeName(clues.creatorHandle),
   };

@@ -1,6 +1,7 @@
-import { maxBy, partition, uniq } from 'es-toolkit';
+import { maxBy, partition, uniq, uniqWith } from 'es-toolkit';
 import { getMetroScope } from '../venues/areas.js';
 import { isInCircle } from '../venues/geo.js';
+import { doRangesOverlap } from '../venues/names.js';
 import { removeRuns } from './alignNames.js';
 import type { Span } from './extractSpans.js';
 import type { MatchContext } from './matchContext.js';
@@ -14,18 +15,47 @@ const DECISIVE_PROXIMITY_LEAD = 0.4;
 const CROWDED_NAME_COUNT = 5;
 /** Names that start alike count once, because they are usually branches of one chain. */
 const CHAIN_PREFIX_LENGTH = 6;
-const LAYOUTS = ['pinned', 'listItem', 'handle', 'onScreen', 'introduced', 'bracketed'] as const;
+const EMPHASES = [
+  'handle',
+  'hashtag',
+  'listItem',
+  'wholeLine',
+  'introduced',
+  'afterPreposition',
+  'beforePredicate',
+  'beforeArea',
+  'repeated',
+  'afterColon',
+  'enumerated',
+  'atLineStart',
+] as const;
+const LAYOUTS = [
+  'pinned',
+  'listItem',
+  'handle',
+  'onScreen',
+  'introduced',
+  'bracketed',
+  'afterColon',
+  'enumerated',
+  'beforeArea',
+] as const;
 
 /** The items of one list are written alike. */
-function haveSameLayout(first: ScoredVenue, second: ScoredVenue): boolean {
-  const isShared = (name: keyof Features): boolean =>
-    !!first.features[name] && !!second.features[name];
-  return (
-    LAYOUTS.some(isShared) ||
-    (isShared('wholeLine') &&
-      isShared('delimited') &&
-      first.features.listItem === second.features.listItem)
+function haveSameLayout(
+  { features: first }: ScoredVenue,
+  { features: second }: ScoredVenue,
+): boolean {
+  const areHeadings = [first, second].every(
+    ({ atLineStart, delimited, listItem }) => atLineStart && delimited && !listItem,
   );
+  return areHeadings || LAYOUTS.some(name => first[name] && second[name]);
+}
+
+/** A list item has few cues of its own, so a matching name in the area suffices. */
+function canBeListItem({ score, features }: ScoredVenue): boolean {
+  const isWholeName = features.sameCoreName && !features.topicWordsOnly && !features.addedFoodWord;
+  return score > THRESHOLDS.likelyScore || (!!isWholeName && score > THRESHOLDS.listItemScore);
 }
 
 function isVerbatim({ features }: ScoredVenue): boolean {
@@ -38,7 +68,10 @@ function listMarkedSpans({ spans, areaKeys }: MatchContext): Span[] {
     if (span.form === 'fragment') return false;
     const features = span.getFeatures();
     return (
-      isMarked(features) && !features.insideAddress && removeRuns(span.words, areaKeys).length > 0
+      isMarked(features) &&
+      !features.insideAddress &&
+      removeRuns(span.words, areaKeys).length > 0 &&
+      !features.lowerCase
     );
   });
 }
@@ -64,25 +97,30 @@ function compareWithRivals(scored: ScoredVenue, rivals: ScoredVenue[]): Features
   };
 }
 
-/** `others` are the likely venues that other spans name. */
+/** `others` are the venues that other spans name. */
 function compareWithOthers(
   { post, metros }: MatchContext,
   scored: ScoredVenue,
   others: ScoredVenue[],
 ): Features {
-  const peers = others.filter(other => haveSameLayout(other, scored));
+  const likelyOthers = others.filter(({ score }) => score > THRESHOLDS.likelyScore);
+  const peers = others.filter(other => canBeListItem(other) && haveSameLayout(other, scored));
+  const peerNames = uniqWith(
+    peers.flatMap(({ spans }) => spans.slice(0, 1)),
+    doRangesOverlap,
+  );
+  const inVenueList = peerNames.length + 1 >= MIN_VENUE_LIST_LENGTH;
   const leader = maxBy(
-    others.filter(({ features }) => !features.hashtag),
+    likelyOthers.filter(({ features }) => !features.hashtag),
     ({ score }) => score,
   );
   const isOutranked = !!leader && (leader.score > scored.score || !!scored.features.hashtag);
-  const addressedCount = others.filter(other => other.features.sameAddress).length;
+  const addressedCount = likelyOthers.filter(other => other.features.sameAddress).length;
   const areAddressesTaken = addressedCount >= Math.max(1, post.addresses.length);
   return {
     differentAddress: scored.features.differentAddress && !(areAddressesTaken && peers.length > 0),
     nearbyAddress: scored.features.nearbyAddress && !areAddressesTaken,
-    inVenueList:
-      uniq(peers.map(({ spans }) => spans[0]?.start)).length + 1 >= MIN_VENUE_LIST_LENGTH,
+    inVenueList,
     nearOtherMention:
       metros.length === 0 &&
       peers.some(peer => isInCircle(scored.venue, getMetroScope(peer.venue))),
@@ -102,18 +140,22 @@ export function addPostFeatures(context: MatchContext, scoredVenues: ScoredVenue
     .map(scored => {
       const [span] = scored.spans;
       const [rivals, others] = partition(namedVenues, other => !!span && isNamedBy(other, span));
-      const likelyOthers = others.filter(({ score }) => score > THRESHOLDS.likelyScore);
       const isExplicit =
         isMarked(scored.features) ||
         (!!span && scored.features.sameAddress) ||
         markedSpans.some(marked => isNamedBy(scored, marked));
+      const likeliestName = scored.spans.some(other => other === context.likeliestName);
       return addFeatures(scored, {
         ...compareWithRivals(scored, rivals),
-        ...compareWithOthers(context, scored, likelyOthers),
+        ...compareWithOthers(context, scored, others),
         ...postType,
         recipe: postType.recipe && !isExplicit,
         otherNameMarked: markedSpans.length > 0 && !isExplicit,
-        likeliestName: scored.spans.some(other => other === context.likeliestName),
+        likeliestName,
+        passingMention:
+          !!span && !isExplicit && !likeliestName && !EMPHASES.some(name => scored.features[name]),
+        unmarkedWithoutArea:
+          !isExplicit && context.metros.length === 0 && !scored.features.onScreen,
       });
     });
 }

@@ -4,6 +4,7 @@ import { isFoodWord, isSightseeingWord } from './lexicon.js';
 import type { MatchContext } from './matchContext.js';
 import type { Features } from './weights.js';
 
+const MIN_TOPIC_HASHTAG_COUNT = 4;
 const MIN_FOOD_HASHTAG_SHARE = 0.25;
 const DECISIVE_RECIPE_CUE_COUNT = 2;
 const RECIPE_PATTERN =
@@ -39,6 +40,7 @@ export function describePostType({ post, spans, postWords }: MatchContext): Feat
   const hasFoodInProse = foodSymbolCount > 0 || otherSpans.some(isAboutFood);
   // Food creators put a few food hashtags under their other posts too.
   const hasFoodHashtags =
+    hashtags.length < MIN_TOPIC_HASHTAG_COUNT ||
     hashtags.filter(isAboutFood).length >= hashtags.length * MIN_FOOD_HASHTAG_SHARE;
   return {
     recipe: Math.min(1, recipeCueCount / DECISIVE_RECIPE_CUE_COUNT),

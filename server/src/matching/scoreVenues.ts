@@ -33,6 +33,7 @@ function describeMatch({ post, metros }: MatchContext, span: Span, comparison: F
   const features = { ...span.getFeatures(), ...comparison };
   const { delimited, introduced, afterPreposition, wholeLine, listItem, atLineStart } = features;
   features.pinned &&= !features.endOfLongerName;
+  features.caseless &&= !delimited && !features.insideCompound;
   features.beforeArea = isBeforeArea(post, metros, span);
   features.onScreenLabel =
     features.onScreen &&
@@ -40,8 +41,10 @@ function describeMatch({ post, metros }: MatchContext, span: Span, comparison: F
     (wholeLine || listItem || (atLineStart && features.beforeArea));
   features.spokenIntroduction =
     features.recognizedSpeech && (introduced || afterPreposition || features.beforeArea);
-  features.hasLandmarkWord =
-    !features.exactName && span.words.some(word => LANDMARK_WORDS.has(word));
+  features.hasLandmarkWord = span.words.some(word => LANDMARK_WORDS.has(word));
+  features.partialLandmark =
+    features.hasLandmarkWord && (!features.exactName || features.secondaryName);
+  features.partialHashtag = features.hashtag && !features.exactName;
   features.areaNameOnly ||= !isTag(span) && isAreaName(metros, span);
   // An ordinary word is no coincidence when it is the whole of a handle or of a pinned name.
   const isExplicit =
@@ -100,7 +103,7 @@ function scoreLead(context: MatchContext, lead: Lead): ScoredVenue | undefined {
   };
 }
 
-/** Step 4: scores each venue on its own evidence, then against the rest of the post. Best first. */
+/** Step 5: scores each venue on its own evidence, then against the rest of the post. Best first. */
 export function scoreVenues(context: MatchContext, leads: Lead[]): ScoredVenue[] {
   const scoredVenues = addPostFeatures(
     context,

@@ -48,7 +48,9 @@ export function describeName(
   const echoForms = spans
     .filter(
       other =>
-        canBeEchoed && other !== span && removeOptionalWords(other.words).join('').startsWith(key),
+        canBeEchoed &&
+        other !== span &&
+        [other.words, removeOptionalWords(other.words)].some(form => form.join('').startsWith(key)),
     )
     .map(other => other.form);
   const isProse = !isTag(span);

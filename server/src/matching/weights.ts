@@ -15,10 +15,11 @@ const WEIGHTS = {
   onScreenLabel: 1.6,
   lowerCase: -1.9,
   uncasedPhrase: 1,
+  caseless: 1.5,
   insideCompound: -1,
   startOfLongerName: -0.8,
   endOfLongerName: -1.5,
-  creatorHandle: -3,
+  creatorHandle: -4.5,
 
   // The text around the span
   pinned: 1.7,
@@ -31,6 +32,7 @@ const WEIGHTS = {
   beforeArea: 1,
   introduced: 1.5,
   afterPreposition: 0.9,
+  enumerated: 0,
   afterColon: 0.4,
   afterLocative: -2,
   beforePredicate: 0.5,
@@ -62,7 +64,10 @@ const WEIGHTS = {
   differingRarity: -1.2,
   conflictingWords: -1.5,
   secondaryName: -1.3,
-  hasLandmarkWord: -2,
+  hasLandmarkWord: -0.8,
+  partialLandmark: -1.5,
+  partialHashtag: -0.8,
+  leftoverSyllable: -1.2,
   unnamed: -1.1,
 
   // The venue's address
@@ -85,12 +90,14 @@ const WEIGHTS = {
 
   // The rest of the post
   repeated: 0.4,
-  sightseeing: -2.5,
-  otherTopic: -3.4,
+  sightseeing: -3.5,
+  otherTopic: -4,
   nearOtherMention: 1.5,
   severalChannels: 0.7,
   severalSources: 0.3,
   likeliestName: 0.5,
+  passingMention: -1,
+  unmarkedWithoutArea: -0.6,
   outranked: -0.7,
   crowdedName: -2.2,
   inVenueList: 2.7,
@@ -98,7 +105,7 @@ const WEIGHTS = {
   nearerRival: -1.3,
   closerNamedRival: -1.2,
   unlikeLeader: -1.5,
-  recipe: -4.5,
+  recipe: -6,
 };
 
 /** What makes a span read like a restaurant's name when no venue confirms it. */
@@ -155,12 +162,13 @@ export const THRESHOLDS = {
   // Log-odds
   possibleNameScore: -8.2,
   possibleScore: -6,
+  listItemScore: -3,
   likelyScore: -1.5,
   suggestionScore: 1,
   tieScoreMargin: 1,
   branchScoreMargin: 0.25,
-  mentionScore: -2,
-  confidentScore: 0.6,
+  mentionScore: -2.3,
+  confidentScore: 0.4,
 };
 
 /** How much one reference to an area counts, by where it stands. */

@@ -6,7 +6,7 @@ import { createWordSet } from './vocabulary.js';
 const NEARBY_NUMBER_DIFFERENCE = 12;
 
 const TRAILING_TYPES =
-  'street|st|avenue|ave|av|road|rd|boulevard|blvd|drive|dr|lane|ln|place|pl|parkway|pkwy|highway|hwy|square|sq|plaza|terrace|crescent|turnpike|tpke|way|row|quay|yards|yard|mews|parade';
+  'street|st|avenue|ave|av|road|rd|boulevard|blvd|drive|dr|lane|ln|place|pl|parkway|pkwy|highway|hwy|square|sq|plaza|terrace|crescent|turnpike|tpke|way|row|quay|yards|yard|mews|parade|court|crt|circle|plz|promenade|esplanade|concourse';
 const LEADING_TYPES =
   'rue|avenue|ave|av|boulevard|bd|quai|chaussée|passage|via|viale|piazza|calle|carrer|avenida|rua|jalan|highway|hwy';
 const HOUSE_NUMBER = String.raw`(?<![\p{L}\d$£€#.:/-])(?<number>\d{1,5}(?:-\d{1,4})?)[a-z]?`;
@@ -106,6 +106,12 @@ export function parseStreets(text: string): string[] {
 /** The addresses that have blocks instead of streets. Few venues have one to compare with. */
 export function findBlockAddresses(text: string): TextRange[] {
   return [...text.matchAll(BLOCK_ADDRESS_PATTERN)].map(getMatchRange);
+}
+
+/** Whether `words` hold the number and street of `address`, as "418 Alder" does, in any form. */
+export function containsAddress(words: string[], address: StreetAddress): boolean {
+  const index = words.indexOf(address.number);
+  return index >= 0 && normalizeStreet(words.slice(index + 1).join(' ')) === address.street;
 }
 
 export function parsePostcodes(text: string): Postcode[] {

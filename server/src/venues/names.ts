@@ -6,7 +6,7 @@ const HANGUL_SCRIPT = String.raw`\p{sc=Hangul}`;
 const SPACED_LETTER = String.raw`(?![${UNSPACED_SCRIPTS}${HANGUL_SCRIPT}])[\p{Alphabetic}\p{Nd}\u0300-\u036f]`;
 /** A run of one script. An apostrophe inside a word belongs to the word. */
 const WORD_PATTERN = new RegExp(
-  `[${UNSPACED_SCRIPTS}]{1,200}|${HANGUL_SCRIPT}+|(?:${SPACED_LETTER})+(?:['’‘\`´](?:${SPACED_LETTER})+)*|[&＆]`,
+  `[${UNSPACED_SCRIPTS}]{1,200}|${HANGUL_SCRIPT}{1,200}|(?:${SPACED_LETTER})+(?:['’‘\`´](?:${SPACED_LETTER})+)*|[&＆]`,
   'gu',
 );
 const UNSPACED_PATTERN = new RegExp(`[${UNSPACED_SCRIPTS}]`, 'u');

@@ -1,0 +1,89 @@
+import { medianBy, uniq, uniqWith } from 'es-toolkit';
+import type { Area } from '../db/schema/venues.js';
+import { getMetroScope } from '../venues/areas.js';
+import { isInCircle } from '../venues/geo.js';
+import type { VenueSummary } from '../venues/lookup.js';
+import { doRangesOverlap, hasSyllabicScript, normalizeName } from '../venues/names.js';
+import { removeOptionalWords } from '../venues/venueKeys.js';
+import { isTag, type Span } from './extractSpans.js';
+import { getNameRarity, isTopicWord } from './lexicon.js';
+import type { Lead } from './lookUpVenues.js';
+import type { MatchContext } from './matchContext.js';
+import { isAreaName, type AreaVote, type Metro } from './resolveAreas.js';
+import { AREA_VOTES } from './weights.js';
+
+const MIN_NAME_RARITY = 4.5;
+const MIN_BUSINESS_COUNT = 3;
+const MIN_CLUSTERED_SHARE = 0.65;
+const DISTRICT_RADIUS_METERS = 800;
+const BUSINESS_PREFIX_LENGTH = 4;
+
+/** How the names start that contain `key` further on, as "Kumo Ramen Old Town" does. */
+function listNamePrefixes(venue: VenueSummary, key: string): string[] {
+  return [venue.name, ...venue.aliases]
+    .map(normalizeName)
+    .filter(name => name.indexOf(key) > 0)
+    .map(name => name.slice(0, BUSINESS_PREFIX_LENGTH));
+}
+
+function canBeDistrict({ metros }: MatchContext, span: Span): boolean {
+  const { words } = span;
+  if (isTag(span) || words[0] === 'the' || words.every(isTopicWord) || isAreaName(metros, span))
+    return false;
+  if (metros.length === 0 && span.getFeatures().lowerCase) return false;
+  return getNameRarity(words) >= MIN_NAME_RARITY || words.some(hasSyllabicScript);
+}
+
+function inferDistrict({ post }: MatchContext, span: Span, leads: Lead[]): AreaVote | undefined {
+  const key = removeOptionalWords(span.words).join('');
+  const venues = leads.filter(lead => lead.keys.includes(key)).map(({ venue }) => venue);
+  if (venues.length < MIN_BUSINESS_COUNT) return undefined;
+
+  const circle = {
+    lat: medianBy(venues, ({ lat }) => lat),
+    lon: medianBy(venues, ({ lon }) => lon),
+    radiusMeters: DISTRICT_RADIUS_METERS,
+  };
+  const clusteredVenues = venues.filter(venue => isInCircle(venue, circle));
+  if (clusteredVenues.length < venues.length * MIN_CLUSTERED_SHARE) return undefined;
+  const businesses = uniq(
+    clusteredVenues.flatMap(venue => listNamePrefixes(venue, key).slice(0, 1)),
+  );
+  if (businesses.length < MIN_BUSINESS_COUNT) return undefined;
+
+  const area: Area = {
+    ...circle,
+    id: key,
+    kind: 'neighborhood',
+    name: post.text.slice(span.start, span.end),
+    city: clusteredVenues[0]?.city ?? null,
+    countryCode: null,
+    regionCode: null,
+    population: 0,
+    isCovered: true,
+  };
+  return { span, key, area, namesakes: [area], vote: AREA_VOTES.prose };
+}
+
+/**
+ * Step 4: adds the districts, markets and malls that the gazetteer lacks. Words are one of those
+ * when several businesses close to each other have them in their names.
+ */
+export function inferDistricts(context: MatchContext, leads: Lead[]): Metro[] {
+  const spans = uniq(leads.flatMap(lead => lead.spans)).filter(span =>
+    canBeDistrict(context, span),
+  );
+  const longestFirst = spans.sort((first, second) => second.words.length - first.words.length);
+  const votes = uniqWith(
+    longestFirst.flatMap(span => inferDistrict(context, span, leads) ?? []),
+    (first, second) => doRangesOverlap(first.span, second.span),
+  );
+
+  const metros = context.metros.map(metro => ({ area: metro.area, votes: [...metro.votes] }));
+  for (const vote of votes) {
+    const metro = metros.find(({ area }) => isInCircle(vote.area, getMetroScope(area)));
+    if (metro) metro.votes.push(vote);
+    else if (metros.length === 0) metros.push({ area: vote.area, votes: [vote] });
+  }
+  return metros;
+}
