@@ -89,6 +89,17 @@ it('allows no cleartext traffic', () => {
   });
 });
 
+it.each([
+  'NSCameraUsageDescription',
+  'NSLocationAlwaysAndWhenInUseUsageDescription',
+  'NSLocationWhenInUseUsageDescription',
+  'NSPhotoLibraryUsageDescription',
+])('declares %s with the text of the English strings file', key => {
+  expect(readText('Bitepin/en.lproj/InfoPlist.strings')).toContain(
+    `"${key}" = "${infoPlist[key]}";`,
+  );
+});
+
 it('declares no tracking in the privacy manifest', () => {
   expect(readPlist('Bitepin/PrivacyInfo.xcprivacy').NSPrivacyTracking).toBe(false);
 });
