@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWaitingSources } from '../api/sources/sourceQueries';
 import { Icon, type IconName } from '../components/common/Icon';
+import { TabList } from '../components/common/TabList';
 import { Text } from '../components/common/Text';
 import { Touchable } from '../components/common/Touchable';
 import { useOpenAddSource } from '../screens/addSource/hooks/useOpenAddSource';
@@ -64,10 +65,10 @@ export function TabBar({ activeTab, onSelectTab }: Props): ReactElement {
 
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom - spacing.xs, spacing.xs) }]}>
-      <View role="tablist" style={styles.tabPair}>
+      <TabList style={styles.tabPair}>
         {renderTab('Map')}
         {renderTab('Lists')}
-      </View>
+      </TabList>
       <View style={styles.tab}>
         <Touchable
           accessibilityLabel={t('addSource.title')}
@@ -77,10 +78,10 @@ export function TabBar({ activeTab, onSelectTab }: Props): ReactElement {
           <Icon name="add" size={28} color="onAccent" />
         </Touchable>
       </View>
-      <View role="tablist" style={styles.tabPair}>
+      <TabList style={styles.tabPair}>
         {renderTab('Inbox', waitingCount)}
         {renderTab('Trips')}
-      </View>
+      </TabList>
     </View>
   );
 }

@@ -30,7 +30,7 @@ export function monitorConnectivity(apiBaseUrl: string): () => void {
 export function reportRequestOutcome({ wasAnswered }: { wasAnswered: boolean }): void {
   if (wasAnswered === onlineManager.isOnline()) return;
   if (wasAnswered) onlineManager.setOnline(true);
-  void NetInfo.refresh();
+  else void NetInfo.refresh();
 }
 
 export function useIsOnline(): boolean {

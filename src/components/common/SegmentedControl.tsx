@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStyles, type Theme } from '../../styles/theme';
 import type { ColorName } from '../../styles/tokens';
 import { Icon, type IconName } from './Icon';
+import { TabList } from './TabList';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -19,7 +20,7 @@ export function SegmentedControl<Value extends string>({
 }: Props<Value>): ReactElement {
   const styles = useStyles(createStyles);
   return (
-    <View role="tablist" style={styles.track}>
+    <TabList style={styles.track}>
       {segments.map(segment => {
         const isSelected = segment.value === value;
         return (
@@ -49,7 +50,7 @@ export function SegmentedControl<Value extends string>({
           </Touchable>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 

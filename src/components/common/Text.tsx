@@ -3,7 +3,7 @@ import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { useTheme, type Theme } from '../../styles/theme';
 import type { ColorName } from '../../styles/tokens';
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 
 interface Props extends TextProps {
   variant?: keyof Theme['typography'];

@@ -12,7 +12,9 @@ import { useStyles, useTheme, type Theme } from '../../styles/theme';
 import { InsideSheetContext } from '../layout/SheetHost';
 import { FieldError } from './FieldError';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { MAX_FONT_SCALE, Text } from './Text';
+
+const MAX_MULTILINE_HEIGHT = 220;
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
@@ -39,6 +41,7 @@ export function TextField({
   const { colors, scheme } = useTheme();
   const styles = useStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
+  const [isAtMaxHeight, setIsAtMaxHeight] = useState(false);
   // A sheet rises above the keyboard only for the library's own input.
   const Input = useContext(InsideSheetContext)
     ? (BottomSheetTextInput as unknown as typeof TextInput)
@@ -58,6 +61,12 @@ export function TextField({
           placeholderTextColor={colors.textMuted}
           selectionColor={colors.accent}
           returnKeyType={inputProps.multiline ? 'default' : 'done'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          // iOS moves a multiline input above the keyboard only while it does not scroll itself.
+          scrollEnabled={isAtMaxHeight || !inputProps.multiline}
+          onLayout={({ nativeEvent }) =>
+            setIsAtMaxHeight(Math.round(nativeEvent.layout.height) >= MAX_MULTILINE_HEIGHT)
+          }
           {...inputProps}
           onFocus={event => {
             setIsFocused(true);
@@ -109,5 +118,5 @@ const createStyles = ({ colors, radii, sizes, spacing, typography }: Theme) =>
       color: colors.text,
       fontSize: typography.body.fontSize,
     },
-    multilineInput: { minHeight: 88, maxHeight: 220, textAlignVertical: 'top' },
+    multilineInput: { minHeight: 88, maxHeight: MAX_MULTILINE_HEIGHT, textAlignVertical: 'top' },
   });

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -37,7 +37,7 @@ function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
 
-export function ToastHost(): ReactElement | null {
+export function ToastHost(): ReactElement {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const { toast, footerHeight } = useToastStore();
@@ -50,13 +50,28 @@ export function ToastHost(): ReactElement | null {
   }, [toast]);
   useEffect(() => hideToast, []);
 
-  if (!toast) return null;
-  const { message, isError, action } = toast;
+  const marginBottom = Math.max(footerHeight, insets.bottom + TAB_BAR_CLEARANCE);
   return (
-    <View
-      role="status"
-      style={[styles.toast, { bottom: Math.max(footerHeight, insets.bottom + TAB_BAR_CLEARANCE) }]}
+    // Always mounted, because it learns of an open keyboard only from events.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[StyleSheet.absoluteFill, styles.host]}
     >
+      {toast && <ToastCard {...toast} marginBottom={marginBottom} />}
+    </KeyboardAvoidingView>
+  );
+}
+
+function ToastCard({
+  message,
+  isError,
+  action,
+  marginBottom,
+}: Toast & { marginBottom: number }): ReactElement {
+  const styles = useStyles(createStyles);
+  return (
+    <View role="status" style={[styles.toast, { marginBottom }]}>
       <View style={styles.content}>
         <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} color="accent" />
         <Text variant="chip" color="onNavy" numberOfLines={4} style={styles.message}>
@@ -83,10 +98,9 @@ export function ToastHost(): ReactElement | null {
 
 const createStyles = ({ colors, radii, shadows, sizes, spacing }: Theme) =>
   StyleSheet.create({
+    host: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
     toast: {
-      position: 'absolute',
-      left: spacing.lg,
-      right: spacing.lg,
+      marginHorizontal: spacing.lg,
       minHeight: sizes.control,
       flexDirection: 'row',
       borderRadius: radii.control,
