@@ -136,6 +136,7 @@ CREATE TABLE "places" (
 	"user_id" uuid NOT NULL,
 	"external_ref" text,
 	"name" text NOT NULL,
+	"name_key" text NOT NULL,
 	"lat" double precision NOT NULL,
 	"lon" double precision NOT NULL,
 	"address" text,
@@ -338,10 +339,12 @@ CREATE INDEX "auth_tokens_expires_at_index" ON "auth_tokens" USING btree ("expir
 CREATE INDEX "purchases_user_id_index" ON "purchases" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "files_user_id_index" ON "files" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "guide_places_guide_id_position_index" ON "guide_places" USING btree ("guide_id","position");--> statement-breakpoint
+CREATE INDEX "guide_unlocks_guide_id_index" ON "guide_unlocks" USING btree ("guide_id");--> statement-breakpoint
 CREATE INDEX "list_places_place_id_index" ON "list_places" USING btree ("place_id");--> statement-breakpoint
 CREATE INDEX "lists_user_id_index" ON "lists" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "place_sources_source_id_index" ON "place_sources" USING btree ("source_id");--> statement-breakpoint
 CREATE INDEX "places_user_id_id_index" ON "places" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "places_user_id_name_key_index" ON "places" USING btree ("user_id","name_key");--> statement-breakpoint
 CREATE UNIQUE INDEX "places_user_id_external_ref_index" ON "places" USING btree ("user_id","external_ref");--> statement-breakpoint
 CREATE INDEX "sources_user_id_sequence_number_index" ON "sources" USING btree ("user_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "sources_user_id_status_index" ON "sources" USING btree ("user_id","status");--> statement-breakpoint
