@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { EMPTY_CLUES } from '../../src/sources/analysis/analysis.js';
 import type { Queryable } from '../../src/db/client.js';
 import { guidePlaces, guides, guideUnlocks } from '../../src/db/schema/guides.js';
 import { listEntries, lists } from '../../src/db/schema/lists.js';
@@ -15,6 +14,8 @@ import {
 } from '../../src/db/schema/trips.js';
 import { saveFile } from '../../src/files/files.js';
 import type { FileStore } from '../../src/files/fileStore.js';
+import { addNameKey } from '../../src/places/nameKey.js';
+import { EMPTY_CLUES } from '../../src/sources/analysis/analysis.js';
 import { getSampleScreenshotPath } from '../samples/mediaPaths.js';
 
 const RECORD_NAMES = [
@@ -65,20 +66,20 @@ async function insertSourcesAndPlaces(
     { id: ids.savedSource, userId, kind: 'video_link', status: 'saved', clues },
     { id: ids.failedSource, userId, kind: 'video_link', status: 'failed', clues },
   ]);
-  await db.insert(places).values([
-    { id: ids.listedPlace, userId, name: privateText, lat: 45.5, lon: -122.6 },
-    { id: ids.place, userId, name: privateText, lat: 45.6, lon: -122.7 },
-  ]);
+  await db.insert(places).values(
+    [
+      { id: ids.listedPlace, userId, name: privateText, lat: 45.5, lon: -122.6 },
+      { id: ids.place, userId, name: privateText, lat: 45.6, lon: -122.7 },
+    ].map(addNameKey),
+  );
   await db.insert(placeSources).values({ placeId: ids.place, sourceId: ids.savedSource });
-  await db
-    .insert(lists)
-    .values({
-      id: ids.list,
-      userId,
-      name: privateText,
-      kind: 'custom',
-      shareSlug: getShareSlug(ids),
-    });
+  await db.insert(lists).values({
+    id: ids.list,
+    userId,
+    name: privateText,
+    kind: 'custom',
+    shareSlug: getShareSlug(ids),
+  });
   await db.insert(listEntries).values({ listId: ids.list, placeId: ids.listedPlace, position: 0 });
 }
 
@@ -88,17 +89,15 @@ async function insertTrip(db: Queryable, { userId, privateText, ids }: RecordOwn
   await db
     .insert(trips)
     .values({ id: ids.trip, userId, title: privateText, importedFrom: 'manual', ...dates });
-  await db
-    .insert(tripStops)
-    .values({
-      ...item,
-      ...EXAMPLE_COORDINATES,
-      id: ids.stop,
-      name: privateText,
-      date: EXAMPLE_DATE,
-      position: 0,
-      isApproximate: false,
-    });
+  await db.insert(tripStops).values({
+    ...item,
+    ...EXAMPLE_COORDINATES,
+    id: ids.stop,
+    name: privateText,
+    date: EXAMPLE_DATE,
+    position: 0,
+    isApproximate: false,
+  });
   await db.insert(tripFlights).values({ ...item, id: ids.flight, carrier: '', flightNo: '' });
   await db.insert(tripHotels).values({ ...item, id: ids.hotel, hotelName: privateText });
   await db
@@ -111,29 +110,25 @@ async function insertGuide(
   db: Queryable,
   { userId, privateText, ids }: RecordOwner,
 ): Promise<void> {
-  await db
-    .insert(guides)
-    .values({
-      id: ids.guide,
-      priceId: `guide.${ids.guide}`,
-      priceAmount: 4.99,
-      priceCurrency: 'USD',
-      title: 'Late kitchens',
-      creator: 'Nora Vance',
-      description: '',
-      coverCuisines: [],
-      placeCount: 1,
-    });
-  await db
-    .insert(guidePlaces)
-    .values({
-      ...EXAMPLE_COORDINATES,
-      id: ids.guidePlace,
-      guideId: ids.guide,
-      position: 0,
-      name: privateText,
-      tip: '',
-    });
+  await db.insert(guides).values({
+    id: ids.guide,
+    priceId: `guide.${ids.guide}`,
+    priceAmount: 4.99,
+    priceCurrency: 'USD',
+    title: 'Late kitchens',
+    creator: 'Nora Vance',
+    description: '',
+    coverCuisines: [],
+    placeCount: 1,
+  });
+  await db.insert(guidePlaces).values({
+    ...EXAMPLE_COORDINATES,
+    id: ids.guidePlace,
+    guideId: ids.guide,
+    position: 0,
+    name: privateText,
+    tip: '',
+  });
   await db.insert(guideUnlocks).values({ userId, guideId: ids.guide });
 }
 

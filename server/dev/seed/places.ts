@@ -6,6 +6,7 @@ import { sources } from '../../src/db/schema/sources.js';
 import { addPlacesToList } from '../../src/lists/listEntries.js';
 import { createList } from '../../src/lists/lists.js';
 import { shareList } from '../../src/lists/sharing.js';
+import { addNameKey } from '../../src/places/nameKey.js';
 import { getVenuesByExternalRefs } from '../../src/venues/lookup.js';
 import {
   CAPTIONS_BY_SLUG,
@@ -63,7 +64,7 @@ export async function seedPlaces(db: Queryable, userId: string): Promise<void> {
     city: 'Portland',
     createdAt: subYears(new Date(), 1),
   }));
-  await db.insert(places).values([...demoPlaces, ...unindexedPlaces]);
+  await db.insert(places).values([...demoPlaces, ...unindexedPlaces].map(addNameKey));
 
   for (const place of demoPlaces.toReversed()) {
     const caption = CAPTIONS_BY_SLUG[place.slug];

@@ -37,6 +37,15 @@ export function getLists(db: Queryable, userId: string): Promise<StoredList[]> {
   return selectLists(db, eq(lists.userId, userId));
 }
 
+/** Oldest first. Unlike `getLists`, it reads no entries. */
+export function getListNames(db: Queryable, userId: string): Promise<Pick<List, 'id' | 'name'>[]> {
+  return db
+    .select({ id: lists.id, name: lists.name })
+    .from(lists)
+    .where(eq(lists.userId, userId))
+    .orderBy(lists.createdAt, lists.id);
+}
+
 export async function getList(db: Queryable, userId: string, listId: string): Promise<StoredList> {
   const [list] = await selectLists(db, matchOwnList(userId, listId));
   if (!list) throw createNotFoundError('list', listId);

@@ -5,6 +5,7 @@ import { ApiError, createNotFoundError } from '../http/errors.js';
 import { findCityAt } from '../venues/cities.js';
 import { getVenuesByExternalRefs } from '../venues/lookup.js';
 import type { Venue } from '../venues/schemas.js';
+import { addNameKey, getNameKey } from './nameKey.js';
 import { getPlace, matchOwnPlace } from './readPlaces.js';
 import type { Place, PlaceChanges, VenueReference } from './schemas.js';
 
@@ -31,7 +32,7 @@ export async function updatePlace(
   };
   await db
     .update(places)
-    .set({ ...changes, ...location })
+    .set({ ...changes, ...location, nameKey: changes.name && getNameKey(changes.name) })
     .where(matchOwnPlace(userId, placeId));
   return getPlace(db, userId, placeId);
 }
@@ -71,7 +72,7 @@ export async function replacePlaceVenue(
     'externalRef' in reference
       ? await getUnsavedVenue(tx, userId, placeId, reference.externalRef)
       : { ...UNINDEXED_DETAILS, ...reference, city: await findCityAt(tx, reference) };
-  await tx.update(places).set(venue).where(matchOwnPlace(userId, placeId));
+  await tx.update(places).set(addNameKey(venue)).where(matchOwnPlace(userId, placeId));
   return getPlace(tx, userId, placeId);
 }
 

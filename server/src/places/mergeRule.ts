@@ -1,13 +1,9 @@
-import { and, between, eq, or } from 'drizzle-orm';
 import type { Queryable } from '../db/client.js';
-import { places } from '../db/schema/places.js';
 import { getDistanceMeters } from '../venues/geo.js';
 import { normalizeName } from '../venues/names.js';
+import { findPlaceRows } from './findPlaces.js';
 
 const MERGE_RADIUS_METERS = 50;
-
-/** 111 m: a latitude band that contains `MERGE_RADIUS_METERS`. */
-const SEARCH_BAND_DEGREES = 0.001;
 
 export interface PlaceIdentity {
   id: string;
@@ -39,14 +35,9 @@ export function listMergeCandidates(
   userId: string,
   newPlaces: PlaceIdentity[],
 ): Promise<PlaceIdentity[]> {
-  const conditions = newPlaces.flatMap(({ id, externalRef, lat }) => [
-    eq(places.id, id),
-    externalRef ? eq(places.externalRef, externalRef) : undefined,
-    between(places.lat, lat - SEARCH_BAND_DEGREES, lat + SEARCH_BAND_DEGREES),
-  ]);
-  return db
-    .select()
-    .from(places)
-    .where(and(eq(places.userId, userId), or(...conditions)))
-    .orderBy(places.createdAt);
+  return findPlaceRows(db, userId, {
+    ids: newPlaces.map(place => place.id),
+    names: newPlaces.map(place => place.name),
+    externalRefs: newPlaces.flatMap(place => place.externalRef ?? []),
+  });
 }

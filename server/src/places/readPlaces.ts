@@ -34,7 +34,7 @@ async function attachSources(db: Queryable, rows: PlaceRow[]): Promise<Place[]> 
       keywords: clues ? extractKeywords(clues) : '',
     });
   }
-  return rows.map(({ userId, createdAt, ...place }) => ({
+  return rows.map(({ userId, nameKey, createdAt, ...place }) => ({
     ...place,
     sources: sourcesByPlaceId.get(place.id) ?? [],
     createdAt: createdAt.toISOString(),

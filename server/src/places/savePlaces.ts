@@ -5,12 +5,13 @@ import { ApiError, createNotFoundError } from '../http/errors.js';
 import { findCityAt } from '../venues/cities.js';
 import { getVenuesByExternalRefs } from '../venues/lookup.js';
 import { findMergeTarget, listMergeCandidates } from './mergeRule.js';
+import { addNameKey } from './nameKey.js';
 import { getPlaces } from './readPlaces.js';
 import type { NewPlace, Place } from './schemas.js';
 
 export const MAX_PLACES_PER_USER = 10_000;
 
-type PlaceValues = typeof places.$inferInsert;
+type PlaceValues = Omit<typeof places.$inferInsert, 'nameKey'>;
 
 /** Completes each new place from the index: its Venue's details, or else the city around its pin. */
 async function resolvePlaceValues(
@@ -51,7 +52,7 @@ async function insertPlaces(tx: Queryable, userId: string, values: PlaceValues[]
       reason: 'too_many_places',
     });
   }
-  const { rowCount } = await tx.insert(places).values(values).onConflictDoNothing();
+  const { rowCount } = await tx.insert(places).values(values.map(addNameKey)).onConflictDoNothing();
   if (rowCount !== values.length) {
     throw new ApiError('not_found', 'A place id is not available to this user');
   }

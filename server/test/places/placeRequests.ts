@@ -36,8 +36,9 @@ export async function savePlaceFromVideo(user, newPlace, caption) {
 /** Inserts `placeCount` places in one statement and returns their ids. */
 export async function insertPlaces(user, placeCount) {
   const { rows } = await db.$client.query(
-    `INSERT INTO places (id, user_id, name, lat, lon)
-     SELECT gen_random_uuid(), $1, 'Place ' || n, 0, 0 FROM generate_series(1, $2) n RETURNING id`,
+    `INSERT INTO places (id, user_id, name, name_key, lat, lon)
+     SELECT gen_random_uuid(), $1, 'Place ' || n, 'place' || n, 0, 0
+     FROM generate_series(1, $2) n RETURNING id`,
     [user.id, placeCount],
   );
   return rows.map(row => row.id);

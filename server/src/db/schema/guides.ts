@@ -57,5 +57,5 @@ export const guideUnlocks = pgTable(
       .references(() => guides.id),
     purchasedAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
   },
-  table => [primaryKey({ columns: [table.userId, table.guideId] })],
+  table => [primaryKey({ columns: [table.userId, table.guideId] }), index().on(table.guideId)],
 );

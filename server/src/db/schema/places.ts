@@ -24,6 +24,8 @@ export const places = pgTable(
       .references(() => users.id, { onDelete: 'cascade' }),
     externalRef: text(),
     name: text().notNull(),
+    /** From `getNameKey(name)`. */
+    nameKey: text().notNull(),
     lat: doublePrecision().notNull(),
     lon: doublePrecision().notNull(),
     address: text(),
@@ -37,7 +39,11 @@ export const places = pgTable(
     note: text().notNull().default(''),
     createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
   },
-  table => [index().on(table.userId, table.id), uniqueIndex().on(table.userId, table.externalRef)],
+  table => [
+    index().on(table.userId, table.id),
+    index().on(table.userId, table.nameKey),
+    uniqueIndex().on(table.userId, table.externalRef),
+  ],
 );
 
 export const placeSources = pgTable(
