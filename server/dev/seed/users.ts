@@ -12,7 +12,7 @@ import { seedTrips } from './trips.js';
 export const DEV_PASSWORD = 'bitepin-dev-password';
 export const USER_STATE_NAMES = ['demo', 'monthly', 'limit', 'new'] as const;
 
-export type UserStateName = (typeof USER_STATE_NAMES)[number];
+type UserStateName = (typeof USER_STATE_NAMES)[number];
 
 type UserState = Pick<UserRow, 'planTier' | 'quotaUsed'> & { description: string };
 

@@ -35,7 +35,7 @@ export const sourceStatus = pgEnum('source_status', [
   'failed',
 ]);
 
-export const SOURCE_JOB_NAMES = ['analyze_caption', 'analyze_video', 'analyze_screenshot'] as const;
+const SOURCE_JOB_NAMES = ['analyze_caption', 'analyze_video', 'analyze_screenshot'] as const;
 
 export const SOURCE_STEPS = [
   'reading_caption',
