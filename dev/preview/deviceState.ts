@@ -9,6 +9,8 @@ export interface DeviceState {
   languageTag: string;
   isOffline: boolean;
   billingFailure: BillingFailure | null;
+  /** Passes in the release build's `Billing` instead of the fake. */
+  usesReleaseBilling: boolean;
   locationStatus: LocationResult['status'];
   position: Coordinates;
   hasPhotoPermission: boolean;
@@ -32,6 +34,7 @@ export const INITIAL_DEVICE_STATE: DeviceState = {
   languageTag: 'en-US',
   isOffline: false,
   billingFailure: null,
+  usesReleaseBilling: false,
   locationStatus: 'granted',
   position: DOWNTOWN_PORTLAND,
   hasPhotoPermission: true,

@@ -1,4 +1,5 @@
 import { version } from '../../../app.json';
+import { createServerBilling } from '../../../src/billing/serverBilling';
 import type { AppServices } from '../../../src/services/appServices';
 import { createFakeBilling } from '../../fakeBilling';
 import { API_PATH_PREFIX } from '../apiProxy.mts';
@@ -16,7 +17,9 @@ export const previewServices: AppServices = {
   apiBaseUrl: window.location.origin + API_PATH_PREFIX,
   appVersion: version,
   createBilling: client =>
-    createFakeBilling(client, () => useDeviceStore.getState().billingFailure),
+    useDeviceStore.getState().usesReleaseBilling
+      ? createServerBilling(client)
+      : createFakeBilling(client, () => useDeviceStore.getState().billingFailure),
   getDeviceLocale() {
     const { languageTag } = useDeviceStore.getState();
     const { timeZone } = Intl.DateTimeFormat().resolvedOptions();

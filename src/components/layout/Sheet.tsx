@@ -18,6 +18,7 @@ import { useStyles, useTheme, type Theme } from '../../styles/theme';
 import { Text } from '../common/Text';
 import { InsideSheetContext, useSheetRegistration } from './SheetHost';
 import { SheetBackground, SheetHandle } from './SheetParts';
+import { hideToast } from './Toast';
 
 const BACKDROP_OPACITY = 0.5;
 const SLIDE_ANIMATION = { duration: 240 };
@@ -56,8 +57,11 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
   };
   useBackHandler(dismissSheet);
   useSheetRegistration();
-  // A keyboard that the screen underneath opened would cover the sheet.
-  useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => {
+    // The keyboard or the toast of the screen underneath would cover the sheet.
+    Keyboard.dismiss();
+    hideToast();
+  }, []);
 
   return (
     <Portal>

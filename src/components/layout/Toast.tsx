@@ -33,7 +33,7 @@ export function showToast(toast: Toast): void {
   useToastStore.setState({ toast });
 }
 
-function hideToast(): void {
+export function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
 
