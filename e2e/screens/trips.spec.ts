@@ -1,21 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { addCalendarDays, getToday } from '../../src/dates/calendarDates';
+import { failRequests, stallRequests } from '../support/accountSteps';
 import { createUser, expect, test } from '../support/fixtures';
 import {
   fillFields,
   getButton,
   openBookings,
   openTrip,
+  openTripsTab,
   pressCalendarDay,
   selectDay,
 } from '../support/tripSteps';
 
-const TRIPS_URL = '**/trips';
 const LONG_NAME = 'La Muy Antigua Taberna de los Hermanos Fernández del Mercado';
 
 test('the trips list', async ({ page, phone, captureScreen }) => {
   await phone.launchApp(await createUser({ state: 'demo' }));
-  await page.getByRole('tab', { name: 'Trips' }).click();
+  await openTripsTab(page);
   await expect(page.getByText('Ready offline')).toBeVisible();
   await captureScreen('trips');
 
@@ -24,23 +25,21 @@ test('the trips list', async ({ page, phone, captureScreen }) => {
 });
 
 test('the trips list without data', async ({ page, phone, captureScreen }) => {
-  await page.route(TRIPS_URL, () => undefined);
+  await stallRequests(page, '/trips');
   await phone.launchApp(await createUser());
-  await page.getByRole('tab', { name: 'Trips' }).click();
+  await openTripsTab(page);
   await captureScreen('trips-loading');
 
-  await page.route(TRIPS_URL, route =>
-    route.fulfill({ status: 500, json: { code: 'internal_error' } }),
-  );
+  await failRequests(page, '/trips');
   await phone.restartApp();
-  await page.getByRole('tab', { name: 'Trips' }).click();
+  await openTripsTab(page);
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen('trips-error');
 });
 
 test('a new trip', async ({ page, phone, captureScreen }) => {
   await phone.launchApp(await createUser());
-  await page.getByRole('tab', { name: 'Trips' }).click();
+  await openTripsTab(page);
   await expect(page.getByText('Where to next?')).toBeVisible();
   await captureScreen('trips-empty');
 
@@ -142,7 +141,7 @@ test('a trip in progress, with long names', async ({ page, phone, captureScreen 
   const id = randomUUID();
   const startDate = addCalendarDays(getToday(), -2);
   const location = { address: LONG_NAME, lat: 40.4154, lon: -3.7089 };
-  const moment = { date: startDate, time: '22:45' };
+  const dateTime = { date: startDate, time: '22:45' };
   await user.api.post('/trips', {
     id,
     title: LONG_NAME,
@@ -167,7 +166,7 @@ test('a trip in progress, with long names', async ({ page, phone, captureScreen 
   await user.api.put(`/trips/${id}/hotels/${id}`, {
     ...location,
     hotelName: LONG_NAME,
-    checkIn: moment,
+    checkIn: dateTime,
     checkOut: { date: null, time: null },
     note: 'Booking 88213',
   });
@@ -175,11 +174,11 @@ test('a trip in progress, with long names', async ({ page, phone, captureScreen 
     carrier: LONG_NAME,
     flightNo: 'IB 6402',
     note: 'Seat 32A',
-    depart: { ...moment, airportCode: 'MEX' },
+    depart: { ...dateTime, airportCode: 'MEX' },
     arrive: { date: addCalendarDays(startDate, 1), time: '16:20', airportCode: 'MAD' },
   });
   await phone.launchApp(user);
-  await page.getByRole('tab', { name: 'Trips' }).click();
+  await openTripsTab(page);
   await expect(page.getByText('Happening now')).toBeVisible();
   await captureScreen('trips-long-names');
 
@@ -193,6 +192,6 @@ test('a trip in progress, with long names', async ({ page, phone, captureScreen 
   await phone.setOffline(true);
   await user.api.delete(`/trips/${id}`);
   await phone.setOffline(false);
-  await expect(page.getByText('No longer here')).toBeVisible();
+  await expect(page.getByText('This is no longer here')).toBeVisible();
   await captureScreen('trip-missing');
 });

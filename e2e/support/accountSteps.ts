@@ -55,3 +55,8 @@ export async function failRequests(page: Page, path: string): Promise<void> {
     route.fulfill({ status: 500, json: { code: 'internal_error', message: 'Injected' } }),
   );
 }
+
+/** Leaves the app's requests to `path` unanswered. */
+export async function stallRequests(page: Page, path: string): Promise<void> {
+  await page.route(getApiGlob(path), () => undefined);
+}

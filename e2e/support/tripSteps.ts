@@ -4,8 +4,12 @@ export function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true });
 }
 
+export function openTripsTab(page: Page): Promise<void> {
+  return page.getByRole('tab', { name: 'Trips' }).click();
+}
+
 export async function openTrip(page: Page, title: string): Promise<void> {
-  await page.getByRole('tab', { name: 'Trips' }).click();
+  await openTripsTab(page);
   await page.getByRole('button', { name: title }).click();
 }
 

@@ -4,6 +4,7 @@ import {
   getButton,
   openBookings,
   openTrip,
+  openTripsTab,
   pressCalendarDay,
   selectDay,
 } from '../support/tripSteps';
@@ -29,7 +30,7 @@ const ITINERARY = {
 };
 
 async function importItinerary(page) {
-  await page.getByRole('tab', { name: 'Trips' }).click();
+  await openTripsTab(page);
   await getButton(page, /^Plan with an AI assistant/).click();
   await fillFields(page, { 'Your assistant’s answer': JSON.stringify(ITINERARY) });
   await getButton(page, 'Preview the trip').click();
@@ -81,7 +82,7 @@ test.describe('an imported trip with a ticket', () => {
   }) => {
     // A new installation has to download the ticket by itself.
     await phone.launchApp(user);
-    await page.getByRole('tab', { name: 'Trips' }).click();
+    await openTripsTab(page);
     await expect(page.getByText('Ready offline', { exact: true })).toBeVisible();
 
     await phone.setOffline(true);
@@ -116,7 +117,7 @@ test.describe('an imported trip with a ticket', () => {
 test('a trip planned offline reaches the server after a restart', async ({ page, phone }) => {
   const user = await createUser();
   await phone.launchApp(user);
-  await page.getByRole('tab', { name: 'Trips' }).click();
+  await openTripsTab(page);
   await getButton(page, 'New trip').click();
   await phone.setOffline(true);
 

@@ -54,8 +54,8 @@ export function arrangeDays(
 }
 
 /**
- * Assigns every stop a date in `range`. A trip that is moved (same length, or no date in common)
- * takes its days along; in one that is extended or shortened, stops keep their dates.
+ * Assigns every stop a date in `range`. If `range` has the trip's length or no date in common with
+ * it, stops keep their day number; otherwise they keep their date.
  */
 export function rescheduleStops(trip: Trip, range: DateRange): Reschedule {
   const isDisjoint = range.startDate > trip.endDate || range.endDate < trip.startDate;

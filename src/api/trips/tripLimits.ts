@@ -7,7 +7,6 @@ export const TRIP_LIMITS = {
   flightsPerTrip: 30,
   hotelsPerTrip: 30,
   documentsPerTrip: 50,
-  documentBytes: 20 * 1024 ** 2,
   titleLength: 100,
   nameLength: 200,
   flightNoLength: 20,

@@ -101,7 +101,7 @@ const createStyles = ({ sizes, spacing }: Theme) =>
     weekdays: { paddingVertical: spacing.sm },
     // Six weeks high in every month, so that the month buttons of a sheet do not move.
     grid: { height: 6 * sizes.touchTarget },
-    // Reaches into the screen margin, so that a cell is 44 pt wide on a 320 pt screen.
+    // Overlaps the screen margin, so that a cell is 44 pt wide on a 320 pt screen.
     week: { flexDirection: 'row', marginHorizontal: -10 },
     column: { flex: 1 },
   });

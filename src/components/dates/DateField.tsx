@@ -2,7 +2,7 @@ import { isThisYear } from 'date-fns/isThisYear';
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useCalendarFormatters } from '../../dates/useCalendarFormatters';
 import { useStyles, type Theme } from '../../styles/theme';
 import { FieldError } from '../common/FieldError';
@@ -20,18 +20,10 @@ interface Props {
   /** Selects the first month shown while `value` is null. Defaults to today. */
   initialDate?: string | null;
   error?: string;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** A field that opens a calendar in a sheet. */
-export function DateField({
-  label,
-  value,
-  onChange,
-  initialDate,
-  error,
-  style,
-}: Props): ReactElement {
+export function DateField({ label, value, onChange, initialDate, error }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { formatCalendarDate } = useCalendarFormatters();
@@ -46,7 +38,7 @@ export function DateField({
   }
 
   return (
-    <View style={[styles.container, style]}>
+    <View style={styles.container}>
       <Text variant="label" color="textMuted" aria-hidden>
         {label}
       </Text>

@@ -6,7 +6,6 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
 import { parseTime } from '../../dates/parseTime';
 import { useCalendarFormatters } from '../../dates/useCalendarFormatters';
 import { TextField } from '../common/TextField';
@@ -15,7 +14,7 @@ interface Props<Values extends FieldValues> {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
   label: string;
-  style?: StyleProp<ViewStyle>;
+  hint?: string;
 }
 
 /**
@@ -26,7 +25,7 @@ export function TimeField<Values extends FieldValues>({
   control,
   name,
   label,
-  style,
+  hint,
 }: Props<Values>): ReactElement {
   const { t } = useTranslation();
   const { formatTime } = useCalendarFormatters();
@@ -53,7 +52,7 @@ export function TimeField<Values extends FieldValues>({
       onChangeText={field.onChange}
       onBlur={reformatText}
       error={fieldState.error?.message}
-      style={style}
+      hint={hint}
     />
   );
 }

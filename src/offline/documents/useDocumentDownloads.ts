@@ -21,7 +21,7 @@ export function useDocumentDownloads(): void {
   useDocumentStates(listDocuments(trips?.filter(trip => trip.endDate >= today)), {
     shouldDownload: true,
   });
-  // Observing the others lets a download that the viewer started outlive the viewer.
+  // Without an observer, a past trip's download would be aborted when its viewer unmounts.
   useDocumentStates(listDocuments(trips?.filter(trip => trip.endDate < today)));
 
   useEffect(() => {

@@ -67,23 +67,27 @@ function StopPicker({ trip, date }: { trip: Trip; date: string }): ReactElement 
     editor.saveAndClose([{ type: 'addStops', tripId: trip.id, date, stops }]);
   }
 
-  function renderRow(option: StopOption, title?: string): ReactElement {
-    return (
-      <StopOptionRow
-        key={option.key}
-        option={option}
-        title={title}
-        isSelected={isSelected(option)}
-        onPress={() => toggleOptions([option])}
-      />
-    );
+  /** Clears the search, so that further typing starts a new stop and this one stays visible. */
+  function selectTextOption(): void {
+    const option = createTextOption(query);
+    setSelection([...omitFromSelection([option]), option]);
+    setSearchText('');
   }
 
   function renderSection(title: string, options: StopOption[]): ReactElement | null {
     if (options.length === 0) return null;
     return (
       <Section title={title}>
-        <View>{options.map(option => renderRow(option))}</View>
+        <View>
+          {options.map(option => (
+            <StopOptionRow
+              key={option.key}
+              option={option}
+              isSelected={isSelected(option)}
+              onPress={() => toggleOptions([option])}
+            />
+          ))}
+        </View>
       </Section>
     );
   }
@@ -119,7 +123,12 @@ function StopPicker({ trip, date }: { trip: Trip; date: string }): ReactElement 
       />
       {query ? (
         <>
-          {renderRow(createTextOption(query), t('trips.search.addText', { text: query }))}
+          <StopOptionRow
+            option={createTextOption(query)}
+            title={t('trips.search.addText', { text: query })}
+            isSelected={false}
+            onPress={selectTextOption}
+          />
           {renderSection(t('trips.search.savedPlaces'), placeOptions)}
           {renderSection(t('trips.search.results'), venueOptions)}
           {isSearching && <SkeletonRows rowCount={3} />}
@@ -135,7 +144,8 @@ function StopPicker({ trip, date }: { trip: Trip; date: string }): ReactElement 
         <>
           <ListChips isSelected={isSelected} onToggle={toggleOptions} />
           {renderSection(t('trips.search.selected'), omitFromSelection(placeOptions))}
-          {renderSection(t('trips.search.savedPlaces'), placeOptions) ?? (
+          {renderSection(t('trips.search.savedPlaces'), placeOptions)}
+          {placeOptions.length === 0 && selection.length === 0 && (
             <EmptyState art="magnifier" message={t('trips.search.empty')} />
           )}
         </>

@@ -1,8 +1,10 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Trip } from '../../api/schema';
 import { listStopsOn } from '../../api/trips/tripDays';
+import { EmptyState } from '../../components/common/EmptyState';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { useCalendarFormatters } from '../../dates/useCalendarFormatters';
@@ -23,22 +25,27 @@ export function DayMapScreen({
 }
 
 function FullDayMap({ trip, date }: { trip: Trip; date: string }): ReactElement {
+  const { t } = useTranslation();
   const { MapView } = useServices();
   const { formatCalendarDate } = useCalendarFormatters();
   const isOnline = useIsOnline();
   const [selectedStopId, setSelectedStopId] = useState<string>();
   const stops = listLocatedStops(listStopsOn(trip, date));
   const selectedStop = stops.find(({ id }) => id === selectedStopId) ?? stops[0];
+  const header = <Header title={formatCalendarDate(date, 'weekdayMonthDay')} />;
 
+  if (!selectedStop) {
+    return (
+      <Screen header={header}>
+        <EmptyState art="map" message={t('trips.day.emptyMapMessage')} />
+      </Screen>
+    );
+  }
   return (
     <Screen
       isScrollable={false}
-      header={<Header title={formatCalendarDate(date, 'weekdayMonthDay')} />}
-      footer={
-        selectedStop && (
-          <StopCard tripId={trip.id} stop={selectedStop} number={selectedStop.number} />
-        )
-      }
+      header={header}
+      footer={<StopCard tripId={trip.id} stop={selectedStop} number={selectedStop.number} />}
     >
       <View style={styles.frame}>
         {isOnline ? (

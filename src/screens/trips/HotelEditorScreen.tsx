@@ -17,9 +17,9 @@ import { TripLoader } from './components/TripLoader';
 import { createTextRules } from './formRules';
 import { useEditor } from './hooks/useEditor';
 
-const STAY_ENDS = ['checkIn', 'checkOut'] as const;
+const STAY_BOUNDS = ['checkIn', 'checkOut'] as const;
 
-interface MomentValues {
+interface DateTimeValues {
   date: string | null;
   time: string;
 }
@@ -27,8 +27,8 @@ interface MomentValues {
 interface FormValues {
   hotelName: string;
   address: string;
-  checkIn: MomentValues;
-  checkOut: MomentValues;
+  checkIn: DateTimeValues;
+  checkOut: DateTimeValues;
   note: string;
 }
 
@@ -44,12 +44,14 @@ export function HotelEditorScreen({
 }
 
 function parseHotel(values: FormValues, previousHotel?: TripHotel): TripHotel {
+  const hotelName = values.hotelName.trim();
   const address = values.address.trim() || null;
-  // Coordinates of the previous address would send directions to the wrong building.
-  const location = previousHotel?.address === address ? previousHotel : undefined;
+  // The coordinates of another name or address would send directions to the wrong building.
+  const isSameHotel = previousHotel?.hotelName === hotelName && previousHotel.address === address;
+  const location = isSameHotel ? previousHotel : undefined;
   return {
     id: previousHotel?.id ?? createUuid(),
-    hotelName: values.hotelName.trim(),
+    hotelName,
     address,
     lat: location?.lat ?? null,
     lon: location?.lon ?? null,
@@ -64,7 +66,7 @@ function HotelForm({ trip, hotel }: { trip: Trip; hotel?: TripHotel }): ReactEle
   const { t } = useTranslation();
   const { formatTime } = useCalendarFormatters();
   const editor = useEditor();
-  const getMomentValues = ({ date, time }: TripHotel['checkIn']): MomentValues => ({
+  const getDateTimeValues = ({ date, time }: TripHotel['checkIn']): DateTimeValues => ({
     date,
     time: time ? formatTime(time) : '',
   });
@@ -72,8 +74,8 @@ function HotelForm({ trip, hotel }: { trip: Trip; hotel?: TripHotel }): ReactEle
     defaultValues: {
       hotelName: hotel?.hotelName ?? '',
       address: hotel?.address ?? '',
-      checkIn: getMomentValues(hotel?.checkIn ?? { date: trip.startDate, time: null }),
-      checkOut: getMomentValues(hotel?.checkOut ?? { date: trip.endDate, time: null }),
+      checkIn: getDateTimeValues(hotel?.checkIn ?? { date: trip.startDate, time: null }),
+      checkOut: getDateTimeValues(hotel?.checkOut ?? { date: trip.endDate, time: null }),
       note: hotel?.note ?? '',
     },
   });
@@ -124,17 +126,17 @@ function HotelForm({ trip, hotel }: { trip: Trip; hotel?: TripHotel }): ReactEle
         placeholder={t('trips.optional')}
         autoCapitalize="words"
       />
-      {STAY_ENDS.map(end => (
-        <FieldPair key={end}>
+      {STAY_BOUNDS.map(bound => (
+        <FieldPair key={bound}>
           <Controller
             control={control}
-            name={`${end}.date`}
+            name={`${bound}.date`}
             rules={
-              end === 'checkIn' ? { deps: 'checkOut.date' } : { validate: validateCheckOutDate }
+              bound === 'checkIn' ? { deps: 'checkOut.date' } : { validate: validateCheckOutDate }
             }
             render={({ field, fieldState }) => (
               <DateField
-                label={t(`trips.hotel.${end}.date`)}
+                label={t(`trips.hotel.${bound}.date`)}
                 initialDate={trip.startDate}
                 value={field.value}
                 onChange={field.onChange}
@@ -142,7 +144,11 @@ function HotelForm({ trip, hotel }: { trip: Trip; hotel?: TripHotel }): ReactEle
               />
             )}
           />
-          <TimeField control={control} name={`${end}.time`} label={t(`trips.hotel.${end}.time`)} />
+          <TimeField
+            control={control}
+            name={`${bound}.time`}
+            label={t(`trips.hotel.${bound}.time`)}
+          />
         </FieldPair>
       ))}
       <NoteField control={control} name="note" placeholder={t('trips.hotel.notePlaceholder')} />

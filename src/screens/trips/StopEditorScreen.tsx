@@ -14,6 +14,7 @@ import { IconTile } from '../../components/common/IconTile';
 import { Row } from '../../components/common/Row';
 import { Section } from '../../components/common/Section';
 import { TimeField } from '../../components/dates/TimeField';
+import { showToast } from '../../components/layout/Toast';
 import { listDates } from '../../dates/calendarDates';
 import { parseTime } from '../../dates/parseTime';
 import { useCalendarFormatters } from '../../dates/useCalendarFormatters';
@@ -25,7 +26,7 @@ import { NoteField } from './components/NoteField';
 import { TripLoader } from './components/TripLoader';
 import { createTextRules, findLimitError } from './formRules';
 import { useEditor } from './hooks/useEditor';
-import { describeLocationProblem, hasCoordinates } from './stops';
+import { describeLocationProblem, hasExactLocation } from './stops';
 
 interface FormValues {
   name: string;
@@ -58,7 +59,7 @@ function StopForm({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { formatTime } = useCalendarFormatters();
+  const { formatCalendarDate, formatTime } = useCalendarFormatters();
   const editor = useEditor();
   const ids = { tripId: trip.id, stopId: stop.id };
   const { control, handleSubmit, formState } = useForm<FormValues>({
@@ -87,6 +88,11 @@ function StopForm({
     if (values.date !== date) {
       const dayOrder = createDayOrder(values.date, [...listStopsOn(trip, values.date), stop]);
       writes.push({ type: 'orderStops', tripId: trip.id, dayOrders: [dayOrder] });
+      showToast({
+        message: t('trips.stop.moved', {
+          date: formatCalendarDate(values.date, 'weekdayMonthDay'),
+        }),
+      });
     }
     editor.saveAndClose(writes);
   }
@@ -132,7 +138,7 @@ function StopForm({
       </Section>
       <Card>
         <Row
-          title={t(hasCoordinates(stop) ? 'trips.stop.relocate' : 'trips.stop.locate')}
+          title={t(hasExactLocation(stop) ? 'trips.stop.relocate' : 'trips.stop.locate')}
           subtitle={describeLocationProblem(stop) ?? stop.address}
           leading={<IconTile icon="location-outline" />}
           hasChevron

@@ -65,7 +65,7 @@ function TripHeader({ trip }: { trip: Trip }): ReactElement {
       actions={[
         {
           label: t('trips.editor.editTitle'),
-          icon: 'pencil-outline',
+          icon: 'create-outline',
           onPress: () => navigation.navigate('TripEditor', { tripId }),
         },
       ]}
@@ -94,8 +94,8 @@ function TripHeader({ trip }: { trip: Trip }): ReactElement {
 const styles = StyleSheet.create({
   summary: {
     minHeight: 24,
-    marginTop: -spacing.sm,
-    marginBottom: spacing.md,
+    marginTop: -spacing.xs,
+    marginBottom: spacing.sm,
     marginHorizontal: spacing.lg,
     flexDirection: 'row',
     flexWrap: 'wrap',

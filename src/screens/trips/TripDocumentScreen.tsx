@@ -44,7 +44,7 @@ function DocumentViewer({
       actions={[
         {
           label: t('trips.document.rename'),
-          icon: 'pencil-outline',
+          icon: 'create-outline',
           onPress: () => setIsRenaming(true),
         },
       ]}
@@ -58,8 +58,11 @@ function DocumentViewer({
   );
 
   return (
-    <Screen isScrollable={!state?.localPath} header={<Header title={name} action={menu} />}>
-      {state && <DocumentContent {...state} />}
+    <>
+      <Screen isScrollable={!state?.localPath} header={<Header title={name} action={menu} />}>
+        {state && <DocumentContent {...state} />}
+      </Screen>
+      {/* Outside `Screen`, which remounts its children when `isScrollable` changes. */}
       {isRenaming && (
         <RenameDocumentSheet
           tripId={tripId}
@@ -67,7 +70,7 @@ function DocumentViewer({
           onClose={() => setIsRenaming(false)}
         />
       )}
-    </Screen>
+    </>
   );
 }
 

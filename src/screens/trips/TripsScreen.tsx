@@ -18,7 +18,7 @@ import { useToday } from '../../dates/useToday';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useRequirePlan } from '../paywall/hooks/useRequirePlan';
 import { TripCard } from './components/TripCard';
-import { addWithinLimit } from './formRules';
+import { addItemWithinLimit } from './formRules';
 
 const PERIODS = ['current', 'upcoming', 'past'] as const;
 
@@ -59,7 +59,7 @@ export function TripsScreen(): ReactElement {
     label: t('trips.list.newTrip'),
     description: t('trips.list.newTripHint'),
     icon: 'calendar-outline',
-    onPress: () => addWithinLimit('tripsPerUser', trips?.length ?? 0, openEditor),
+    onPress: () => addItemWithinLimit('tripsPerUser', trips?.length ?? 0, openEditor),
   };
   const assistantActions: SheetAction[] = [
     {

@@ -8,8 +8,6 @@ const AIRPORT_CODE_PATTERN = /^[A-Z]{3}$/;
 /** A flight across the date line can land on the date before its departure, but no earlier. */
 const MIN_ARRIVAL_OFFSET_DAYS = -1;
 
-export const FLIGHT_ENDS = ['depart', 'arrive'] as const;
-
 export interface EndpointValues {
   airportCode: string;
   date: string | null;

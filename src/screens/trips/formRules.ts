@@ -25,7 +25,7 @@ export function findLimitError(limitName: CountLimitName, count: number): string
 }
 
 /** Calls `addItem` if one more item fits the limit, and otherwise names the limit in a toast. */
-export function addWithinLimit(
+export function addItemWithinLimit(
   limitName: CountLimitName,
   currentCount: number,
   addItem: () => void,

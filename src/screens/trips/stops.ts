@@ -9,6 +9,11 @@ export function hasCoordinates(stop: TripStop): stop is TripStop & Coordinates {
   return stop.lat !== null && stop.lon !== null;
 }
 
+/** False for a text stop and for one with an assistant's unverified coordinates. */
+export function hasExactLocation(stop: TripStop): stop is TripStop & Coordinates {
+  return hasCoordinates(stop) && !stop.isApproximate;
+}
+
 export function describeLocationProblem(stop: TripStop): string | null {
   if (stop.isApproximate) return t('trips.stop.approximate');
   return hasCoordinates(stop) ? null : t('trips.stop.notLocated');

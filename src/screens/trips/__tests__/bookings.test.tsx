@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildDocument, buildTrip } from '../../../../test/support/buildTrip';
+import { createDeferredResponse } from '../../../../test/support/deferredResponse';
 import { createErrorResponse } from '../../../../test/support/fakeApi';
 import { createTestServices } from '../../../../test/support/testServices';
 import { pressButton, pressControl } from '../../../../test/support/pressControl';
@@ -13,6 +14,7 @@ import {
 import { PermissionDeniedError } from '../../../services/files';
 
 const PUT_FLIGHT = 'PUT /trips/:id/flights/:itemId';
+const PUT_HOTEL = 'PUT /trips/:id/hotels/:itemId';
 
 describe('flights', () => {
   const flight = {
@@ -50,7 +52,7 @@ describe('flights', () => {
     });
   });
 
-  it('does not save a flight that lands before it takes off', async () => {
+  it('does not save a flight whose arrival precedes its departure', async () => {
     const { api } = await openBookings(trip, answerWithDuration(-60));
     await pressButton(/^Pacific Air/);
 
@@ -61,7 +63,25 @@ describe('flights', () => {
     expect(api.findRequests(PUT_FLIGHT)).toEqual([]);
   });
 
-  it('reopens a flight that the server refused with what was typed', async () => {
+  it('does not save a form that was discarded during the schedule request', async () => {
+    const schedule = createDeferredResponse();
+    const { api } = await openBookings(trip, {
+      routes: { 'POST /flight-schedule': schedule.promise },
+    });
+    await pressButton(/^Pacific Air/);
+    await fillFields({ Note: 'Seat 32A' });
+    await pressButton('Save');
+    await screen.findByRole('button', { name: 'Save', busy: true });
+    await pressButton('Back');
+    await pressButton('Discard changes');
+
+    await act(async () => schedule.resolve(flight));
+
+    expect(await screen.findByRole('tab', { name: 'Bookings' })).toBeOnTheScreen();
+    expect(api.findRequests(PUT_FLIGHT)).toEqual([]);
+  });
+
+  it('reopens a refused flight with its field values', async () => {
     await openBookings(buildTrip(), {
       routes: { [PUT_FLIGHT]: createErrorResponse(400, 'validation_failed') },
     });
@@ -76,7 +96,28 @@ describe('flights', () => {
   });
 });
 
-describe('hotels', () => {
+it("clears a hotel's coordinates when its name changes", async () => {
+  const unsetDateTime = { date: null, time: null };
+  const hotel = {
+    id: 'hotel-1',
+    hotelName: 'Hotel Kawabe',
+    address: null,
+    lat: 35.7,
+    lon: 139.79,
+    checkIn: unsetDateTime,
+    checkOut: unsetDateTime,
+    note: '',
+  };
+  const { api } = await openBookings(buildTrip({ hotels: [hotel] }));
+  await pressButton(/^Hotel Kawabe/);
+
+  await fillFields({ 'Hotel name': 'Ryokan Sumida' });
+  await pressButton('Save');
+
+  expect(await waitForRequestBody(api, PUT_HOTEL)).toMatchObject({ lat: null, lon: null });
+});
+
+describe('a new hotel', () => {
   let api;
 
   beforeEach(async () => {
@@ -88,7 +129,7 @@ describe('hotels', () => {
   it("defaults to the trip's dates", async () => {
     await pressButton('Save');
 
-    expect(await waitForRequestBody(api, 'PUT /trips/:id/hotels/:itemId')).toMatchObject({
+    expect(await waitForRequestBody(api, PUT_HOTEL)).toMatchObject({
       checkIn: { date: '2099-04-03', time: '15:00' },
       checkOut: { date: '2099-04-05', time: null },
     });
@@ -230,6 +271,22 @@ describe('documents', () => {
     await pressButton('Settings');
 
     expect(services.externalApps.openSystemSettings).toHaveBeenCalled();
+  });
+
+  it('keeps a typed name when the download finishes', async () => {
+    const response = createDeferredResponse();
+    fileStorage.download.mockReturnValue(response.promise);
+    await openBookings(trip, options);
+    await pressButton(/^Boarding pass/);
+    await pressButton('More actions');
+    await pressButton('Rename');
+    await fillFields({ 'Document name': 'Flight out' });
+
+    sizesByPath.set(DOCUMENT_PATH, document.sizeBytes);
+    response.resolve();
+    await screen.findByTestId('pdf', { includeHiddenElements: true });
+
+    expect(screen.getByLabelText('Document name')).toHaveDisplayValue('Flight out');
   });
 
   describe('in the menu of the viewer', () => {

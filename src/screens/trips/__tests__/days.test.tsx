@@ -89,7 +89,7 @@ describe('a day', () => {
     expect(await screen.findByText('Ramen')).toBeOnTheScreen();
   });
 
-  it('draws its own map offline, with the numbers of the list', async () => {
+  it('draws the offline map with the stop numbers of the list', async () => {
     const { api } = await openTrip(trip);
 
     setConnectivity(api, false);
@@ -125,9 +125,36 @@ describe('a day', () => {
 
     expect(await screen.findByLabelText('Open saved place Cafe')).toBeOnTheScreen();
   });
+
+  it('does not offer to save a stop with approximate coordinates', async () => {
+    await openTrip(buildTrip({ stopsByDay: [[{ ...cafe, isApproximate: true }]] }));
+
+    await screen.findByText('Approximate location');
+
+    expect(screen.queryByLabelText('Save Cafe to my map')).toBeNull();
+  });
+
+  it('replaces its full map with an empty state when the last located stop is removed', async () => {
+    await openTrip(buildTrip({ stopsByDay: [[cafe]] }));
+    await pressButton('Open the day’s map');
+    await pressButton(/^1\. Cafe/);
+
+    await pressButton('Remove stop');
+
+    expect(await screen.findByText('No stops on the map for this day.')).toBeOnTheScreen();
+  });
 });
 
 describe('adding stops', () => {
+  const SEARCH_LABEL = 'Search or type any stop';
+
+  async function selectTextStop(text) {
+    // A role query is slow on a day with 50 stops.
+    fireEvent.press(await screen.findByLabelText('Add stops'));
+    await fillFields({ [SEARCH_LABEL]: text });
+    await pressControl('checkbox', new RegExp(text));
+  }
+
   it('adds a whole list in its order', async () => {
     const places = [
       buildPlace({ name: 'Bar', externalRef: 'bar' }),
@@ -151,12 +178,19 @@ describe('adding stops', () => {
     expect(stops.map(stop => stop.placeId)).toEqual(list.placeIds);
   });
 
-  it('adds plain text offline, once after a double tap', async () => {
+  it('clears the search when its text is selected as a stop', async () => {
+    await openTrip(trip);
+
+    await selectTextStop('Walk by the river');
+
+    expect(await screen.findByRole('checkbox', { name: /^Walk by the river/ })).toBeChecked();
+    expect(screen.getByLabelText(SEARCH_LABEL)).toHaveDisplayValue('');
+  });
+
+  it('adds a stop once after a double tap', async () => {
     const { api } = await openTrip(trip);
     setConnectivity(api, false);
-    await pressButton('Add stops');
-    await fillFields({ 'Search or type any stop': 'Walk by the river' });
-    await pressControl('checkbox', /Walk by the river/);
+    await selectTextStop('Walk by the river');
 
     const addButton = screen.getByLabelText('Add 1 stop');
     act(() => [addButton, addButton].forEach(button => fireEvent.press(button)));
@@ -164,13 +198,10 @@ describe('adding stops', () => {
     expect(await screen.findAllByLabelText(/^\d\. Walk by the river/)).toHaveLength(1);
   });
 
-  it('names the limit of a full day', async () => {
+  it('rejects a stop above the limit per day', async () => {
     const stops = Array.from({ length: 50 }, (_, index) => buildStop(`Stop ${index}`));
     await openTrip(buildTrip({ stopsByDay: [stops] }));
-    fireEvent.press(await screen.findByLabelText('Add stops'));
-
-    await fillFields({ 'Search or type any stop': 'One more' });
-    await pressControl('checkbox', /One more/);
+    await selectTextStop('One more');
 
     expect(await screen.findByText('A day can have up to 50 stops.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Add 1 stop')).toBeDisabled();
@@ -185,7 +216,7 @@ describe('the stop editor', () => {
     await pressButton(/^2\. Market/);
   });
 
-  it('saves a time as people type it', async () => {
+  it('parses a 12-hour time', async () => {
     await fillFields({ Time: '7pm' });
 
     await pressButton('Save');
@@ -212,6 +243,14 @@ describe('the stop editor', () => {
     expect(await waitForRequestBody(api, 'PUT /trips/:id/stop-order')).toEqual({
       dayOrders: [{ date: '2099-04-05', stopIds: ['Ramen', 'Market'] }],
     });
+  });
+
+  it('shows the new date of a moved stop in a toast', async () => {
+    await pressControl('tab', /^Day 3/);
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Moved to Sun, Apr 5')).toBeOnTheScreen();
   });
 
   it('restores a removed stop on Undo, without a request', async () => {

@@ -5,7 +5,7 @@ import type { Trip } from '../../../api/schema';
 import { Button } from '../../../components/common/Button';
 import { Notice } from '../../../components/common/Notice';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { addWithinLimit } from '../formRules';
+import { addItemWithinLimit } from '../formRules';
 import { useRefusedFlights } from '../hooks/useRefusedFlights';
 import { BookingSection } from './BookingSection';
 import { DirectionsIconButton } from './DirectionsIconButton';
@@ -48,7 +48,7 @@ export function BookingsView({ trip }: { trip: Trip }): ReactElement {
         kind="flight"
         title={t('trips.bookings.flights')}
         isEmpty={flights.length === 0}
-        onAdd={() => addWithinLimit('flightsPerTrip', flights.length, openFlightEditor)}
+        onAdd={() => addItemWithinLimit('flightsPerTrip', flights.length, openFlightEditor)}
       >
         {flights.map(flight => (
           <FlightCard key={flight.id} flight={flight} onPress={() => openFlightEditor(flight.id)} />
@@ -58,7 +58,7 @@ export function BookingsView({ trip }: { trip: Trip }): ReactElement {
         kind="hotel"
         title={t('trips.bookings.hotels', { count: Math.max(hotels.length, 1) })}
         isEmpty={hotels.length === 0}
-        onAdd={() => addWithinLimit('hotelsPerTrip', hotels.length, openHotelEditor)}
+        onAdd={() => addItemWithinLimit('hotelsPerTrip', hotels.length, openHotelEditor)}
       >
         {hotels.map(hotel => (
           <HotelCard

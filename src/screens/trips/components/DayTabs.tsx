@@ -2,6 +2,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { TabList } from '../../../components/common/TabList';
 import { Text } from '../../../components/common/Text';
 import { Touchable } from '../../../components/common/Touchable';
 import { useCalendarFormatters } from '../../../dates/useCalendarFormatters';
@@ -49,7 +50,7 @@ export function DayTabs({ dates, selectedDate, onSelect }: Props): ReactElement 
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
       >
-        <View role="tablist" style={styles.tabs}>
+        <TabList style={styles.tabs}>
           {dates.map((date, index) => {
             const isSelected = date === selectedDate;
             const weekdayColor = date === today ? 'accentText' : 'textMuted';
@@ -78,7 +79,7 @@ export function DayTabs({ dates, selectedDate, onSelect }: Props): ReactElement 
               </Touchable>
             );
           })}
-        </View>
+        </TabList>
       </ScrollView>
     </View>
   );

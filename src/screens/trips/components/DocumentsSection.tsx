@@ -6,7 +6,7 @@ import { ActionSheet } from '../../../components/layout/ActionSheet';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useDocumentStates } from '../../../offline/documents/useDocumentStates';
 import { useRequirePlan } from '../../paywall/hooks/useRequirePlan';
-import { addWithinLimit } from '../formRules';
+import { addItemWithinLimit } from '../formRules';
 import { useAttachDocument } from '../hooks/useAttachDocument';
 import { BookingSection } from './BookingSection';
 import { DocumentRow } from './DocumentRow';
@@ -26,7 +26,7 @@ export function DocumentsSection({ trip }: { trip: Trip }): ReactElement {
         kind="document"
         title={t('trips.bookings.documents')}
         isEmpty={states.length === 0}
-        onAdd={() => addWithinLimit('documentsPerTrip', states.length, openSheet)}
+        onAdd={() => addItemWithinLimit('documentsPerTrip', states.length, openSheet)}
       >
         <Card>
           {states.map(state => (

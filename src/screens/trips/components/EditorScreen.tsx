@@ -19,7 +19,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** The frame of a form: Save at the bottom, Remove in the header, and the discard question. */
+/** The layout of a form: Save in the footer, Remove in the header, and the discard confirmation. */
 export function EditorScreen({
   editor,
   title,

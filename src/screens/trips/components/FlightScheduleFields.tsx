@@ -7,7 +7,6 @@ import { Notice } from '../../../components/common/Notice';
 import { DateField } from '../../../components/dates/DateField';
 import { TimeField } from '../../../components/dates/TimeField';
 import {
-  FLIGHT_ENDS,
   formatFlightDuration,
   getTimeZoneCity,
   isArrivalTooEarly,
@@ -15,6 +14,8 @@ import {
   type FlightFormValues,
 } from '../flights';
 import { FieldPair } from './FieldPair';
+
+const ENDPOINT_NAMES = ['depart', 'arrive'] as const;
 
 interface Props {
   form: UseFormReturn<FlightFormValues>;
@@ -27,60 +28,72 @@ export function FlightScheduleFields({ form, schedule, isResolved }: Props): Rea
   const { t } = useTranslation();
   const { control, getValues, setValue } = form;
 
-  function describeTimeZone({
-    airportCode,
-    timeZone,
-  }: FlightSchedule['depart']): string | undefined {
-    if (timeZone) return t('trips.flight.timeZone', { name: getTimeZoneCity(timeZone) });
-    return airportCode && isResolved ? t('trips.flight.unknownTimeZone') : undefined;
-  }
-
-  /** An arrival on the date of the departure follows it to `date`. */
+  /** Sets the arrival date to `date` if it equals the current departure date. */
   function moveSameDayArrival(date: string): void {
     if (getValues('arrive.date') === getValues('depart.date'))
       setValue('arrive.date', date, { shouldValidate: true });
   }
 
+  function describeTimeZone({
+    airportCode,
+    timeZone,
+  }: FlightSchedule['depart']): string | undefined {
+    if (timeZone) return t('trips.flight.timeZone', { name: getTimeZoneCity(timeZone) });
+    return airportCode && isResolved
+      ? t('trips.flight.unknownTimeZone', { airportCode })
+      : undefined;
+  }
+
   return (
     <>
       <FieldPair>
-        {FLIGHT_ENDS.map(end => (
+        {ENDPOINT_NAMES.map(endpointName => (
           <FormField
-            key={end}
+            key={endpointName}
             control={control}
-            name={`${end}.airportCode`}
+            name={`${endpointName}.airportCode`}
             rules={{
               validate: text => parseAirportCode(text) !== null || t('trips.flight.airportInvalid'),
             }}
-            label={t(`trips.flight.${end}.airport`)}
+            label={t(`trips.flight.${endpointName}.airport`)}
             placeholder={t('trips.flight.airportPlaceholder')}
-            hint={describeTimeZone(schedule[end])}
             autoCapitalize="characters"
             autoCorrect={false}
           />
         ))}
       </FieldPair>
-      {FLIGHT_ENDS.map(end => (
-        <FieldPair key={end}>
+      <FieldPair>
+        {ENDPOINT_NAMES.map(endpointName => (
           <Controller
+            key={endpointName}
             control={control}
-            name={`${end}.date`}
+            name={`${endpointName}.date`}
             rules={{ required: t('trips.bookings.dateRequired') }}
             render={({ field, fieldState }) => (
               <DateField
-                label={t(`trips.flight.${end}.date`)}
+                label={t(`trips.flight.${endpointName}.date`)}
                 value={field.value}
                 error={fieldState.error?.message}
                 onChange={date => {
-                  if (end === 'depart') moveSameDayArrival(date);
+                  if (endpointName === 'depart') moveSameDayArrival(date);
                   field.onChange(date);
                 }}
               />
             )}
           />
-          <TimeField control={control} name={`${end}.time`} label={t(`trips.flight.${end}.time`)} />
-        </FieldPair>
-      ))}
+        ))}
+      </FieldPair>
+      <FieldPair>
+        {ENDPOINT_NAMES.map(endpointName => (
+          <TimeField
+            key={endpointName}
+            control={control}
+            name={`${endpointName}.time`}
+            label={t(`trips.flight.${endpointName}.time`)}
+            hint={describeTimeZone(schedule[endpointName])}
+          />
+        ))}
+      </FieldPair>
       <ScheduleNotice schedule={schedule} />
     </>
   );

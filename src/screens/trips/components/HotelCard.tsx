@@ -7,6 +7,7 @@ import { IconTile } from '../../../components/common/IconTile';
 import { Row } from '../../../components/common/Row';
 import { Text } from '../../../components/common/Text';
 import { useCalendarFormatters } from '../../../dates/useCalendarFormatters';
+import { joinDetails } from '../../../places/describePlace';
 import { spacing } from '../../../styles/tokens';
 
 interface Props {
@@ -21,15 +22,22 @@ export function HotelCard({ hotel, actions, onPress }: Props): ReactElement {
     <Card style={styles.card}>
       <Row
         title={hotel.hotelName}
-        subtitle={hotel.address}
+        accessibilityLabel={joinDetails(hotel.hotelName, hotel.address)}
         leading={<IconTile icon="bed-outline" tone="neutral" />}
         actions={actions}
         onPress={onPress}
         style={styles.header}
-      />
-      <View style={styles.moments}>
-        <Moment label={t('trips.hotel.checkIn.title')} {...hotel.checkIn} />
-        <Moment label={t('trips.hotel.checkOut.title')} {...hotel.checkOut} />
+      >
+        {/* A `subtitle` would be truncated. */}
+        {hotel.address ? (
+          <Text variant="secondary" color="textMuted">
+            {hotel.address}
+          </Text>
+        ) : null}
+      </Row>
+      <View style={styles.columns}>
+        <LabeledDateTime label={t('trips.hotel.checkIn.title')} {...hotel.checkIn} />
+        <LabeledDateTime label={t('trips.hotel.checkOut.title')} {...hotel.checkOut} />
       </View>
       {hotel.note ? (
         <Text variant="secondary" color="textMuted" selectable>
@@ -40,12 +48,16 @@ export function HotelCard({ hotel, actions, onPress }: Props): ReactElement {
   );
 }
 
-function Moment({ label, date, time }: HotelFields['checkIn'] & { label: string }): ReactElement {
+function LabeledDateTime({
+  label,
+  date,
+  time,
+}: HotelFields['checkIn'] & { label: string }): ReactElement {
   const { t } = useTranslation();
   const { formatCalendarDate, formatTime } = useCalendarFormatters();
   const parts = [date && formatCalendarDate(date, 'monthDay'), time && formatTime(time)];
   return (
-    <View accessible style={styles.moment}>
+    <View accessible style={styles.column}>
       <Text variant="secondary" color="textMuted">
         {label}
       </Text>
@@ -59,7 +71,7 @@ function Moment({ label, date, time }: HotelFields['checkIn'] & { label: string 
 const styles = StyleSheet.create({
   card: { paddingTop: 6, paddingBottom: 14, gap: spacing.xs },
   header: { gap: spacing.sm },
-  moments: { flexDirection: 'row', gap: spacing.sm },
-  moment: { flex: 1 },
+  columns: { flexDirection: 'row', gap: spacing.sm },
+  column: { flex: 1 },
   value: { fontWeight: '700' },
 });

@@ -30,7 +30,7 @@ function createGridPath({ width, height }: Size, cellSize: number): string {
   ].join(' ');
 }
 
-/** Stands in for map tiles, which are not available offline. A grid cell is one scale bar wide. */
+/** Replaces map tiles, which are not available offline. A grid cell is one scale bar wide. */
 export function OfflineDayMap({ stops, onStopPress, style }: Props): ReactElement {
   const styles = useStyles(createStyles);
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });

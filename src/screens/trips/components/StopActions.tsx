@@ -8,7 +8,7 @@ import { IconButton } from '../../../components/common/IconButton';
 import { showToast } from '../../../components/layout/Toast';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useRequirePlan } from '../../paywall/hooks/useRequirePlan';
-import { findSavedPlace, hasCoordinates } from '../stops';
+import { findSavedPlace, hasExactLocation } from '../stops';
 import { DirectionsIconButton } from './DirectionsIconButton';
 
 interface Props {
@@ -17,12 +17,13 @@ interface Props {
 }
 
 export function StopActions({ tripId, stop }: Props): ReactElement {
-  // A maps app finds a name more reliably than an assistant guesses its coordinates.
-  const destination = stop.isApproximate ? { name: stop.name, address: stop.address } : stop;
+  // Approximate coordinates must not become a Place or a maps app's destination.
+  if (!hasExactLocation(stop))
+    return <DirectionsIconButton destination={{ name: stop.name, address: stop.address }} />;
   return (
     <>
-      {hasCoordinates(stop) && <BookmarkButton tripId={tripId} stop={stop} />}
-      <DirectionsIconButton destination={destination} />
+      <BookmarkButton tripId={tripId} stop={stop} />
+      <DirectionsIconButton destination={stop} />
     </>
   );
 }

@@ -10,7 +10,7 @@ import { useCalendarFormatters } from '../../../dates/useCalendarFormatters';
 import { useFormatters } from '../../../i18n/formatters';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { joinDetails } from '../../../places/describePlace';
-import { describeLocationProblem, hasCoordinates } from '../stops';
+import { describeLocationProblem, hasExactLocation } from '../stops';
 import { StopActions } from './StopActions';
 import { StopNumber } from './StopNumber';
 
@@ -32,7 +32,7 @@ export function StopCard({ tripId, stop, number, previousStop, actions }: Props)
 
   function describeStop(): string | null {
     if (stop.note) return stop.note;
-    if (!previousStop || !hasCoordinates(previousStop) || !hasCoordinates(stop))
+    if (!previousStop || !hasExactLocation(previousStop) || !hasExactLocation(stop))
       return stop.address;
     return t('trips.stop.fromLastStop', {
       distance: formatDistance(getDistance(previousStop, stop)),

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import { TRIP_LIMITS } from '../../../api/trips/tripLimits';
+import { MAX_UPLOAD_BYTES } from '../../../api/uploadFile';
 import { useEnqueueWrite } from '../../../api/writeHooks';
 import { showToast } from '../../../components/layout/Toast';
 import { PermissionDeniedError, type StoredFile } from '../../../services/files';
@@ -11,7 +12,7 @@ type DocumentKind = 'pdf' | 'image';
 const SUPPORTED_MIMES = ['application/pdf', 'image/jpeg', 'image/png', 'image/webp'];
 
 function findErrorCode({ sizeBytes, mime }: StoredFile) {
-  if (sizeBytes > TRIP_LIMITS.documentBytes) return 'file_too_large';
+  if (sizeBytes > MAX_UPLOAD_BYTES) return 'file_too_large';
   if (sizeBytes === 0) return 'unreadable_file';
   return SUPPORTED_MIMES.includes(mime) ? null : 'unsupported_file_type';
 }

@@ -12,15 +12,18 @@ export interface Editor {
   removeAndClose(write: TripWrite, message: string): void;
 }
 
-/** Ends a form exactly once, so that a double tap creates no duplicate. */
+/**
+ * Submits a form at most once, so that a double tap creates no duplicate, and only while its screen
+ * is focused, so that an asynchronous save has no effect after the user has discarded the form.
+ */
 export function useEditor(): Editor {
   const navigation = useAppNavigation();
   const enqueueWrite = useEnqueueWrite();
   const enqueueUndoableWrite = useUndoableWrite();
   const isSavedRef = useRef(false);
 
-  function finishOnce(enqueueWrites: () => void, closeScreen = navigation.goBack): void {
-    if (isSavedRef.current) return;
+  function submitForm(enqueueWrites: () => void, closeScreen = navigation.goBack): void {
+    if (isSavedRef.current || !navigation.isFocused()) return;
     isSavedRef.current = true;
     enqueueWrites();
     closeScreen();
@@ -29,7 +32,7 @@ export function useEditor(): Editor {
   return {
     isSaved: () => isSavedRef.current,
     saveAndClose: (writes, closeScreen) =>
-      finishOnce(() => writes.forEach(enqueueWrite), closeScreen),
-    removeAndClose: (write, message) => finishOnce(() => enqueueUndoableWrite(write, message)),
+      submitForm(() => writes.forEach(enqueueWrite), closeScreen),
+    removeAndClose: (write, message) => submitForm(() => enqueueUndoableWrite(write, message)),
   };
 }

@@ -14,7 +14,7 @@ import {
 } from '../stopOptions';
 
 const DEBOUNCE_DELAY_MS = 150;
-/** A search reaches the others. */
+/** The rows are not virtualized; `query` filters before this limit applies. */
 const MAX_PLACE_OPTION_COUNT = 30;
 
 interface StopOptions {

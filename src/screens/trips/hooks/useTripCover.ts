@@ -12,7 +12,7 @@ const COVER_TILE_COUNT = 3;
 const GENERIC_FOOD_ART = selectFoodArt();
 const TRAVEL_TILES: ThumbnailContent[] = [{ art: 'airplane' }, { art: 'luggage' }, { art: 'map' }];
 
-/** Pictures of the trip's food in distinct colors, filled up with travel art. */
+/** Thumbnails of the trip's stops with distinct gradients, padded with `TRAVEL_TILES`. */
 function selectCoverTiles(trip: Trip, places?: Place[]): ThumbnailContent[] {
   const tiles: ThumbnailContent[] = [];
   for (const stop of listStops(trip)) {
