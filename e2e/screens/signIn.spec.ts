@@ -4,10 +4,13 @@ import {
   getApiGlob,
   pressButton,
   requestSignInCode,
+  stallRequests,
   submitPassword,
 } from '../support/accountSteps';
 import { captureColorSchemes } from '../support/captureScreen';
 import { createServerClient, expect, getLastEmail, test } from '../support/fixtures';
+
+const MAX_CODE_REQUEST_COUNT = 5;
 
 test.beforeEach(({ phone }) => phone.launchApp(null));
 
@@ -24,7 +27,7 @@ test('sign in', async ({ page, phone, captureScreen }) => {
   await expect(page.getByText('You’re offline')).toBeVisible();
   await captureScreen('sign-in-offline');
 
-  await page.route(getApiGlob('/auth/code/request'), () => undefined);
+  await stallRequests(page, '/auth/code/request');
   await pressButton(page, 'Retry');
   await captureScreen('sign-in-pending');
   await expect(page.getByText('taking longer than usual')).toBeVisible();
@@ -46,6 +49,26 @@ test('code entry', async ({ page, captureScreen }) => {
   await codeField.fill('481000');
   await expect(page.getByText('Too many wrong tries')).toBeVisible();
   await captureScreen('sign-in-code-locked');
+});
+
+test('expired code', async ({ page, captureScreen }) => {
+  await page.route(getApiGlob('/auth/code/verify'), route =>
+    route.fulfill({ status: 401, json: { code: 'invalid_code', reason: 'expired' } }),
+  );
+  await requestSignInCode(page, createEmail());
+  await page.getByRole('textbox', { name: '6-digit code' }).fill('481000');
+  await expect(page.getByText('That code has expired')).toBeVisible();
+  await captureScreen('sign-in-code-expired');
+});
+
+test('rate-limited code request', async ({ page, captureScreen }) => {
+  const email = createEmail();
+  for (let count = 0; count < MAX_CODE_REQUEST_COUNT; count++) {
+    await createServerClient().post('/auth/code/request', { email });
+  }
+  await requestSignInCode(page, email);
+  await expect(page.getByText('Too many tries in a short time')).toBeVisible();
+  await captureScreen('sign-in-rate-limited');
 });
 
 test('password sign-in', async ({ page, captureScreen }) => {

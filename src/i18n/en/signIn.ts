@@ -32,7 +32,7 @@ export const signIn = {
   },
   blocked: {
     locked: 'Too many wrong tries',
-    rateLimited: 'Too many requests',
+    rateLimited: 'Too many tries in a short time',
     until_one: 'Try again in {{count}} minute, at {{time}}.',
     until_other: 'Try again in {{count}} minutes, at {{time}}.',
     ended: 'You can try again now.',

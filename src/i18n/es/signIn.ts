@@ -3,7 +3,7 @@ import type { signIn as english } from '../en/signIn';
 export const signIn: typeof english = {
   brand: 'Bitepin',
   headline: 'Videos de comida,\ndirecto a tu mapa',
-  tagline: 'Comparte un video y hallamos el lugar.',
+  tagline: 'Comparte un video y te decimos dónde es.',
   requestCode: 'Enviarme un código',
   usePassword: 'Usar una contraseña',
   submit: 'Iniciar sesión',
@@ -26,7 +26,7 @@ export const signIn: typeof english = {
     sentTo: 'Escribe el código de 6 dígitos que enviamos a',
     label: 'Código de 6 dígitos',
     wrong: 'El código no es correcto. Revisa el último correo e inténtalo de nuevo.',
-    expired: 'El código ha caducado. Pide uno nuevo.',
+    expired: 'El código caducó. Pide uno nuevo.',
     missing: '¿No te llegó?',
     resend: 'Reenviar código',
     resendIn: 'Reenviar en {{seconds}} s',
@@ -34,7 +34,7 @@ export const signIn: typeof english = {
   },
   blocked: {
     locked: 'Demasiados intentos fallidos',
-    rateLimited: 'Demasiadas solicitudes',
+    rateLimited: 'Demasiados intentos seguidos',
     until_one: 'Inténtalo de nuevo en {{count}} minuto ({{time}}).',
     until_other: 'Inténtalo de nuevo en {{count}} minutos ({{time}}).',
     ended: 'Ya puedes intentarlo de nuevo.',

@@ -26,6 +26,8 @@ export function PasswordSignInScreen({
   const { fieldError, notice, retryLabel } = useAuthFailure(signIn.error ?? codeRequest.error);
 
   const submitPassword = form.handleSubmit(({ email, password }) => {
+    // The keyboard's Go key stays enabled, and each wrong password counts toward the lockout.
+    if (signIn.isPending) return;
     codeRequest.reset();
     signIn.mutate({ email: email.trim(), password });
   });
@@ -58,7 +60,8 @@ export function PasswordSignInScreen({
         control={form.control}
         name="email"
         autoComplete="username"
-        autoFocus={!route.params.email}
+
+        error={codeRequest.isError ? fieldError : undefined}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
@@ -68,9 +71,9 @@ export function PasswordSignInScreen({
         name="password"
         label={t('signIn.password.label')}
         autoComplete="current-password"
-        autoFocus={Boolean(route.params.email)}
+
         rules={{ required: t('signIn.password.required') }}
-        error={fieldError}
+        error={signIn.isError ? fieldError : undefined}
         onSubmitEditing={() => submitPassword()}
       />
       <Button

@@ -21,6 +21,8 @@ export function SignInScreen(): ReactElement {
   const { fieldError, notice, retryLabel } = useAuthFailure(codeRequest.error);
 
   const requestCode = handleSubmit(values => {
+    // The keyboard's Send key stays enabled, and a second code would invalidate the first.
+    if (codeRequest.isPending) return;
     const email = values.email.trim();
     codeRequest.mutate(email, { onSuccess: () => navigation.navigate('SignInCode', { email }) });
   });

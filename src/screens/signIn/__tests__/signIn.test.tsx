@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
+import { createDeferredResponse } from '../../../../test/support/deferredResponse';
 import { createErrorResponse } from '../../../../test/support/fakeApi';
 import { pressButton } from '../../../../test/support/pressControl';
 import { buildAccount, renderApp } from '../../../../test/support/renderApp';
@@ -32,6 +33,11 @@ async function submitPassword() {
   await pressButton('Sign in');
 }
 
+async function pressReturnKeyWhileBusy(fieldLabel) {
+  await screen.findByRole('button', { busy: true });
+  await act(async () => fireEvent(screen.getByLabelText(fieldLabel), 'submitEditing'));
+}
+
 function advanceClock(seconds) {
   jest.spyOn(Date, 'now').mockReturnValue(Date.now() + seconds * 1_000);
 }
@@ -59,15 +65,26 @@ it('keeps the address and offers Retry when offline', async () => {
 });
 
 it('shows a spinner while the request is pending', async () => {
-  let sendResponse;
-  const response = new Promise(resolve => (sendResponse = resolve));
-  await renderSignedOut({ 'POST /auth/code/request': response });
+  const response = createDeferredResponse();
+  await renderSignedOut({ 'POST /auth/code/request': response.promise });
 
   await submitEmail();
 
   expect(await screen.findByRole('button', { name: 'Email me a code', busy: true })).toBeDisabled();
-  sendResponse();
+  response.resolve();
   await screen.findByText('Check your email');
+});
+
+it("ignores the keyboard's Send key while a code request is pending", async () => {
+  const response = createDeferredResponse();
+  const { api } = await renderSignedOut({ 'POST /auth/code/request': response.promise });
+  await submitEmail();
+
+  await pressReturnKeyWhileBusy('Email');
+  response.resolve();
+
+  await screen.findByText('Check your email');
+  expect(api.findRequests('POST /auth/code/request')).toHaveLength(1);
 });
 
 it('keeps the code and offers Retry after a timeout', async () => {
@@ -124,7 +141,7 @@ it('offers Resend only after 30 seconds', async () => {
   await screen.findByText(/Resend in \d+ s/);
 
   advanceClock(30);
-  fireEvent.press(await screen.findByRole('button', { name: 'Resend code' }));
+  await pressButton('Resend code');
 
   await waitFor(() => expect(api.findRequests('POST /auth/code/request')).toHaveLength(2));
 });
@@ -143,6 +160,18 @@ it('shows a wrong password under its field', async () => {
   await submitPassword();
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/don’t match/);
+});
+
+it("ignores the keyboard's Go key while a password is being checked", async () => {
+  const response = createDeferredResponse();
+  const { api } = await renderSignedOut({ 'POST /auth/login': response.promise });
+  await submitPassword();
+
+  await pressReturnKeyWhileBusy('Password');
+  response.resolve(createErrorResponse(401, 'invalid_credentials'));
+
+  await screen.findByText(/don’t match/);
+  expect(api.findRequests('POST /auth/login')).toHaveLength(1);
 });
 
 it('counts a lockout down to its end', async () => {
