@@ -1,4 +1,10 @@
-import { failRequests, getApiGlob, openGuideCatalog, pressButton } from '../support/accountSteps';
+import {
+  failRequests,
+  getApiGlob,
+  openGuideCatalog,
+  pressButton,
+  stallRequests,
+} from '../support/accountSteps';
 import { createUser, expect, test } from '../support/fixtures';
 
 const LONG_NAMES = {
@@ -56,7 +62,7 @@ test('guide with long names', async ({ page, phone, captureScreen }) => {
 });
 
 test('guide catalog states', async ({ page, phone, captureScreen }) => {
-  await page.route(getApiGlob('/guides'), () => undefined);
+  await stallRequests(page, '/guides');
   await phone.launchApp(await createUser());
   await openGuideCatalog(page);
   await captureScreen('guides-loading');
@@ -71,4 +77,18 @@ test('guide catalog states', async ({ page, phone, captureScreen }) => {
   await pressButton(page, 'Retry');
   await expect(page.getByText('No guides yet')).toBeVisible();
   await captureScreen('guides-empty');
+});
+
+test('unlocked guide without data', async ({ page, phone, captureScreen }) => {
+  await failRequests(page, '/guides/*/places');
+  await phone.launchApp(await createUser());
+  await openGuideCatalog(page);
+  await pressButton(page, 'Portland after dark');
+  await pressButton(page, 'Unlock for');
+  await expect(page.getByText('That didn’t load')).toBeVisible();
+  await captureScreen('guide-error');
+
+  await stallRequests(page, '/guides/*/places');
+  await pressButton(page, 'Retry');
+  await captureScreen('guide-loading');
 });

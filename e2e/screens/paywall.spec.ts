@@ -1,6 +1,6 @@
 import { BILLING_FAILURES } from '../../src/billing/billing';
 import { paywall } from '../../src/i18n/en/paywall';
-import { EXPIRED_PLAN, failRequests, pressButton } from '../support/accountSteps';
+import { EXPIRED_PLAN, failRequests, pressButton, stallRequests } from '../support/accountSteps';
 import { createUser, expect, test } from '../support/fixtures';
 import { openAddSheet } from '../support/sourceSteps';
 
@@ -41,4 +41,17 @@ test('Paywall after an expired plan', async ({ page, phone, captureScreen }) => 
   await pressButton(page, 'Restore purchases');
   await expect(page.getByText('no purchases to restore')).toBeVisible();
   await captureScreen('paywall-nothing-to-restore');
+});
+
+test('Paywall without data', async ({ page, phone, captureScreen }) => {
+  await failRequests(page, '/billing/plans');
+  await phone.launchApp(await createUser({ state: 'new' }), { usesReleaseBilling: true });
+  await pressButton(page, 'Settings');
+  await pressButton(page, 'No plan yet');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen('paywall-error');
+
+  await stallRequests(page, '/billing/plans');
+  await pressButton(page, 'Retry');
+  await captureScreen('paywall-loading');
 });

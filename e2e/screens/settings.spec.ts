@@ -1,4 +1,10 @@
-import { createEmail, EXPIRED_PLAN, pressButton } from '../support/accountSteps';
+import {
+  createEmail,
+  EXPIRED_PLAN,
+  failRequests,
+  pressButton,
+  stallRequests,
+} from '../support/accountSteps';
 import { createUser, expect, test } from '../support/fixtures';
 
 const USER_OPTIONS_BY_SCREEN = {
@@ -40,6 +46,19 @@ test("Settings' screens", async ({ page, phone, captureScreen }) => {
   await pressButton(page, 'Email me a code');
   await expect(page.getByText('Check your email')).toBeVisible();
   await captureScreen('settings-password-code');
+});
+
+test('credits without data', async ({ page, phone, captureScreen }) => {
+  await failRequests(page, '/places/attributions');
+  await phone.launchApp(await createUser());
+  await pressButton(page, 'Settings');
+  await pressButton(page, 'Data and credits');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen('settings-attributions-error');
+
+  await stallRequests(page, '/places/attributions');
+  await pressButton(page, 'Retry');
+  await captureScreen('settings-attributions-loading');
 });
 
 test('sign-out and account deletion', async ({ page, phone, captureScreen }) => {

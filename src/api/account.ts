@@ -7,9 +7,14 @@ import {
 import { useApiClient, useAuth, useSession } from '../auth/SessionContext';
 import { deleteStoredReceipts } from '../billing/storedReceipts';
 import { getCurrentLanguage } from '../i18n/language';
-import type { Account } from './schema';
+import { getErrorCode } from './errors';
+import type { Account, PlanId } from './schema';
 
 export const ACCOUNT_QUERY_KEY = ['account'];
+
+export function getActivePlanId({ hasActivePlan, planTier }: Account): PlanId | null {
+  return hasActivePlan && planTier !== 'none' ? planTier : null;
+}
 
 export function useAccount(): UseQueryResult<Account> {
   const client = useApiClient();
@@ -56,5 +61,9 @@ export function useDeleteAccount(onDeleted: () => void): UseMutationResult<void,
       await Promise.all([endSession(), deleteStoredReceipts(userId)]);
     },
     onSuccess: onDeleted,
+    async onError(error) {
+      // A retry answers 401 when the first request deleted the account but its response was lost.
+      if (getErrorCode(error) === 'unauthorized') await endSession();
+    },
   });
 }

@@ -1,6 +1,7 @@
 import {
   useMutation,
   useQuery,
+  useQueryClient,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -13,15 +14,16 @@ import {
   type StoredReceipt,
 } from '../billing/storedReceipts';
 import { useBilling } from '../billing/useBilling';
-import { ACCOUNT_QUERY_KEY } from './account';
+import { ACCOUNT_QUERY_KEY, getActivePlanId } from './account';
 import { getErrorCode } from './errors';
 import { GUIDES_QUERY_KEY } from './guides';
 import type { Loadable } from './loadable';
 import { UNPERSISTED_QUERY_OPTIONS } from './queryClient';
-import type { Plan, PlanId } from './schema';
+import type { Account, Guide, Plan, PlanId } from './schema';
 
 const RECEIPT_REPORT_QUERY_KEY = ['receiptReport'];
 const RESEND_INTERVAL_MS = 15_000;
+const EMPTY_PURCHASE_STATE: PurchaseState = { planId: null, unlockedGuideIds: [], receipts: [] };
 
 type ReceiptOutcome = 'accepted' | 'refused' | 'unsent';
 type BillingMutation<Variables> = UseMutationResult<PurchaseState, Error, Variables>;
@@ -77,7 +79,8 @@ function useBillingMutation<Variables>(
   const billing = useBilling();
   return useMutation({
     async mutationFn(variables) {
-      // Offline, this fails before the store charges. It also picks up an operator's grants.
+      // Offline, this rejects before the store charges. It also fetches entitlements from another
+      // device or an operator, so that `callStore` can skip a product that the user already owns.
       await refetchEntitlements(session);
       const state = await callStore(billing, variables);
       await storeReceipts(session.userId, state.receipts);
@@ -96,11 +99,21 @@ export function usePlans(): Loadable<Plan[]> {
 }
 
 export function usePurchasePlan(): BillingMutation<PlanId> {
-  return useBillingMutation((billing, planId) => billing.purchase(planId));
+  const queryClient = useQueryClient();
+  return useBillingMutation(async (billing, planId) => {
+    const account = queryClient.getQueryData<Account>(ACCOUNT_QUERY_KEY);
+    const isActive = account && getActivePlanId(account) === planId;
+    return isActive ? EMPTY_PURCHASE_STATE : billing.purchase(planId);
+  });
 }
 
 export function useUnlockGuide(): BillingMutation<string> {
-  return useBillingMutation((billing, guideId) => billing.unlockGuide(guideId));
+  const queryClient = useQueryClient();
+  return useBillingMutation(async (billing, guideId) => {
+    const guides = queryClient.getQueryData<Guide[]>(GUIDES_QUERY_KEY);
+    const isUnlocked = guides?.find(({ id }) => id === guideId)?.isUnlocked;
+    return isUnlocked ? EMPTY_PURCHASE_STATE : billing.unlockGuide(guideId);
+  });
 }
 
 export function useRestorePurchases(): BillingMutation<void> {

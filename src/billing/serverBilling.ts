@@ -2,7 +2,7 @@ import type { AxiosInstance } from 'axios';
 import type { Entitlements, Guide, Plan } from '../api/schema';
 import { BillingError, type Billing } from './billing';
 
-/** The `Billing` of a build without a store: it sells nothing, and restores what an operator granted. */
+/** The `Billing` of a build without a store: purchases reject, and `restore` reads the server. */
 export function createServerBilling(client: AxiosInstance): Billing {
   return {
     async listPlans() {

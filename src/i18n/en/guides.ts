@@ -12,6 +12,7 @@ export const guides = {
   saveAgain: '{{name}} is saved. Add it to a list',
   saveAll_one: 'Save this place',
   saveAll_other: 'Save all {{count}} places',
+  addToList: 'Add to another list',
   sheetTitle_one: 'Save to a list',
   sheetTitle_other: 'Save {{count}} places to a list',
   saveAsList: 'Save as “{{title}}”',

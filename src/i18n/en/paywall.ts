@@ -30,7 +30,7 @@ export const paywall = {
       activated: 'Your weekly plan is active',
     },
   },
-  allowance: '{{limit}} videos a month',
+  quota: '{{limit}} videos a month',
   savings: 'Save {{percent}}%',
   current: 'Current',
   alreadyActive: 'This is your plan',

@@ -13,7 +13,7 @@ export const settings = {
     },
     activeUntil: 'Active until {{date}}',
     endedOn: 'Ended {{date}}. Everything you saved is still here.',
-    noneHint: 'Guides work without one',
+    noneHint: 'Choose one to add videos and trips',
   },
   assistant: { title: 'Connect an assistant', subtitle: 'Save trips you plan with AI' },
   language: {

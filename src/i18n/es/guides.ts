@@ -14,8 +14,9 @@ export const guides: typeof english = {
   saveAgain: '{{name}} ya está guardado. Añadirlo a una lista',
   saveAll_one: 'Guardar este lugar',
   saveAll_other: 'Guardar los {{count}} lugares',
+  addToList: 'Añadir a otra lista',
   sheetTitle_one: 'Guardar en una lista',
-  sheetTitle_other: 'Guardar {{count}} lugares en una lista',
+  sheetTitle_other: 'Guardar {{count}} lugares',
   saveAsList: 'Guardar como «{{title}}»',
   saving: 'Guardando…',
   savedTo: 'Guardado en {{list}}',
@@ -23,6 +24,6 @@ export const guides: typeof english = {
   empty: {
     title: 'Aún no hay guías',
     message: 'Aquí aparecerán los lugares favoritos de los creadores cuando se publiquen.',
-    action: 'Volver a comprobar',
+    action: 'Actualizar',
   },
 };

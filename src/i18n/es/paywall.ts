@@ -28,7 +28,7 @@ export const paywall: typeof english = {
       activated: 'Tu plan semanal está activo',
     },
   },
-  allowance: '{{limit}} videos al mes',
+  quota: '{{limit}} videos al mes',
   savings: '−{{percent}} %',
   current: 'Actual',
   alreadyActive: 'Este es tu plan',

@@ -15,7 +15,7 @@ export const settings: typeof english = {
     },
     activeUntil: 'Activo hasta el {{date}}',
     endedOn: 'Terminó el {{date}}. Lo que guardaste sigue aquí.',
-    noneHint: 'Las guías funcionan sin plan',
+    noneHint: 'Elige uno para añadir videos y viajes',
   },
   assistant: { title: 'Conectar un asistente', subtitle: 'Guarda viajes planeados con IA' },
   language: {
@@ -53,7 +53,7 @@ export const settings: typeof english = {
       '{{count}} cambio de este teléfono aún no llegó a tu cuenta. Si cierras sesión ahora, se perderá.',
     unsent_other:
       '{{count}} cambios de este teléfono aún no llegaron a tu cuenta. Si cierras sesión ahora, se perderán.',
-    confirmUnsent: 'Cerrar sesión igualmente',
+    confirmUnsent: 'Cerrar de todos modos',
   },
   deleteAccount: {
     label: 'Eliminar cuenta',

@@ -1,25 +1,20 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccount } from '../../api/account';
+import { getActivePlanId, useAccount } from '../../api/account';
 import { usePlans, usePurchasePlan } from '../../api/purchases';
 import type { Account, PlanId } from '../../api/schema';
 import { formatPrice } from '../../billing/prices';
-import { LoadingState } from '../../components/common/LoadingState';
-import { SkeletonRows } from '../../components/common/Skeleton';
+import { SectionLoadingState } from '../../components/common/SectionLoadingState';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { useFormatters } from '../../i18n/formatters';
 import { PaywallHero } from './components/PaywallHero';
-import { PlanPicker } from './components/PlanPicker';
+import { PlanPicker, PlanPickerSkeleton } from './components/PlanPicker';
 import { PurchaseButton } from './components/PurchaseButton';
 import { RestoreButton } from './components/RestoreButton';
 import { useCloseOnPlanChange } from './hooks/useCloseOnPlanChange';
 
-function getActivePlanId({ hasActivePlan, planTier }: Account): PlanId | null {
-  return hasActivePlan && planTier !== 'none' ? planTier : null;
-}
-
-function getTitleName(account: Account | undefined): 'first' | 'change' | 'expired' {
+function getTitleKey(account: Account | undefined): 'first' | 'change' | 'expired' {
   if (!account || account.planTier === 'none') return 'first';
   return account.hasActivePlan ? 'change' : 'expired';
 }
@@ -58,7 +53,7 @@ export function PaywallScreen(): ReactElement {
         )
       }
     >
-      <PaywallHero title={t(`paywall.titles.${getTitleName(account)}`)} />
+      <PaywallHero title={t(`paywall.titles.${getTitleKey(account)}`)} />
       {plans ? (
         <PlanPicker
           plans={plans}
@@ -67,7 +62,7 @@ export function PaywallScreen(): ReactElement {
           onSelect={setChosenPlanId}
         />
       ) : (
-        <LoadingState query={plansQuery} skeleton={<SkeletonRows rowCount={3} />} />
+        <SectionLoadingState query={plansQuery} skeleton={<PlanPickerSkeleton />} />
       )}
     </Screen>
   );

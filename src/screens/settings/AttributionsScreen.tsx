@@ -4,9 +4,9 @@ import { useAttributions } from '../../api/attributions';
 import type { Attribution } from '../../api/schema';
 import { Card } from '../../components/common/Card';
 import { Icon } from '../../components/common/Icon';
-import { LoadingState } from '../../components/common/LoadingState';
 import { Row } from '../../components/common/Row';
 import { Section } from '../../components/common/Section';
+import { SectionLoadingState } from '../../components/common/SectionLoadingState';
 import { SkeletonRows } from '../../components/common/Skeleton';
 import { Text } from '../../components/common/Text';
 import { Header } from '../../components/layout/Header';
@@ -28,7 +28,7 @@ export function AttributionsScreen(): ReactElement {
         {query.data ? (
           <AttributionList attributions={query.data} />
         ) : (
-          <LoadingState query={query} skeleton={<SkeletonRows rowCount={2} />} />
+          <SectionLoadingState query={query} skeleton={<SkeletonRows rowCount={2} />} />
         )}
       </Section>
       <Section title={t('settings.attributions.art')}>

@@ -28,9 +28,10 @@ export function PasswordScreen({ route }: StaticScreenProps<{ email: string }>):
   const [isCodeSent, setIsCodeSent] = useState(false);
   useBackHandler(() => setIsCodeSent(false), isCodeSent);
 
-  const requestCode = handleSubmit(() =>
-    codeRequest.mutate(undefined, { onSuccess: () => setIsCodeSent(true) }),
-  );
+  const requestCode = handleSubmit(() => {
+    if (codeRequest.isPending) return;
+    codeRequest.mutate(undefined, { onSuccess: () => setIsCodeSent(true) });
+  });
 
   async function savePassword(code: string): Promise<void> {
     await passwordChange.mutateAsync(

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createFakeBilling } from '../../../../dev/fakeBilling';
+import { buildPlace } from '../../../../test/support/buildPlace';
 import { createErrorResponse } from '../../../../test/support/fakeApi';
-import { pressButton } from '../../../../test/support/pressControl';
+import { pressButton, pressControl } from '../../../../test/support/pressControl';
 import { renderApp } from '../../../../test/support/renderApp';
 
 const COPY_ROUTE = 'POST /guides/:id/copy';
@@ -38,8 +39,8 @@ async function openCatalog(routes = {}, options = {}) {
       ...routes,
     },
   });
-  fireEvent.press(screen.getByRole('tab', { name: 'Lists' }));
-  fireEvent.press(await screen.findByText('Guides'));
+  await pressControl('tab', 'Lists');
+  await pressControl('tab', 'Guides');
   return app;
 }
 
@@ -83,6 +84,30 @@ it('shows the tips and markers after an unlock without a plan', async () => {
 
   expect(await screen.findByText('Get the spicy miso.')).toBeOnTheScreen();
   expect(screen.getAllByTestId('marker-number')).toHaveLength(2);
+});
+
+it('does not call the store for a guide that was unlocked on another device', async () => {
+  const unlockGuide = jest.fn();
+  const { api } = await openGuide(LOCKED_CATALOG, {
+    services: { createBilling: client => ({ ...createFakeBilling(client), unlockGuide }) },
+  });
+  await screen.findByRole('button', { name: 'Unlock for $4.99' });
+  api.routes['GET /guides'] = { guides: [GUIDE] };
+
+  await pressButton('Unlock for $4.99');
+
+  await screen.findByText('Get the spicy miso.');
+  expect(unlockGuide).not.toHaveBeenCalled();
+});
+
+it('offers another list when every place is already saved', async () => {
+  const places = GUIDE_PLACES.map(({ name, lat, lon }) =>
+    buildPlace({ name, lat, lon, externalRef: null }),
+  );
+
+  await openGuide({ 'GET /places': { places, nextCursor: null } });
+
+  expect(await screen.findByRole('button', { name: 'Add to another list' })).toBeOnTheScreen();
 });
 
 it('describes a refused unlock', async () => {

@@ -1,8 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { usePlaces } from '../../../api/places/placeQueries';
-import type { GuidePlace, Place } from '../../../api/schema';
+import type { GuidePlace } from '../../../api/schema';
 import { fitRegion } from '../../../geo/regions';
 import type { MapHandle, MapMarker } from '../../../services/map';
 import { useServices } from '../../../services/ServicesContext';
@@ -13,12 +12,8 @@ interface Props {
   places: GuidePlace[];
   /** Shown above the first place. */
   intro: ReactElement;
+  isPlaceSaved(place: GuidePlace): boolean;
   onSave(place: GuidePlace): void;
-}
-
-/** Equal for a guide's place and the user's copy of it. */
-function getIdentityKey({ externalRef, name, lat, lon }: GuidePlace | Place): string {
-  return externalRef ?? `${name}@${lat},${lon}`;
 }
 
 function buildMarker({ id, name, lat, lon }: GuidePlace, index: number): MapMarker {
@@ -33,17 +28,15 @@ function buildMarker({ id, name, lat, lon }: GuidePlace, index: number): MapMark
 }
 
 /** A map above a list. Selecting a place in one of them shows it in the other. */
-export function GuidePlaces({ places, intro, onSave }: Props): ReactElement {
+export function GuidePlaces({ places, intro, isPlaceSaved, onSave }: Props): ReactElement {
   const { MapView } = useServices();
   const styles = useStyles(createStyles);
   const mapRef = useRef<MapHandle>(null);
   const listRef = useRef<FlashListRef<GuidePlace>>(null);
   const [selectedId, setSelectedId] = useState<string>();
-  const savedPlaces = usePlaces().data;
-  const savedKeys = useMemo(() => new Set(savedPlaces?.map(getIdentityKey)), [savedPlaces]);
   const markers = useMemo(() => places.map(buildMarker), [places]);
 
-  function showInList(placeId: string): void {
+  function scrollToPlace(placeId: string): void {
     setSelectedId(placeId);
     void listRef.current?.scrollToIndex({
       index: places.findIndex(({ id }) => id === placeId),
@@ -51,7 +44,7 @@ export function GuidePlaces({ places, intro, onSave }: Props): ReactElement {
     });
   }
 
-  function toggleOnMap(place: GuidePlace): void {
+  function togglePlaceZoom(place: GuidePlace): void {
     const wasSelected = place.id === selectedId;
     setSelectedId(wasSelected ? undefined : place.id);
     mapRef.current?.moveToRegion(fitRegion(wasSelected ? places : [place]));
@@ -65,7 +58,7 @@ export function GuidePlaces({ places, intro, onSave }: Props): ReactElement {
           initialRegion={fitRegion(places)}
           markers={markers}
           isInteractive
-          onMarkerPress={showInList}
+          onMarkerPress={scrollToPlace}
           style={StyleSheet.absoluteFill}
         />
       </View>
@@ -80,8 +73,8 @@ export function GuidePlaces({ places, intro, onSave }: Props): ReactElement {
             place={item}
             number={index + 1}
             isSelected={item.id === selectedId}
-            isSaved={savedKeys.has(getIdentityKey(item))}
-            onSelect={() => toggleOnMap(item)}
+            isSaved={isPlaceSaved(item)}
+            onSelect={() => togglePlaceZoom(item)}
             onSave={() => onSave(item)}
           />
         )}

@@ -1,9 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { createFakeBilling } from '../../../../dev/fakeBilling';
 import { buildSource } from '../../../../test/support/buildSource';
 import { createErrorResponse } from '../../../../test/support/fakeApi';
-import { pressButton } from '../../../../test/support/pressControl';
+import { pressButton, pressControl } from '../../../../test/support/pressControl';
 import { renderApp } from '../../../../test/support/renderApp';
 import { createServerBilling } from '../../../billing/serverBilling';
 
@@ -20,11 +20,17 @@ function activatePlan({ api, account }) {
 async function openPaywall(options = {}) {
   const app = await renderApp({ account: NO_PLAN, ...options });
   app.api.routes[RECEIPT_ROUTE] ??= () => activatePlan(app);
-  fireEvent.press(screen.getByRole('tab', { name: 'Inbox' }));
+  await pressControl('tab', 'Inbox');
   await screen.findByRole('button', { name: 'See plans' });
   await pressButton('Add a place');
   await screen.findByRole('radio', { name: /Yearly/ });
   return app;
+}
+
+async function openPaywallWithPurchaseMock() {
+  const purchase = jest.fn();
+  const createBilling = client => ({ ...createFakeBilling(client), purchase });
+  return { ...(await openPaywall({ services: { createBilling } })), purchase };
 }
 
 it("formats prices for the device's region", async () => {
@@ -40,7 +46,7 @@ it("formats prices for the device's region", async () => {
 it('reports the receipt of the selected plan', async () => {
   const { api } = await openPaywall();
 
-  fireEvent.press(screen.getByRole('radio', { name: /Weekly/ }));
+  await pressControl('radio', /Weekly/);
   await pressButton('Continue with Weekly');
 
   await waitFor(() => expect(api.findRequests(RECEIPT_ROUTE)[0].body.receipt).toMatch(/:weekly:/));
@@ -80,15 +86,22 @@ it.each([
 });
 
 it('does not call the store while offline', async () => {
-  const purchase = jest.fn();
-  const { api } = await openPaywall({
-    services: { createBilling: client => ({ ...createFakeBilling(client), purchase }) },
-  });
+  const { api, purchase } = await openPaywallWithPurchaseMock();
   api.isReachable = false;
 
   await pressButton('Continue with Yearly');
 
   await screen.findByText(/Connect to the internet/);
+  expect(purchase).not.toHaveBeenCalled();
+});
+
+it('does not call the store for a plan that was bought on another device', async () => {
+  const { purchase, ...app } = await openPaywallWithPurchaseMock();
+  activatePlan(app);
+
+  await pressButton('Continue with Yearly');
+
+  await screen.findByLabelText('Video link');
   expect(purchase).not.toHaveBeenCalled();
 });
 
@@ -151,6 +164,22 @@ describe('with the release Billing', () => {
     expect(await screen.findByText('Purchases aren’t available')).toBeOnTheScreen();
   });
 
+  it('loads the plans again on Retry', async () => {
+    const { api } = await renderApp({
+      account: NO_PLAN,
+      services: options.services,
+      routes: { 'GET /billing/plans': createErrorResponse(500, 'internal_error') },
+    });
+    await pressButton('Settings');
+    await pressButton(/^No plan yet/);
+    await screen.findByText(/went wrong on our side/);
+    Object.assign(api.routes, options.routes);
+
+    await pressButton('Retry');
+
+    expect(await screen.findByRole('radio', { name: /Yearly/ })).toBeOnTheScreen();
+  });
+
   it("restores an operator's grant", async () => {
     activatePlan(await openPaywall(options));
 
@@ -175,12 +204,4 @@ it('sends a share that was answered with 402 again after a purchase', async () =
   await pressButton('Continue with Yearly');
 
   await waitFor(() => expect(api.findRequests('POST /sources')).toHaveLength(2));
-});
-
-it("sends the device's time zone when the account has another", async () => {
-  const { api } = await renderApp({ account: { timeZone: 'Europe/Madrid' } });
-
-  await waitFor(() =>
-    expect(api.findRequests('PATCH /account')[0].body).toEqual({ timeZone: 'America/Los_Angeles' }),
-  );
 });

@@ -11,7 +11,8 @@ import { Touchable } from '../../../components/common/Touchable';
 import { useFormatters } from '../../../i18n/formatters';
 import { useStyles, type Theme } from '../../../styles/theme';
 
-/** With less room than this, times the font scale, the price wraps under the description. */
+export const PLAN_CARD_HEIGHT = 70;
+/** Below this width, multiplied by the font scale, the price wraps under the description. */
 const MIN_DESCRIPTION_WIDTH = 100;
 
 interface Props {
@@ -27,14 +28,14 @@ export function PlanCard({ plan, badge, isSelected, onSelect }: Props): ReactEle
   const { fontScale } = useWindowDimensions();
   const styles = useStyles(createStyles);
   const name = t(`paywall.plans.${plan.id}.name`);
-  const allowance = t('paywall.allowance', { limit: plan.monthlyVideoLimit });
+  const quota = t('paywall.quota', { limit: plan.monthlyVideoLimit });
   const price = formatPrice(plan.price, locale);
   const period = t(`paywall.plans.${plan.id}.period`);
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      accessibilityLabel={[name, `${price} ${period}`, allowance, badge?.label]
+      accessibilityLabel={[name, `${price} ${period}`, quota, badge?.label]
         .filter(Boolean)
         .join(', ')}
       onPress={onSelect}
@@ -52,7 +53,7 @@ export function PlanCard({ plan, badge, isSelected, onSelect }: Props): ReactEle
               {badge && <Badge {...badge} />}
             </View>
             <Text variant="secondary" color="textMuted">
-              {allowance}
+              {quota}
             </Text>
           </View>
           <View style={styles.price}>
@@ -70,7 +71,7 @@ export function PlanCard({ plan, badge, isSelected, onSelect }: Props): ReactEle
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
     card: {
-      minHeight: 70,
+      minHeight: PLAN_CARD_HEIGHT,
       paddingVertical: spacing.md,
       flexDirection: 'row',
       alignItems: 'center',

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import type { Plan, PlanId } from '../../../api/schema';
 import { getYearlySavingsPercent } from '../../../billing/prices';
 import type { BadgeProps } from '../../../components/common/Badge';
-import { PlanCard } from './PlanCard';
+import { SkeletonBlock } from '../../../components/common/Skeleton';
+import { PLAN_CARD_HEIGHT, PlanCard } from './PlanCard';
 
 interface Props {
   plans: Plan[];
@@ -35,6 +36,17 @@ export function PlanPicker({ plans, activePlanId, selectedPlanId, onSelect }: Pr
           onSelect={() => onSelect(plan.id)}
         />
       ))}
+    </View>
+  );
+}
+
+export function PlanPickerSkeleton(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.plans}>
+      <SkeletonBlock height={PLAN_CARD_HEIGHT} />
+      <SkeletonBlock height={PLAN_CARD_HEIGHT} />
+      <SkeletonBlock height={PLAN_CARD_HEIGHT} />
     </View>
   );
 }

@@ -8,7 +8,7 @@ import { describePurchaseError } from '../describePurchaseError';
 
 interface Props {
   label: string;
-  /** The small print under the button. */
+  /** The purchase terms, shown under the button. */
   terms: string;
   isLoading: boolean;
   isDisabled?: boolean;
@@ -16,7 +16,7 @@ interface Props {
   onPress(): void;
 }
 
-/** The footer of a screen that sells. It offers no purchase while an earlier one is unreported. */
+/** The footer of a purchase screen. While a receipt is unsent, it only offers to resend it. */
 export function PurchaseButton({ terms, error, ...buttonProps }: Props): ReactElement {
   const { t } = useTranslation();
   const report = useReceiptReport();

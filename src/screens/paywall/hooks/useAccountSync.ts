@@ -1,37 +1,22 @@
 import { t } from 'i18next';
 import { useEffect } from 'react';
-import { ACCOUNT_QUERY_KEY, useAccount, useUpdateTimeZone } from '../../../api/account';
+import { ACCOUNT_QUERY_KEY, useAccount } from '../../../api/account';
 import { getErrorCode } from '../../../api/errors';
 import { useReceiptReport } from '../../../api/purchases';
 import { SOURCES_QUERY_KEY } from '../../../api/sources/sourceList';
 import { useSession } from '../../../auth/SessionContext';
 import { showToast } from '../../../components/layout/Toast';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { subscribeToResume } from '../../../offline/connectivity';
-import { useServices } from '../../../services/ServicesContext';
+import { useTimeZoneSync } from '../../settings/hooks/useTimeZoneSync';
 import { paywallStore } from '../paywallStore';
 
-/** Keeps the account, its purchases and the work that waits for a plan in step with the server. */
+/** Synchronizes the time zone, the receipts and the writes that await a plan with the server. */
 export function useAccountSync(): void {
   useTimeZoneSync();
   useReceiptSync();
   useBlockedWorkRelease();
   useScheduledPaywall();
   usePaywallOnPlanRequired();
-}
-
-function useTimeZoneSync(): void {
-  const { getDeviceLocale } = useServices();
-  const { mutate: updateTimeZone } = useUpdateTimeZone();
-  const storedTimeZone = useAccount().data?.timeZone;
-  useEffect(() => {
-    const syncTimeZone = (): void => {
-      const { timeZone } = getDeviceLocale();
-      if (storedTimeZone && timeZone !== storedTimeZone) updateTimeZone(timeZone);
-    };
-    syncTimeZone();
-    return subscribeToResume(syncTimeZone);
-  }, [getDeviceLocale, storedTimeZone, updateTimeZone]);
 }
 
 function useReceiptSync(): void {
@@ -66,7 +51,7 @@ function useScheduledPaywall(): void {
   }, [navigation]);
 }
 
-/** Covers a plan that has ended since the account was last fetched. */
+/** Opens the Paywall on a 402, which means that the plan expired after the account was fetched. */
 function usePaywallOnPlanRequired(): void {
   const { client, queryClient } = useSession();
   const navigation = useAppNavigation();

@@ -33,7 +33,7 @@ export function PlanSection({ account }: { account: Account }): ReactElement {
           onPress={() => navigation.navigate('Paywall')}
         />
       </Card>
-      <QuotaCard />
+      {planTier !== 'none' && <QuotaCard />}
     </Section>
   );
 }
