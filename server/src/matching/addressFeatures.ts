@@ -60,7 +60,7 @@ function isDistrictNamed(
 export function compareAddresses(context: MatchContext, venue: VenueSummary): Evidence {
   const { post } = context;
   if (post.mapsLocation && getDistanceMeters(venue, post.mapsLocation) <= MAPS_LINK_RADIUS_METERS) {
-    return { features: { sameAddress: true }, ranges: [] };
+    return { features: { sameAddress: true, atMapsLink: true }, ranges: [] };
   }
   const addressText = venue.address ?? '';
   const [address] = parseStreetAddresses(addressText);

@@ -46,12 +46,14 @@ function compareDistricts(metro: Metro, venue: VenueSummary, nameSpans: Span[]):
   const relevantVotes = adjacentVotes.length > 0 ? adjacentVotes : votes;
   const districts = uniqBy(orderBy(relevantVotes, ['vote'], ['desc']), ({ key }) => key);
   const proximity = sumBy(districts, vote => getProximity(venue, vote));
-  const venueKey = normalizeName([venue.name, ...venue.aliases].join(' '));
+  const names = [venue.name, ...venue.aliases];
   return {
     nearDistrict: proximity / Math.sqrt(Math.max(1, districts.length)),
     farFromDistrict: proximity === 0 && districts.some(({ span }) => span.form !== 'hashtag'),
     farFromOwnDistrict: proximity === 0 && adjacentVotes.some(vote => isFarFrom(venue, vote)),
-    districtInName: districts.some(({ key }) => venueKey.includes(key)),
+    districtInName: districts.some(({ key }) =>
+      names.some(name => normalizeName(name).includes(key)),
+    ),
   };
 }
 

@@ -120,6 +120,7 @@ function compareByWords(
     inflected: alignment.isInflected,
     misspelled: alignment.isMisspelled,
     addedFoodWord: addedWords.some(word => FOOD_WORDS.has(word)),
+    omittedFoodWord: omittedWords.some(word => FOOD_WORDS.has(word) && !postWords.has(word)),
     addedWords: addedNameWords.length > 0,
     addedFirstWord: addedNameWords.includes(listIdentifyingWords(alignment.spanWords)[0] ?? ''),
     omittedWords: omittedNameWords.length > 0,

@@ -9,6 +9,20 @@ const PIN = String.raw`(?:📍|📌|🏠|🏡|🗺|🚩|(?:\b(?:location|where|n
 export const PINNED_LINE_PATTERN = new RegExp(`${PIN}[^\n#]*$`, 'iu');
 const PUNCTUATION = String.raw`[^\p{L}\d\n]`;
 
+/** The rest of the clause names other restaurants than the post's subject. */
+const CLAUSE_CONTEXTS = [
+  '(?:team|people|folks|minds?|chefs?|owners?|creators?|founders?|group) (?:behind|of|from)',
+  String.raw`(?:sister|sibling)(?: \w+)? (?:of|to)`,
+  String.raw`formerly|previously|alum\w* of|worked at`,
+  'inspired by|copycat|better than|similar to|reminds me of',
+];
+/** The next name is a neighbor, a predecessor or a credit. */
+const NAME_CONTEXTS = [
+  String.raw`\b(?:near|next to|next door to|opposite|across from|walk from|steps from|past)`,
+  String.raw`\b(?:ex|former|credits?(?: to)?|follow|photo by|video by)`,
+  '📸|📷|🎥|🎧|♫',
+];
+
 /** Patterns of the text that precedes a span. */
 const BEFORE = {
   pin: new RegExp(`${PIN}${PUNCTUATION}{0,8}$|店舗?名[^\n]{0,14}】\\s*$`, 'iu'),
@@ -22,11 +36,13 @@ const BEFORE = {
   openingBracket: /[【「『《[]\s?$|[^\0-\u2fff] ?[(（]$/u,
   introduction: /(?:\b(?<!located )(?:at|called|named|chez|bei)|@) (?:the )?[“"]?$/i,
   enumeration: /(?:[,:、]| and| &|\p{Extended_Pictographic}) ?$/u,
-  locative: /\b(?:in|heart of) (?:the )?$/i,
+  locative: /\b(?:in|inside|heart of) (?:the )?$/i,
   preposition:
     /\b(?:from|to|by|try|tried|trying|visit|visited|visiting|out|is|its|it['’]s) (?:the )?$/i,
-  context:
-    /(?:\b(?:(?:team|people|folks|minds?|chefs?|owners?|creators?|founders?|group) (?:behind|of|from)|(?:sister|sibling)(?: \w+)? (?:of|to)|formerly|previously|alum\w* of|worked at|inspired by|copycat|better than|similar to|reminds me of)\b[^.!?:;,–—)\n📍]{0,40}|(?:\b(?:near|next to|next door to|opposite|across from|credits?(?: to)?|follow|photo by|video by)|📸|📷|🎥|🎧|♫)[: ]{0,3}(?:the )?)$/iu,
+  context: new RegExp(
+    `(?:\\b(?:${CLAUSE_CONTEXTS.join('|')})\\b[^.!?:;,–—)\n📍]{0,40}|(?:${NAME_CONTEXTS.join('|')})[: -]{0,3}(?:the )?)$`,
+    'iu',
+  ),
 };
 
 /** Patterns of the text that follows a span. */

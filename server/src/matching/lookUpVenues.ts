@@ -1,7 +1,7 @@
-import { groupBy, partition, uniq, uniqBy } from 'es-toolkit';
+import { compact, groupBy, partition, uniq, uniqBy } from 'es-toolkit';
 import type { Queryable } from '../db/client.js';
 import { getMetroScope } from '../venues/areas.js';
-import type { Coordinates } from '../venues/geo.js';
+import type { Circle } from '../venues/geo.js';
 import {
   findVenuesByKeys,
   findVenuesNear,
@@ -83,7 +83,7 @@ function listLooseKeys(span: Span, areaKeys: Set<string>): VenueKey[] {
 }
 
 /** Keys that find only a name that contains the whole span. */
-function listStrictKeys(span: Span, areaKeys: Set<string>): VenueKey[] {
+function listStrictKeys({ post, areaKeys }: MatchContext, span: Span): VenueKey[] {
   const words = isTag(span) ? removeRuns(span.words, areaKeys) : span.words;
   const rarity = getNameRarity(words);
   const isOpenEnded = CONNECTING_WORDS.has(words.at(-1) ?? '') && !isTag(span);
@@ -91,8 +91,10 @@ function listStrictKeys(span: Span, areaKeys: Set<string>): VenueKey[] {
     return [];
   const keys = isTag(span) ? [span.words, words].flatMap(createNameKeys) : createNameKeys(words);
   const key = words.join('');
-  const canBePart =
-    isTag(span) || (rarity >= MIN_FRAGMENT_PART_RARITY && words.length <= MAX_PART_WORD_COUNT);
+  const isRare = rarity >= MIN_FRAGMENT_PART_RARITY && words.length <= MAX_PART_WORD_COUNT;
+  // Rare lower-case words are mostly dishes, or the words of another language.
+  const isLowerCase = /\p{Ll}/u.test(post.text.charAt(span.start));
+  const canBePart = isTag(span) || (isRare && (!isLowerCase || isIntroduced(post, span)));
   if (canBePart && isIdentifyingPart(key, areaKeys)) keys.push({ kind: 'part', key });
   return keys;
 }
@@ -101,9 +103,9 @@ function isNameOrHandle({ form }: Span): boolean {
   return form === 'name' || form === 'handle';
 }
 
-function listSpanKeys({ post, areaKeys }: MatchContext, span: Span): SpanKey[] {
-  const isLikelyName = isNameOrHandle(span) || (isHeard(span) && isIntroduced(post, span));
-  const keys = isLikelyName ? listLooseKeys(span, areaKeys) : listStrictKeys(span, areaKeys);
+function listSpanKeys(context: MatchContext, span: Span): SpanKey[] {
+  const isLikelyName = isNameOrHandle(span) || (isHeard(span) && isIntroduced(context.post, span));
+  const keys = isLikelyName ? listLooseKeys(span, context.areaKeys) : listStrictKeys(context, span);
   return keys.map(({ kind, key }) => {
     const isSpeculative = kind === 'phonetic' || (kind === 'part' && !isLikelyName);
     return { kind, key, span, limit: isSpeculative ? SMALL_LIMIT_PER_KEY : undefined };
@@ -132,40 +134,35 @@ async function findVenuesAtMapsLink(db: Queryable, { mapsLocation }: Post): Prom
   return venues.map(venue => ({ ...venue, keys: [] }));
 }
 
+/** Without an area, any span may name a venue anywhere; with one, only a whole name may. */
+function isWorthGlobalLookUp({ metros }: MatchContext, { kind, span }: SpanKey): boolean {
+  if (metros.length > 0) return kind === 'name' && isNameOrHandle(span);
+  return kind === 'name' || span.form !== 'hashtag';
+}
+
+function listScopes({ post, metros, savedCities }: MatchContext): Circle[] {
+  const coveredAreas = metros.map(({ area }) => area).filter(area => area.isCovered);
+  const centers = metros.length > 0 ? coveredAreas : compact([post.mapsLocation, ...savedCities]);
+  return centers.slice(0, MAX_SCOPE_COUNT).map(getMetroScope);
+}
+
 /** Step 3: the venues that share a key with a span or an address of the post. */
 export async function lookUpVenues(db: Queryable, context: MatchContext): Promise<Lead[]> {
-  const { post, spans, metros, savedCities } = context;
+  const [names, otherSpans] = partition(context.spans, isNameOrHandle);
   const spanKeys = [
-    ...partition(spans, isNameOrHandle)
-      .flat()
-      .flatMap(span => listSpanKeys(context, span)),
-    ...listMisreadingKeys(spans),
+    ...[...names, ...otherSpans].flatMap(span => listSpanKeys(context, span)),
+    ...listMisreadingKeys(names),
   ];
-  const addressKeys = createAddressKeys(post.text);
+  const addressKeys = createAddressKeys(context.post.text);
+  const globalKeys = [...spanKeys.filter(key => isWorthGlobalLookUp(context, key)), ...addressKeys];
 
-  const centers: Coordinates[] =
-    metros.length > 0 ? metros.map(({ area }) => area).filter(area => area.isCovered) : savedCities;
-  const globalKeys = spanKeys.filter(({ kind, span }) =>
-    kind === 'name'
-      ? metros.length === 0 || isNameOrHandle(span)
-      : metros.length === 0 && span.form !== 'hashtag',
+  const hits = await findVenuesAtMapsLink(db, context.post);
+  hits.push(
+    ...(await findVenuesByKeys(db, { keys: globalKeys, limitPerKey: SMALL_LIMIT_PER_KEY })),
   );
-  const hits = [
-    ...(await findVenuesAtMapsLink(db, post)),
-    ...(await findVenuesByKeys(db, {
-      keys: [...globalKeys, ...addressKeys],
-      limitPerKey: SMALL_LIMIT_PER_KEY,
-    })),
-  ];
-  for (const center of centers.slice(0, MAX_SCOPE_COUNT)) {
+  for (const scope of listScopes(context)) {
     const keys = [...spanKeys, ...addressKeys];
-    hits.push(
-      ...(await findVenuesByKeys(db, {
-        keys,
-        scope: getMetroScope(center),
-        limitPerKey: SCOPED_LIMIT_PER_KEY,
-      })),
-    );
+    hits.push(...(await findVenuesByKeys(db, { keys, scope, limitPerKey: SCOPED_LIMIT_PER_KEY })));
   }
 
   const foundKeys = new Set(hits.flatMap(hit => hit.keys));
@@ -173,17 +170,15 @@ export async function lookUpVenues(db: Queryable, context: MatchContext): Promis
   const hitsByRef = groupBy(hits, hit => hit.externalRef);
   return uniqBy(hits, hit => hit.externalRef).map(venue => {
     const keys = (hitsByRef[venue.externalRef] ?? []).flatMap(hit => hit.keys);
-    const keyedSpans = foundSpanKeys
-      .filter(({ key }) => keys.includes(key))
-      .map(({ span }) => span);
-    // A venue found by its position may go by any name in the post.
+    const spans = foundSpanKeys.filter(({ key }) => keys.includes(key)).map(({ span }) => span);
     const isFoundByPosition =
       venue.keys.length === 0 || addressKeys.some(({ key }) => keys.includes(key));
+    // A venue found by its position may go by any name in the post.
     return {
       venue,
       keys,
       isFoundByPosition,
-      spans: uniq([...keyedSpans, ...(isFoundByPosition ? spans.filter(isNameOrHandle) : [])]),
+      spans: uniq(isFoundByPosition ? [...spans, ...names] : spans),
     };
   });
 }

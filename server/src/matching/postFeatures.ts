@@ -129,6 +129,32 @@ function compareWithOthers(
   };
 }
 
+/** Whether the post puts this venue forward, or another name instead. */
+function describeProminence(
+  { likeliestName, metros }: MatchContext,
+  scored: ScoredVenue,
+  markedSpans: Span[],
+): Features {
+  const { features, spans } = scored;
+  const isLikeliest = spans.some(span => span === likeliestName);
+  const isNamed = spans.length > 0;
+  const isExplicit =
+    isMarked(features) ||
+    (isNamed && features.sameAddress) ||
+    markedSpans.some(span => isNamedBy(scored, span));
+  // A post that gives a restaurant's location is about that restaurant, recipe or not.
+  if (isExplicit) return { likeliestName: isLikeliest, recipe: false };
+
+  const isOtherNameLikelier = isNamed && !!likeliestName && !isNamedBy(scored, likeliestName);
+  return {
+    likeliestName: isLikeliest,
+    otherNameMarked: markedSpans.length > 0,
+    otherNameLikelier: isOtherNameLikelier && !features.inVenueList && !features.handle,
+    passingMention: isNamed && !isLikeliest && !EMPHASES.some(name => features[name]),
+    unmarkedWithoutArea: metros.length === 0 && !features.onScreen,
+  };
+}
+
 /** Adds the features that depend on the type of post and on the other venues that it may name. */
 export function addPostFeatures(context: MatchContext, scoredVenues: ScoredVenue[]): ScoredVenue[] {
   const namedVenues = scoredVenues.filter(({ spans }) => spans.length > 0);
@@ -140,22 +166,12 @@ export function addPostFeatures(context: MatchContext, scoredVenues: ScoredVenue
     .map(scored => {
       const [span] = scored.spans;
       const [rivals, others] = partition(namedVenues, other => !!span && isNamedBy(other, span));
-      const isExplicit =
-        isMarked(scored.features) ||
-        (!!span && scored.features.sameAddress) ||
-        markedSpans.some(marked => isNamedBy(scored, marked));
-      const likeliestName = scored.spans.some(other => other === context.likeliestName);
-      return addFeatures(scored, {
+      const compared = addFeatures(scored, {
+        ...postType,
         ...compareWithRivals(scored, rivals),
         ...compareWithOthers(context, scored, others),
-        ...postType,
-        recipe: postType.recipe && !isExplicit,
-        otherNameMarked: markedSpans.length > 0 && !isExplicit,
-        likeliestName,
-        passingMention:
-          !!span && !isExplicit && !likeliestName && !EMPHASES.some(name => scored.features[name]),
-        unmarkedWithoutArea:
-          !isExplicit && context.metros.length === 0 && !scored.features.onScreen,
+        partialWithoutFood: postType.noFoodWords && !!span && !scored.features.sameCoreName,
       });
+      return addFeatures(compared, describeProminence(context, compared, markedSpans));
     });
 }

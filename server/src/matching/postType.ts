@@ -8,7 +8,7 @@ const MIN_TOPIC_HASHTAG_COUNT = 4;
 const MIN_FOOD_HASHTAG_SHARE = 0.25;
 const DECISIVE_RECIPE_CUE_COUNT = 2;
 const RECIPE_PATTERN =
-  /(?<!(?:family|secret|traditional|original|old|authentic|their|our|['’]s) )recipe|ingredients ?:|\b(?:tbsp|tsp|tablespoons?|teaspoons?|preheat|how to make|let['’]s make|at home|homecook|recette|rezept|receta)|レシピ|레시피/gi;
+  /(?<!(?:family|secret|traditional|original|old|authentic|their|our|['’]s) )recipe|ingredients ?:|\b(?:tbsp|tsp|tablespoons?|teaspoons?|\d cups?|\d cloves|preheat|simmer for|bake (?:at|for)|whisk\b|homebak|how to make|let['’]s make|at home|homecook|recette|rezept|receta)|レシピ|레시피/gi;
 
 /** Emoji of food and drink, and the characters for "eat" and "taste". */
 const FOOD_SYMBOL_PATTERN =
@@ -44,6 +44,7 @@ export function describePostType({ post, spans, postWords }: MatchContext): Feat
     hashtags.filter(isAboutFood).length >= hashtags.length * MIN_FOOD_HASHTAG_SHARE;
   return {
     recipe: Math.min(1, recipeCueCount / DECISIVE_RECIPE_CUE_COUNT),
+    noFoodWords: !hasFoodInProse,
     otherTopic: !hasFoodInProse && !hasFoodHashtags,
     sightseeing: sightWordCount > Math.max(1, foodWordCount + foodSymbolCount),
   };

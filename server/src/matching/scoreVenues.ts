@@ -29,39 +29,42 @@ function isRepetition({ features }: SpanMatch): boolean {
   return !isPartial && !isVague && !features.insideAddress;
 }
 
-function describeMatch({ post, metros }: MatchContext, span: Span, comparison: Features): Features {
-  const features = { ...span.getFeatures(), ...comparison };
-  const { delimited, introduced, afterPreposition, wholeLine, listItem, atLineStart } = features;
-  features.pinned &&= !features.endOfLongerName;
-  features.caseless &&= !delimited && !features.insideCompound;
-  features.beforeArea = isBeforeArea(post, metros, span);
-  features.onScreenLabel =
-    features.onScreen &&
-    delimited &&
-    (wholeLine || listItem || (atLineStart && features.beforeArea));
-  features.spokenIntroduction =
-    features.recognizedSpeech && (introduced || afterPreposition || features.beforeArea);
-  features.hasLandmarkWord = span.words.some(word => LANDMARK_WORDS.has(word));
-  features.partialLandmark =
-    features.hasLandmarkWord && (!features.exactName || features.secondaryName);
-  features.partialHashtag = features.hashtag && !features.exactName;
-  features.areaNameOnly ||= !isTag(span) && isAreaName(metros, span);
+/** The span's cues, its comparison with a name, and the features that combine the two. */
+function describeMatch({ post, metros }: MatchContext, span: Span, name: Features): Features {
+  const cues = span.getFeatures();
+  const beforeArea = isBeforeArea(post, metros, span);
+  const isLabel =
+    cues.delimited && (cues.wholeLine || cues.listItem || (cues.atLineStart && beforeArea));
+  const onScreenLabel = cues.onScreen && isLabel;
+  const hasLandmarkWord = span.words.some(word => LANDMARK_WORDS.has(word));
   // An ordinary word is no coincidence when it is the whole of a handle or of a pinned name.
   const isExplicit =
-    features.handle || features.onScreenLabel || (delimited && (isMarked(features) || introduced));
-  features.explicitCommonName =
-    isExplicit && features.sameCoreName && !features.addedFoodWord
-      ? 1 - Number(features.nameRarity)
-      : 0;
-  return features;
+    cues.handle || onScreenLabel || (cues.delimited && (isMarked(cues) || cues.introduced));
+  const isWholeName = name.sameCoreName && !name.addedFoodWord;
+  return Object.assign({}, cues, name, {
+    pinned: cues.pinned && !cues.endOfLongerName,
+    caseless: cues.caseless && !cues.delimited && !cues.insideCompound,
+    beforeArea,
+    onScreenLabel,
+    spokenIntroduction:
+      cues.recognizedSpeech && (cues.introduced || cues.afterPreposition || beforeArea),
+    hasLandmarkWord,
+    partialLandmark: hasLandmarkWord && (!name.exactName || name.secondaryName),
+    partialHashtag: cues.hashtag && !name.exactName,
+    areaNameOnly: name.areaNameOnly || (!isTag(span) && isAreaName(metros, span)),
+    explicitCommonName: isExplicit && isWholeName ? 1 - Number(name.nameRarity) : 0,
+  });
 }
 
 /** The lead's spans that resemble a name of its venue, best first. */
-function matchSpans(context: MatchContext, { venue, spans }: Lead): SpanMatch[] {
+function matchSpans(context: MatchContext, { venue, spans, isFoundByPosition }: Lead): SpanMatch[] {
   const variants = listNameVariants(venue);
   const matches = spans.flatMap(span => {
     const comparison = compareNames(span, variants, context);
     if (!comparison) return [];
+    const isClose =
+      comparison.sameCoreName || sumWeights(comparison) > THRESHOLDS.possibleNameScore;
+    if (!isClose && !isFoundByPosition) return [];
     const features = describeMatch(context, span, comparison);
     return { span, features, score: sumWeights(features) };
   });
@@ -74,8 +77,8 @@ function scoreLead(context: MatchContext, lead: Lead): ScoredVenue | undefined {
   const { venue } = lead;
   const matches = matchSpans(context, lead);
   const [bestMatch] = matches;
-  if (!lead.isFoundByPosition && !(bestMatch && bestMatch.score > THRESHOLDS.possibleNameScore))
-    return undefined;
+  const isNamed = bestMatch && bestMatch.score > THRESHOLDS.possibleNameScore;
+  if (!isNamed && !lead.isFoundByPosition) return undefined;
 
   const spans = matches.map(({ span }) => span);
   const sourceCount = uniq(spans.map(span => (isTag(span) ? span.form : span.channel))).length;

@@ -36,23 +36,20 @@ interface NameContext {
   areaKeys: Set<string>;
 }
 
-export function describeName(
-  { post, spans, metros, areaKeys }: NameContext,
-  span: Span,
-): NameFeatures {
+function startsWithKey({ words }: Span, key: string): boolean {
+  if (!words.some(word => word[0] === key[0])) return false;
+  return words.join('').startsWith(key) || removeOptionalWords(words).join('').startsWith(key);
+}
+
+function describeName({ post, spans, metros, areaKeys }: NameContext, span: Span): NameFeatures {
   const words = removeOptionalWords(removeRuns(span.words, areaKeys));
   const key = words.join('');
   const lastWord = words.at(-1) ?? '';
   const topicWordsOnly = words.every(word => isTopicWord(word) || /^\d+$/.test(word));
-  const canBeEchoed = !topicWordsOnly && key.length >= MIN_ECHOED_KEY_LENGTH;
-  const echoForms = spans
-    .filter(
-      other =>
-        canBeEchoed &&
-        other !== span &&
-        [other.words, removeOptionalWords(other.words)].some(form => form.join('').startsWith(key)),
-    )
-    .map(other => other.form);
+  const echoForms =
+    topicWordsOnly || key.length < MIN_ECHOED_KEY_LENGTH
+      ? []
+      : spans.filter(other => other !== span && startsWithKey(other, key)).map(other => other.form);
   const isProse = !isTag(span);
   return {
     ...span.getFeatures(),

@@ -1,9 +1,12 @@
 /** The log-odds of a venue about which nothing is known. */
 const PRIOR_SCORE = -8.1;
 
-/** What each feature adds to the log-odds that a post is about a venue. */
+/**
+ * What each feature adds to the log-odds that a post is about a venue. Most features are flags; the
+ * others range from 0 to about 1. docs/matching.md says how the weights were set.
+ */
 const WEIGHTS = {
-  // The span's form and channel
+  // The span's form and channel (extractSpans.ts)
   handle: 2.4,
   hashtag: 0.6,
   delimited: 1.6,
@@ -21,26 +24,26 @@ const WEIGHTS = {
   endOfLongerName: -1.5,
   creatorHandle: -4.5,
 
-  // The text around the span
+  // The text around the span (cues.ts)
   pinned: 1.7,
   listItem: -0.4,
   numbered: 0.6,
-  firstHashtag: 1.5,
+  firstHashtag: 1.7,
   bracketed: 0.9,
   atLineStart: 0.5,
   wholeLine: -0.4,
   beforeArea: 1,
   introduced: 1.5,
   afterPreposition: 0.9,
-  enumerated: 0,
+  enumerated: -0.2,
   afterColon: 0.4,
   afterLocative: -2,
   beforePredicate: 0.5,
   beforePrice: -2,
   namedAsContext: -5,
-  insideAddress: -5,
+  insideAddress: -7,
 
-  // The span against the venue's name. Rarities and editRate range from 0 to 1.
+  // The span against the venue's name (compareNames.ts)
   nameRarity: 3.7,
   topicWordsOnly: -1.2,
   severalWords: 1.2,
@@ -48,6 +51,7 @@ const WEIGHTS = {
   sameCoreName: 0.4,
   inflected: -0.6,
   misspelled: -1.6,
+  omittedFoodWord: -0.6,
   addedFoodWord: -0.6,
   editRate: -4,
   misheard: 1.5,
@@ -70,16 +74,17 @@ const WEIGHTS = {
   leftoverSyllable: -1.2,
   unnamed: -1.1,
 
-  // The venue's address
+  // The venue's address (addressFeatures.ts)
   sameAddress: 5.6,
+  atMapsLink: 2.5,
   nearbyAddress: 3,
   sameDistrict: 1,
   sameStreet: 1.2,
   differentAddress: -4.8,
 
-  // The venue's position. inArea, outsideArea and nearDistrict range from 0 to 1.
+  // The venue's position (areaFeatures.ts)
   inArea: 1.2,
-  inNamedCity: 1.6,
+  inNamedCity: 1.7,
   outsideArea: -5.6,
   handleOfOtherArea: -2,
   inSavedCity: 1.2,
@@ -88,16 +93,19 @@ const WEIGHTS = {
   farFromOwnDistrict: -0.9,
   districtInName: 0.7,
 
-  // The rest of the post
+  // The rest of the post (postFeatures.ts, postType.ts)
   repeated: 0.4,
   sightseeing: -3.5,
+  noFoodWords: -0.3,
+  partialWithoutFood: -1.2,
   otherTopic: -4,
   nearOtherMention: 1.5,
   severalChannels: 0.7,
   severalSources: 0.3,
   likeliestName: 0.5,
-  passingMention: -1,
+  passingMention: -1.4,
   unmarkedWithoutArea: -0.6,
+  otherNameLikelier: -0.7,
   outranked: -0.7,
   crowdedName: -2.2,
   inVenueList: 2.7,
@@ -134,7 +142,7 @@ const NAME_WEIGHTS = {
   insideAddress: -5.6,
   nearPostStart: 1.2,
   echoedInProse: 0.6,
-  echoedInHandle: 3.6,
+  echoedInHandle: 4.2,
   echoedInHashtag: 1.3,
   severalWords: 1,
   manyWords: -1,
@@ -167,8 +175,8 @@ export const THRESHOLDS = {
   suggestionScore: 1,
   tieScoreMargin: 1,
   branchScoreMargin: 0.25,
-  mentionScore: -2.3,
-  confidentScore: 0.4,
+  mentionScore: -2.2,
+  confidentScore: 0.3,
 };
 
 /** How much one reference to an area counts, by where it stands. */

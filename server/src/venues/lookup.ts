@@ -29,7 +29,7 @@ export interface VenueHit extends VenueSummary {
   keys: string[];
 }
 
-interface KeyQuery {
+export interface KeyQuery {
   /** A key's own `limit` overrides `limitPerKey`. Of two equal keys, the first counts. */
   keys: (VenueKey & { limit?: number })[];
   /** Restricts the look-up, and prefers the venues nearest to its center. */

@@ -1,6 +1,8 @@
 import transliterate from 'any-ascii';
+import { LRUCache } from 'lru-cache';
 import { toHiragana } from 'wanakana';
 
+const MAX_CACHED_TEXT_COUNT = 5000;
 const UNSPACED_SCRIPTS = String.raw`\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}ーｰﾞﾟ`;
 const HANGUL_SCRIPT = String.raw`\p{sc=Hangul}`;
 const SPACED_LETTER = String.raw`(?![${UNSPACED_SCRIPTS}${HANGUL_SCRIPT}])[\p{Alphabetic}\p{Nd}\u0300-\u036f]`;
@@ -42,8 +44,9 @@ function normalizeWord(rawWord: string): string {
   if (/^[a-z\d]+$/i.test(rawWord)) return rawWord.toLowerCase();
   const word = rawWord.normalize('NFKC');
   if (word === '&') return 'and';
-  if (hasSyllabicScript(word))
+  if (/\p{sc=Katakana}/u.test(word))
     return toHiragana(word, { convertLongVowelMark: false, passRomaji: true });
+  if (hasSyllabicScript(word)) return word;
   return transliterate(word)
     .toLowerCase()
     .replace(/[^a-z0-9]/g, '');
@@ -65,8 +68,14 @@ export function tokenizeText(text: string): Token[] {
   return tokens;
 }
 
+/** A venue's name is split in several steps, and the branches of a chain share theirs. */
+const wordsByText = new LRUCache<string, string[]>({
+  max: MAX_CACHED_TEXT_COUNT,
+  memoMethod: text => tokenizeText(text).map(token => token.word),
+});
+
 export function splitWords(text: string): string[] {
-  return tokenizeText(text).map(token => token.word);
+  return [...wordsByText.memo(text)];
 }
 
 /** The form in which names are compared: "Luigi’s Café" and "LUIGIS CAFE" are both `luigiscafe`. */

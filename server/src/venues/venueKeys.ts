@@ -5,6 +5,8 @@ import { listAddressKeys } from './addresses.js';
 import { hasSyllabicScript, listNgramKeys, splitWords } from './names.js';
 import { isGenericWord, OPTIONAL_WORDS } from './vocabulary.js';
 
+/** Keeps a key within the size limit of a btree entry. */
+const MAX_KEY_LENGTH = 200;
 const MIN_PHONETIC_KEY_LENGTH = 3;
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 /** Separates two names in one permit, or a name from its branch or translation. */
@@ -34,7 +36,7 @@ export function listNameVariants(venue: Pick<VenueRow, 'name' | 'aliases'>): Nam
 
 function createKeys(kind: VenueKey['kind'], keys: string[]): VenueKey[] {
   return uniq(keys)
-    .filter(key => key !== '')
+    .filter(key => key !== '' && key.length <= MAX_KEY_LENGTH)
     .map(key => ({ kind, key }));
 }
 

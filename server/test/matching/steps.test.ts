@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { compareNames } from '../../src/matching/compareNames.js';
 import { groupMentions } from '../../src/matching/groupMentions.js';
+import { inferDistricts } from '../../src/matching/inferDistricts.js';
 import { parseAnnouncedPlaceCount } from '../../src/matching/postType.js';
 import { scoreVenues } from '../../src/matching/scoreVenues.js';
 import { segmentTag } from '../../src/matching/segmentTag.js';
@@ -104,6 +105,33 @@ describe('scoreVenues', () => {
     ]);
 
     expect(best.venue).toMatchObject(expected);
+  });
+});
+
+describe('inferDistricts', () => {
+  function inferAreaNames(venues) {
+    const context = createContext('📍 Zelmo Wharf');
+    const leads = venues.map(fields => ({
+      venue: { aliases: [], lat: 45, lon: 0, ...fields },
+      keys: ['zelmowharf'],
+      spans: context.spans,
+    }));
+    return inferDistricts(context, leads).map(({ area }) => area.name);
+  }
+  const names = ['Kumo Zelmo Wharf', 'Casa Sol (Zelmo Wharf)', 'Baan Mali Zelmo Wharf'];
+
+  it('takes the words that neighboring businesses share for a district', () => {
+    expect(inferAreaNames(names.map(name => ({ name })))).toEqual(['Zelmo Wharf']);
+  });
+
+  it('ignores businesses that are far apart', () => {
+    expect(inferAreaNames(names.map((name, index) => ({ name, lat: 45 + index / 10 })))).toEqual(
+      [],
+    );
+  });
+
+  it('ignores the branches of a chain', () => {
+    expect(inferAreaNames(Array(3).fill({ name: 'Zelmo Wharf' }))).toEqual([]);
   });
 });
 

@@ -294,7 +294,7 @@ describe('.osm.pbf', () => {
   ])('rejects %s', async (_, damageFile) => {
     const path = await writeInput(damageFile(await readFile(OSM_PATH)), '.osm.pbf');
 
-    await expect(importVenues(db, path)).rejects.toThrow();
+    await expect(importVenues(db, path)).rejects.toThrow('as an .osm.pbf file');
   });
 });
 

@@ -23,9 +23,7 @@ export function createCityResolver(db: Queryable): CityResolver {
     const cities = citiesByTile.get(tile) ?? (await findCitiesAround(db, record));
     citiesByTile.set(tile, cities);
     const isStated = (city: Area): boolean =>
-      !!record.city &&
-      city.name.startsWith(record.city) &&
-      [city.name, getShortName(city)].includes(record.city);
+      city.name === record.city || getShortName(city) === record.city;
     return cities.find(isStated) ?? selectCity(cities, record);
   };
 }

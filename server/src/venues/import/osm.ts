@@ -27,11 +27,15 @@ type OsmElement = OsmNode | OsmWay | { type?: 'relation' };
  */
 async function* readBlocks(path: string): AsyncGenerator<OsmElement[]> {
   const parser = new OSMTransform();
-  for await (const chunk of createReadStream(path)) {
-    parser.write(chunk);
-    for (let block = parser.read(); block; block = parser.read()) yield block;
+  try {
+    for await (const chunk of createReadStream(path)) {
+      parser.write(chunk);
+      for (let block = parser.read(); block; block = parser.read()) yield block;
+    }
+    yield* parser.end();
+  } catch (cause) {
+    throw new Error(`Cannot read ${path} as an .osm.pbf file: ${cause}`, { cause });
   }
-  yield* parser.end();
 }
 
 function getFoodCategory({ amenity = '', shop = '' }: Tags = {}): string | undefined {

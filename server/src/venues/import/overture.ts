@@ -3,10 +3,10 @@ import type { InputRow } from './records.js';
 
 /** Overture's categories under "eat and drink", by their last word or words. */
 const FOOD_CATEGORY_PATTERN =
-  /(?:^|_)(?:restaurant|eatery|(?<!internet_)cafe|cafeteria|(?<!(?:oxygen|brow|blow_dry|nail)_)bar|pub|gastropub|bistro|brasserie|diner|steakhouse|bakery|brewery|speakeasy|lounge|delicatessen|desserts|donuts|gelato|beer_garden|tea_room|bubble_tea|coffee_roastery|eat_and_drink|food_and_drink|food_(?:truck|stand|court|truck_stand)|(?:coffee|sandwich|bagel|ice_cream|dessert|donut|cupcake|cake|pie|yoghurt|yogurt)_shop)$/;
+  /(?:^|_)(?:restaurant|eatery|(?<!internet_)cafe|cafeteria|(?<!(?:oxygen|brow|blow_dry|nail)_)bar|pub|gastropub|bistro|brasserie|diner|steakhouse|bakery|brewery|speakeasy|lounge|delicatessen|desserts|donuts|gelato|beer_garden|tea_room|bubble_tea|coffee_roastery|eat_and_drink|frozen_yoghurt|food_(?:truck|stand|court|truck_stand)|(?:coffee|sandwich|bagel|ice_cream|dessert|donut|cupcake|cake|pie|yoghurt|yogurt)_shop)$/;
 
 const textSchema = z.string().nullish();
-const urlsSchema = z.array(z.string()).nullish();
+const textsSchema = z.array(z.string()).nullish();
 
 const featureSchema = z.object({
   id: textSchema,
@@ -21,10 +21,10 @@ const featureSchema = z.object({
       .nullish(),
     // The field was `categories.main`, then `categories.primary`, and is now `taxonomy.primary`.
     categories: z.object({ main: textSchema, primary: textSchema }).nullish(),
-    taxonomy: z.object({ primary: textSchema }).nullish(),
+    taxonomy: z.object({ primary: textSchema, hierarchy: textsSchema }).nullish(),
     operating_status: textSchema,
-    websites: urlsSchema,
-    socials: urlsSchema,
+    websites: textsSchema,
+    socials: textsSchema,
     addresses: z
       .array(z.object({ freeform: textSchema, locality: textSchema, postcode: textSchema }))
       .nullish(),
@@ -44,7 +44,9 @@ export function convertOvertureFeature(value: unknown, position: string): InputR
   }
   const { names, categories, taxonomy, websites, socials, addresses } = feature.properties;
   const category = taxonomy?.primary ?? categories?.primary ?? categories?.main ?? '';
-  if (!FOOD_CATEGORY_PATTERN.test(category)) return undefined;
+  const servesFood =
+    taxonomy?.hierarchy?.[0] === 'food_and_drink' || FOOD_CATEGORY_PATTERN.test(category);
+  if (!servesFood) return undefined;
   if (feature.properties.operating_status === 'permanently_closed') {
     return { position, kind: 'skipped', cause: 'operating_status is permanently_closed' };
   }
