@@ -13,7 +13,7 @@ import { ACCOUNT_QUERY_KEY } from '../api/account';
 import { createApiClient } from '../api/client';
 import { createQueryClient } from '../api/queryClient';
 import { showToast } from '../components/layout/Toast';
-import { DOCUMENTS_DIRECTORY, UPLOADS_DIRECTORY } from '../services/files';
+import { DOCUMENTS_DIRECTORY } from '../services/files';
 import { useServices } from '../services/ServicesContext';
 import { openSession } from './openSession';
 import { SessionContext, type AuthState, type Credentials, type Session } from './SessionContext';
@@ -79,12 +79,16 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactEle
         setSession(newSession);
       },
       async endSession() {
-        session?.close();
+        if (!session) return;
+        session.close();
+        // Other files under uploads/ belong to the queue of a user whose token was rejected.
+        const uploadPaths = session.writeQueue.store
+          .getState()
+          .entries.flatMap(({ write }) => ('file' in write ? write.file.path : []));
         await Promise.all([
           forgetToken(),
-          session?.storage.clear(),
-          fileStorage.remove(DOCUMENTS_DIRECTORY),
-          fileStorage.remove(UPLOADS_DIRECTORY),
+          session.storage.clear(),
+          ...[DOCUMENTS_DIRECTORY, ...uploadPaths].map(path => fileStorage.remove(path)),
         ]);
       },
     }),

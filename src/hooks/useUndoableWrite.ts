@@ -3,7 +3,7 @@ import type { Write } from '../api/writeTypes';
 import { useSession } from '../auth/SessionContext';
 import { ACTION_TOAST_DURATION_MS, showToast } from '../components/layout/Toast';
 
-/** Longer than the toast, so that Undo is never offered for a write that has been sent. */
+/** Longer than the toast, so that the delay does not end while Undo is on screen. */
 const UNDO_DELAY_MS = ACTION_TOAST_DURATION_MS + 1_000;
 
 /** Applies a write at once, but sends it only after a toast has offered Undo. */

@@ -3,10 +3,10 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { isThisYear } from 'date-fns/isThisYear';
 import { isYesterday } from 'date-fns/isYesterday';
 import { t } from 'i18next';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DeviceLocale } from '../services/appServices';
 import { useServices } from '../services/ServicesContext';
-import { useMemo } from 'react';
 
 const METERS_PER_MILE = 1_609.344;
 const BYTES_PER_KILOBYTE = 1_024;

@@ -1,3 +1,4 @@
+import { isEqual, isSubset, pickBy } from 'es-toolkit';
 import type { ErrorCode } from '../api/errors';
 import type { StoredFile } from '../services/files';
 
@@ -8,6 +9,8 @@ export interface BaseWrite {
   newId?: string;
   /** Removed from the device when the write leaves the queue. */
   file?: StoredFile;
+  /** The new values of an existing record's fields. */
+  changes?: object;
 }
 
 export interface QueuedWrite<Write> {
@@ -24,13 +27,29 @@ export function replaceId<Write>(write: Write, newId: string, serverId: string):
   return JSON.parse(JSON.stringify(write), (_key, value) => (value === newId ? serverId : value));
 }
 
+export function refersToId(write: BaseWrite, id: string): boolean {
+  return JSON.stringify(write).includes(id);
+}
+
+/** Whether `newer` sets, on the same record, every field that `older` sets. */
+export function isSupersededBy(older: BaseWrite, newer: BaseWrite): boolean {
+  const getRecordIds = (write: BaseWrite): object =>
+    pickBy(write, (_value, key) => String(key).endsWith('Id'));
+  return (
+    older.changes !== undefined &&
+    older.type === newer.type &&
+    isEqual(getRecordIds(older), getRecordIds(newer)) &&
+    isSubset(Object.keys(newer.changes ?? {}), Object.keys(older.changes))
+  );
+}
+
 /** The oldest pending write that does not refer to a record whose creation is held back. */
 export function findNextWrite<Write extends BaseWrite>(
   entries: QueuedWrite<Write>[],
 ): QueuedWrite<Write> | undefined {
   const uncreatedIds: string[] = [];
   for (const entry of entries) {
-    const isBlocked = uncreatedIds.some(id => JSON.stringify(entry.write).includes(id));
+    const isBlocked = uncreatedIds.some(id => refersToId(entry.write, id));
     if (entry.state === 'pending' && !isBlocked) return entry;
     if (entry.write.newId) uncreatedIds.push(entry.write.newId);
   }

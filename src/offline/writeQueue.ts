@@ -1,7 +1,14 @@
 import { v4 as createUuid } from 'uuid';
 import { createStore, type StoreApi } from 'zustand';
 import { getErrorCode, isTransientError } from '../api/errors';
-import { findNextWrite, replaceId, type BaseWrite, type QueuedWrite } from './queuedWrites';
+import {
+  findNextWrite,
+  isSupersededBy,
+  refersToId,
+  replaceId,
+  type BaseWrite,
+  type QueuedWrite,
+} from './queuedWrites';
 
 const MIN_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 30_000;
@@ -51,6 +58,8 @@ export class WriteQueue<Write extends BaseWrite> {
 
   /** Appends `write` and returns the id of its entry. */
   enqueueWrite(write: Write, delayMs = 0): string {
+    // A new record must not wait for an earlier write's Undo delay.
+    if (write.newId) this.endDelays();
     const id = createUuid();
     const notBefore = delayMs > 0 ? Date.now() + delayMs : 0;
     this.setEntries([...this.entries, { id, write, state: 'pending', notBefore }]);
@@ -58,11 +67,13 @@ export class WriteQueue<Write extends BaseWrite> {
     return id;
   }
 
-  /** Removes an entry. Returns false when it has been sent or is being sent. */
+  /** Removes an entry and its dependents. Returns false when it has been sent or is being sent. */
   cancelWrite(entryId: string): boolean {
     const entry = this.entries.find(({ id }) => id === entryId);
     if (!entry || entryId === this.sendingEntryId) return false;
     void this.removeEntry(entry);
+    const { newId } = entry.write;
+    if (newId) this.cancelWrites(({ write }) => refersToId(write, newId));
     this.resumeSending();
     return true;
   }
@@ -80,7 +91,7 @@ export class WriteQueue<Write extends BaseWrite> {
 
   /** Sends every pending write now, ending any Undo. Rejects if one cannot be delivered. */
   async flushWrites(): Promise<void> {
-    this.updateEntries(entry => entry.notBefore > 0, { notBefore: 0 });
+    this.endDelays();
     const error = await this.scheduleRun();
     if (error) throw error;
   }
@@ -122,6 +133,14 @@ export class WriteQueue<Write extends BaseWrite> {
   ): void {
     if (!this.entries.some(isMatch)) return;
     this.setEntries(this.entries.map(entry => (isMatch(entry) ? { ...entry, ...changes } : entry)));
+  }
+
+  private endDelays(): void {
+    this.updateEntries(entry => entry.notBefore > 0, { notBefore: 0 });
+  }
+
+  private cancelWrites(isMatch: (entry: QueuedWrite<Write>) => boolean): void {
+    this.entries.filter(isMatch).forEach(({ id }) => this.cancelWrite(id));
   }
 
   /** Removes `entry`, and points later writes at `serverId` if that replaces its `newId`. */
@@ -183,6 +202,10 @@ export class WriteQueue<Write extends BaseWrite> {
         this.store.setState({ upload: { newId: entry.write.newId, fraction } }),
       );
       await this.removeEntry(entry, serverId);
+      // Retrying one of these would put its older values over the ones just accepted.
+      this.cancelWrites(
+        ({ state, write }) => state === 'refused' && isSupersededBy(write, entry.write),
+      );
     } catch (error) {
       if (this.shouldRetry(error)) throw error;
       const errorCode = getErrorCode(error);

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { ErrorCode } from '../../api/errors';
 import { describeWrite } from '../../api/sendWrite';
 import { useQueuedWrites } from '../../api/writeHooks';
 import { useSession } from '../../auth/SessionContext';
@@ -9,6 +10,13 @@ import { ButtonPair } from '../common/ButtonPair';
 import { Card } from '../common/Card';
 import { Text } from '../common/Text';
 import { Sheet } from './Sheet';
+
+const RETRYABLE_ERROR_CODES: ErrorCode[] = [
+  'conflict',
+  'internal_error',
+  'limit_exceeded',
+  'unknown',
+];
 
 /** Lists each refused write with its cause, to be sent again or discarded. */
 export function RefusedWritesSheet({ onClose }: { onClose(): void }): ReactElement {
@@ -26,7 +34,11 @@ export function RefusedWritesSheet({ onClose }: { onClose(): void }): ReactEleme
             {t(`errors.${errorCode}`)}
           </Text>
           <ButtonPair
-            secondary={{ label: t('common.retry'), onPress: () => writeQueue.retryWrite(id) }}
+            secondary={
+              RETRYABLE_ERROR_CODES.includes(errorCode)
+                ? { label: t('common.retry'), onPress: () => writeQueue.retryWrite(id) }
+                : undefined
+            }
             danger={{ label: t('common.discard'), onPress: () => writeQueue.cancelWrite(id) }}
           />
         </Card>

@@ -84,6 +84,47 @@ it('sends later writes after a refused one', async () => {
   ]);
 });
 
+it.each([
+  ['the same field', { placeId: 'a', changes: { note: 'new' } }, 0],
+  ['another field', { placeId: 'a', changes: { name: 'new' } }, 1],
+  ['another record', { placeId: 'b', changes: { note: 'new' } }, 1],
+])(
+  'after a refused edit, an accepted edit of %s (%j) leaves %d entries',
+  async (_description, fields, expectedCount) => {
+    const { queue, sendWrite, getEntries } = createQueue();
+    sendWrite.mockRejectedValueOnce(createApiError('conflict'));
+
+    queue.enqueueWrite({ type: 'updatePlace', placeId: 'a', changes: { note: 'old' } });
+    queue.enqueueWrite({ type: 'updatePlace', ...fields });
+    await advanceTime();
+
+    expect(getEntries()).toHaveLength(expectedCount);
+  },
+);
+
+it('cancels the writes that depend on a cancelled creation', async () => {
+  const { queue, sendWrite, getSentTypes } = createQueue();
+  sendWrite.mockRejectedValueOnce(createApiError('limit_exceeded'));
+  const entryId = queue.enqueueWrite({ type: 'createTrip', newId: 'trip-id' });
+  queue.enqueueWrite({ type: 'addStop', tripId: 'trip-id' });
+  await advanceTime();
+
+  queue.cancelWrite(entryId);
+  await advanceTime();
+
+  expect(getSentTypes()).toEqual(['createTrip']);
+});
+
+it('sends a new record without waiting for an earlier Undo delay', async () => {
+  const { queue, getSentTypes } = createQueue();
+  queue.enqueueWrite({ type: 'delete' }, 5_000);
+
+  queue.enqueueWrite({ type: 'addLink', newId: 'source-id' });
+  await advanceTime();
+
+  expect(getSentTypes()).toEqual(['delete', 'addLink']);
+});
+
 it('marks a write as refused after five 500 responses', async () => {
   const { queue, sendWrite, getEntries } = createQueue();
   sendWrite.mockRejectedValue(createApiError('internal_error'));
