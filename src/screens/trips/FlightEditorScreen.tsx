@@ -85,10 +85,6 @@ function FlightForm({ trip, flight, refusedEntryId }: FormProps): ReactElement {
     placeholderData: keepPreviousData,
   });
 
-  function discardRefusedWrite(): void {
-    if (refusedEntryId) writeQueue.cancelWrite(refusedEntryId);
-  }
-
   async function saveFlight({ carrier, flightNo, note }: FlightFormValues): Promise<void> {
     const schedule = isOnline
       ? await queryClient.fetchQuery(scheduleQuery).catch(() => unresolvedSchedule)
@@ -102,12 +98,11 @@ function FlightForm({ trip, flight, refusedEntryId }: FormProps): ReactElement {
       note: note.trim(),
       ...schedule,
     };
-    discardRefusedWrite();
+    if (refusedEntryId) writeQueue.cancelWrite(refusedEntryId);
     editor.saveAndClose([{ type: 'saveFlight', tripId: trip.id, flight: savedFlight }]);
   }
 
   function removeFlight(removedFlight: TripFlight): void {
-    discardRefusedWrite();
     editor.removeAndClose(
       {
         type: 'deleteTripItem',
@@ -120,6 +115,8 @@ function FlightForm({ trip, flight, refusedEntryId }: FormProps): ReactElement {
     );
   }
 
+  // Undo cannot restore a refused write, so the sync banner's Discard removes it instead.
+  const isRemovable = flight && !refusedEntryId;
   return (
     <EditorScreen
       editor={editor}
@@ -127,7 +124,11 @@ function FlightForm({ trip, flight, refusedEntryId }: FormProps): ReactElement {
       hasChanges={form.formState.isDirty}
       isSaving={form.formState.isSubmitting}
       onSave={form.handleSubmit(saveFlight)}
-      removal={flight && { label: t('trips.flight.remove'), onPress: () => removeFlight(flight) }}
+      removal={
+        isRemovable
+          ? { label: t('trips.flight.remove'), onPress: () => removeFlight(flight) }
+          : undefined
+      }
     >
       <FlightScheduleFields
         form={form}
