@@ -2,7 +2,12 @@ import { z } from 'zod';
 import { createTextSchema, latitudeSchema, longitudeSchema } from '../http/schemas.js';
 import { getFlightDurationMinutes } from '../trips/flights.js';
 import { TRIP_LIMITS } from '../trips/limits.js';
-import { airportCodeSchema, calendarDateSchema, localTimeSchema } from '../trips/schemas.js';
+import {
+  airportCodeSchema,
+  calendarDateSchema,
+  localTimeSchema,
+  type HotelFields,
+} from '../trips/schemas.js';
 
 const shortTextSchema = createTextSchema(TRIP_LIMITS.titleLength);
 const nameSchema = createTextSchema(TRIP_LIMITS.nameLength).min(1);
@@ -17,7 +22,7 @@ const locationShape = {
 const stopSchema = z.strictObject({
   name: nameSchema.describe("The place's own name, without any description."),
   time: localTimeSchema.nullish().describe('Local time, 24-hour HH:mm.'),
-  note: noteSchema,
+  note: createTextSchema(TRIP_LIMITS.noteLength).optional(),
   ...locationShape,
   placeId: z.uuid().toLowerCase().nullish().describe('From list_saved_places.'),
   externalRef: createTextSchema(TRIP_LIMITS.nameLength).nullish().describe('From search_venues.'),
@@ -82,3 +87,8 @@ export type Itinerary = z.infer<typeof itinerarySchema>;
 export type ItineraryDay = z.infer<typeof itineraryDaySchema>;
 export type ItineraryHotel = z.infer<typeof itineraryHotelSchema>;
 export type ItineraryStop = z.infer<typeof stopSchema>;
+
+/** Drops a coordinate that lacks the other, or that is 0, which assistants write for "unknown". */
+export function convertHotel({ address = null, lat, lon, ...fields }: ItineraryHotel): HotelFields {
+  return { ...fields, address, ...(lat && lon ? { lat, lon } : { lat: null, lon: null }) };
+}

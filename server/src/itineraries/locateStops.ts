@@ -1,8 +1,8 @@
 import { compact, memoize, uniqBy } from 'es-toolkit';
 import type { Queryable } from '../db/client.js';
+import type { PlaceRow } from '../db/schema/places.js';
 import { createNotFoundError } from '../http/errors.js';
-import { listPlaces } from '../places/readPlaces.js';
-import type { Place } from '../places/schemas.js';
+import { findPlaceRows } from '../places/findPlaces.js';
 import type { StopFields } from '../trips/schemas.js';
 import { getMetroScope, resolveArea } from '../venues/areas.js';
 import { getDistanceMeters, isInCircle, type Coordinates } from '../venues/geo.js';
@@ -27,33 +27,19 @@ interface AreaCenter extends Coordinates {
   text?: string;
 }
 
-interface SavedPlace extends Place {
-  normalizedName: string;
-}
-
 /** Beyond a day trip's range, an assistant's coordinates are swapped or invented. */
 const MAX_APPROXIMATE_DISTANCE_METERS = 500_000;
 const MAX_AREA_SAMPLE_SIZE = 20;
 const MIN_VENUES_TO_INFER_AREA = 2;
 
-const NO_LOCATION = {
-  lat: null,
-  lon: null,
-  isApproximate: false,
-  externalRef: null,
-  placeId: null,
-};
+const NO_LOCATION = { lat: null, lon: null, externalRef: null, placeId: null };
 
 /** For an itinerary that names no area: where most of its uniquely named venues are. */
-async function inferCenter(
-  db: Queryable,
-  stops: ItineraryStop[],
-): Promise<Coordinates | undefined> {
+async function inferCenter(db: Queryable, days: DayToLocate[]): Promise<Coordinates | undefined> {
+  const stops = days.flatMap(day => day.stops);
+  const distinctStops = uniqBy(stops, stop => normalizeName(stop.name));
   const venues: Venue[] = [];
-  for (const { name, address } of uniqBy(stops, stop => normalizeName(stop.name)).slice(
-    0,
-    MAX_AREA_SAMPLE_SIZE,
-  )) {
+  for (const { name, address } of distinctStops.slice(0, MAX_AREA_SAMPLE_SIZE)) {
     const venue = await locateVenue(db, { name, address });
     if (venue) venues.push(venue);
   }
@@ -68,82 +54,58 @@ async function findStopLocation(
   db: Queryable,
   stop: ItineraryStop,
   centers: AreaCenter[],
-  savedPlaces: SavedPlace[],
-): Promise<Place | Venue | undefined> {
+  userId: string,
+): Promise<PlaceRow | Venue | undefined> {
   if (stop.placeId) {
-    const place = savedPlaces.find(({ id }) => id === stop.placeId);
+    const [place] = await findPlaceRows(db, userId, { ids: [stop.placeId] });
     if (!place) throw createNotFoundError('saved place', stop.placeId);
     return place;
   }
-  const [referencedVenue] = await getVenuesByExternalRefs(
-    db,
-    stop.externalRef ? [stop.externalRef] : [],
-  );
+  const [referencedVenue] = await getVenuesByExternalRefs(db, compact([stop.externalRef]));
   if (referencedVenue) return referencedVenue;
 
-  const normalizedName = normalizeName(stop.name);
-  const namesakes = savedPlaces
-    .filter(place => place.normalizedName === normalizedName)
-    .filter(
-      place =>
-        centers.length === 0 || centers.some(center => isInCircle(place, getMetroScope(center))),
-    );
-  if (namesakes.length === 1) return namesakes[0];
+  const sameNamePlaces = await findPlaceRows(db, userId, { names: [stop.name] });
+  const scopes = centers.map(getMetroScope);
+  const nearbyPlaces = sameNamePlaces.filter(
+    place => scopes.length === 0 || scopes.some(scope => isInCircle(place, scope)),
+  );
+  if (nearbyPlaces.length === 1) return nearbyPlaces[0];
 
+  const { name, address } = stop;
   for (const near of centers) {
-    const venue = await locateVenue(db, {
-      name: stop.name,
-      address: stop.address,
-      area: near.text,
-      near,
-    });
+    const venue = await locateVenue(db, { name, address, area: near.text, near });
     if (venue) return venue;
   }
   return undefined;
 }
 
-function getApproximateLocation(
-  { lat, lon }: ItineraryStop,
-  centers: AreaCenter[],
-): Partial<StopFields> {
+function getApproximateLocation(stop: ItineraryStop, centers: AreaCenter[]): Partial<StopFields> {
+  const { lat, lon } = stop;
   // Assistants write 0 for a coordinate that they do not know.
   if (!lat || !lon) return {};
-  const isPlausible =
-    centers.length === 0 ||
-    centers.some(
-      center => getDistanceMeters(center, { lat, lon }) <= MAX_APPROXIMATE_DISTANCE_METERS,
-    );
-  return isPlausible ? { lat, lon, isApproximate: true } : {};
+  const distances = centers.map(center => getDistanceMeters(center, { lat, lon }));
+  const isTooFar = centers.length > 0 && Math.min(...distances) > MAX_APPROXIMATE_DISTANCE_METERS;
+  return isTooFar ? {} : { lat, lon, isApproximate: true };
 }
 
 async function locateStop(
   db: Queryable,
   stop: ItineraryStop,
   centers: AreaCenter[],
-  savedPlaces: SavedPlace[],
+  userId: string,
 ): Promise<StopFields> {
-  const fields = {
-    name: stop.name,
-    time: stop.time ?? null,
-    note: stop.note,
-    address: stop.address || null,
-  };
-  const location = await findStopLocation(db, stop, centers, savedPlaces);
+  const { name, time = null, note = '' } = stop;
+  const fields = { name, time, note, address: stop.address || null, isApproximate: false };
+  const location = await findStopLocation(db, stop, centers, userId);
   if (!location) return { ...fields, ...NO_LOCATION, ...getApproximateLocation(stop, centers) };
 
   const { lat, lon, externalRef } = location;
-  const place =
-    'id' in location ? location : savedPlaces.find(saved => saved.externalRef === externalRef);
+  const [place] =
+    'id' in location
+      ? [location]
+      : await findPlaceRows(db, userId, { externalRefs: [location.externalRef] });
   const address = location.address ?? fields.address;
-  return {
-    ...fields,
-    address,
-    lat,
-    lon,
-    isApproximate: false,
-    externalRef,
-    placeId: place?.id ?? null,
-  };
+  return { ...fields, address, lat, lon, externalRef, placeId: place?.id ?? null };
 }
 
 /** Returns each day's stops, in order. A stop that cannot be located has no coordinates. */
@@ -152,23 +114,13 @@ export async function locateStops(
   userId: string,
   days: DayToLocate[],
 ): Promise<StopFields[][]> {
-  const places = await listPlaces(db, userId);
-  const savedPlaces = places.map(place => ({
-    ...place,
-    normalizedName: normalizeName(place.name),
-  }));
   const findArea = memoize(async (text: string): Promise<AreaCenter | undefined> => {
     const area = await resolveArea(db, text);
     return area ? { lat: area.lat, lon: area.lon, text } : undefined;
   });
   const findAreas = async (texts: OptionalText[] = []): Promise<AreaCenter[]> =>
     compact(await Promise.all(compact(texts).map(text => findArea(text))));
-  const findInferredCenter = memoize(() =>
-    inferCenter(
-      db,
-      days.flatMap(day => day.stops),
-    ),
-  );
+  const findInferredCenter = memoize(() => inferCenter(db, days));
 
   const stopsByDay: StopFields[][] = [];
   for (const day of days) {
@@ -179,7 +131,7 @@ export async function locateStops(
         : [...(await findAreas(day.areaHints)), await findInferredCenter()];
     const centers = uniqBy(compact(areas), ({ lat, lon }) => `${lat},${lon}`);
     const stops: StopFields[] = [];
-    for (const stop of day.stops) stops.push(await locateStop(db, stop, centers, savedPlaces));
+    for (const stop of day.stops) stops.push(await locateStop(db, stop, centers, userId));
     stopsByDay.push(stops);
   }
   return stopsByDay;

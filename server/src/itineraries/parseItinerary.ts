@@ -1,18 +1,13 @@
 import { stripVTControlCharacters } from 'node:util';
+import { countBy, sortBy } from 'es-toolkit';
 import { sanitizeText } from '../http/schemas.js';
 import { TRIP_LIMITS } from '../trips/limits.js';
 import { createUnreadableError, requireAtMost } from './errors.js';
 import { parseJsonItinerary } from './json/parseJsonItinerary.js';
-import type { ParsedDay, ParsedItinerary } from './parsedItinerary.js';
-import { resolveSchedule, type Schedule } from './schedule.js';
+import type { ParsedItinerary } from './parsedItinerary.js';
 import { parseTextItinerary } from './text/parseTextItinerary.js';
-import { findDate } from './writtenDates.js';
 
-interface ScheduledItinerary extends ParsedItinerary, Omit<Schedule, 'dayOffsets'> {
-  days: (ParsedDay & { dayOffset: number })[];
-}
-
-const MAX_TEXT_LENGTH = 50_000;
+export const MAX_TEXT_LENGTH = 50_000;
 const ZERO_WIDTH_CHARACTERS = /[\u200B\u200E\u200F\u2060\uFEFF]/g;
 const SPACE_CHARACTERS = /\p{Zs}/gu;
 const ONLY_A_LINK = /^\s*https?:\/\/\S+\s*$/i;
@@ -25,18 +20,12 @@ function cleanPastedText(text: string): string {
 }
 
 /** Refuses in the preview what saving would refuse. */
-function requireWithinTripLimits({ days, flights = [], hotels = [] }: ScheduledItinerary): void {
-  const countStops = (selectedDays: ParsedDay[]): number =>
-    selectedDays.flatMap(day => day.stops).length;
+function requireWithinTripLimits({ days, flights = [], hotels = [] }: ParsedItinerary): void {
+  const stopDayOffsets = days.flatMap(day => day.stops.map(() => day.dayOffset));
   const counts = [
     ['daysPerTrip', Math.max(days.length, ...days.map(day => day.dayOffset + 1))],
-    ['stopsPerTrip', countStops(days)],
-    [
-      'stopsPerDay',
-      Math.max(
-        ...days.map(({ dayOffset }) => countStops(days.filter(day => day.dayOffset === dayOffset))),
-      ),
-    ],
+    ['stopsPerTrip', stopDayOffsets.length],
+    ['stopsPerDay', Math.max(...Object.values(countBy(stopDayOffsets, dayOffset => dayOffset)))],
     ['flightsPerTrip', flights.length],
     ['hotelsPerTrip', hotels.length],
   ] as const;
@@ -44,7 +33,7 @@ function requireWithinTripLimits({ days, flights = [], hotels = [] }: ScheduledI
 }
 
 /** Reads an assistant's answer, or throws `unreadable_itinerary` with the cause as its reason. */
-export function parseItinerary(pastedText: string): ScheduledItinerary {
+export function parseItinerary(pastedText: string): ParsedItinerary {
   requireAtMost('textLength', pastedText.length, MAX_TEXT_LENGTH);
   const text = cleanPastedText(pastedText);
   if (ONLY_A_LINK.test(text)) throw createUnreadableError('link_only', 'The text is only a URL');
@@ -53,13 +42,6 @@ export function parseItinerary(pastedText: string): ScheduledItinerary {
   if (parsed.days.every(day => day.stops.length === 0)) {
     throw createUnreadableError('no_stops', `Found ${parsed.days.length} days and no stop`);
   }
-
-  const introductionDate = parsed.introduction.map(findDate).find(Boolean)?.date;
-  const { dayOffsets, ...dates } = resolveSchedule(parsed.days, introductionDate);
-  const days = parsed.days
-    .map((day, index) => ({ ...day, dayOffset: dayOffsets[index] ?? index }))
-    .toSorted((first, second) => first.dayOffset - second.dayOffset);
-  const itinerary = { ...parsed, ...dates, days };
-  requireWithinTripLimits(itinerary);
-  return itinerary;
+  requireWithinTripLimits(parsed);
+  return { ...parsed, days: sortBy(parsed.days, ['dayOffset']) };
 }

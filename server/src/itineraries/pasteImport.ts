@@ -4,9 +4,9 @@ import { ApiError } from '../http/errors.js';
 import { calendarDateSchema, type StopFields, type Trip } from '../trips/schemas.js';
 import { saveTripPlan } from '../trips/writeTrips.js';
 import { findCityAt } from '../venues/cities.js';
+import { convertHotel } from './format.js';
 import { locateStops } from './locateStops.js';
 import { parseItinerary } from './parseItinerary.js';
-import { convertHotel } from './saveItinerary.js';
 import { shiftDate } from './schedule.js';
 import type { ItineraryPreview, TripImport } from './schemas.js';
 
@@ -23,15 +23,8 @@ export async function previewItinerary(
   userId: string,
   text: string,
 ): Promise<ItineraryPreview> {
-  const {
-    title,
-    destination,
-    introduction,
-    days,
-    flights = [],
-    hotels = [],
-    ...details
-  } = parseItinerary(text);
+  const { title, destination, introduction, days, flights, hotels, ...details } =
+    parseItinerary(text);
   const stopsByDay = await locateStops(
     db,
     userId,
@@ -49,8 +42,8 @@ export async function previewItinerary(
       dayOffset,
       stops: stopsByDay.filter((_, index) => days[index]?.dayOffset === dayOffset).flat(),
     })),
-    flights,
-    hotels: hotels.map(convertHotel),
+    flights: flights ?? [],
+    hotels: hotels?.map(convertHotel) ?? [],
   };
   return { ...details, title: title || draft.destination, draft };
 }

@@ -5,6 +5,7 @@ import { consumeRateLimit } from '../http/rateLimit.js';
 import { getList } from '../lists/lists.js';
 import { getPlaces } from '../places/readPlaces.js';
 import { tripSchema } from '../trips/schemas.js';
+import { MAX_TEXT_LENGTH } from './parseItinerary.js';
 import { importTrip, previewItinerary } from './pasteImport.js';
 import { buildPrompt } from './prompt.js';
 import { itineraryPreviewSchema, tripImportSchema } from './schemas.js';
@@ -40,7 +41,7 @@ export const itineraryRoutes: RoutePlugin = async (app, { db }) => {
       schema: {
         operationId: 'previewItinerary',
         // The parser sanitizes the text and checks its length, so that the error has a reason.
-        body: z.object({ text: z.string() }),
+        body: z.object({ text: z.string().meta({ maxLength: MAX_TEXT_LENGTH }) }),
         response: { 200: itineraryPreviewSchema },
       },
     },

@@ -1,5 +1,7 @@
+import { isDeepStrictEqual } from 'node:util';
 import { tz } from '@date-fns/tz';
 import { addDays, differenceInCalendarDays, formatISO, getDay } from 'date-fns';
+import { compact, minBy, uniq } from 'es-toolkit';
 import { TRIP_LIMITS } from '../trips/limits.js';
 import { completeDate, type WrittenDate } from './writtenDates.js';
 
@@ -26,7 +28,7 @@ interface Reading {
   dayOffsets: number[];
 }
 
-export interface Schedule {
+interface Schedule {
   dateStatus: (typeof DATE_STATUSES)[number];
   /** Null when the user has to choose it. */
   startDate: string | null;
@@ -34,9 +36,12 @@ export interface Schedule {
   dayOffsets: number[];
 }
 
+export interface ScheduledDays<Day> extends Omit<Schedule, 'dayOffsets'> {
+  days: (Day & { dayOffset: number })[];
+}
+
 const DAYS_PER_WEEK = 7;
-/** A date without a year may be this far in the past, since the trip may have begun. */
-const MAX_ELAPSED_DAYS = 14;
+const MAX_BOOKING_DAYS_BEFORE_TRIP = 14;
 const IN_UTC = { in: tz('UTC') };
 
 export function shiftDate(date: string | Date, dayCount: number): string {
@@ -47,7 +52,18 @@ function countDaysUntilWeekday(fromWeekday: number, toWeekday: number): number {
   return (toWeekday - fromWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
 }
 
+/** Whether two headings agree on every part that both state, and state at least one. */
+export function isSameDay(first: DayMarker, second: DayMarker): boolean {
+  const sharedKeys = (['dayNumber', 'date', 'weekday'] as const).filter(
+    key => first[key] !== undefined && second[key] !== undefined,
+  );
+  return (
+    sharedKeys.length > 0 && sharedKeys.every(key => isDeepStrictEqual(first[key], second[key]))
+  );
+}
+
 function countDaysBetween(previous: DayMarker, current: DayMarker): number {
+  if (isSameDay(previous, current)) return 0;
   if (previous.dayNumber !== undefined && current.dayNumber !== undefined) {
     return Math.max(current.dayNumber - previous.dayNumber, 1);
   }
@@ -69,16 +85,15 @@ function getSequentialOffsets(markers: DayMarker[]): number[] {
 function readDates(markers: DayMarker[], order: keyof WrittenDate): Reading | undefined {
   const anchorIndex = markers.findIndex(marker => marker.date);
   const anchorParts = markers[anchorIndex]?.date?.[order];
+  // A date without a year is in the past only while the trip may still be under way.
   const anchorDate =
-    anchorParts && completeDate(anchorParts, shiftDate(new Date(), -MAX_ELAPSED_DAYS));
+    anchorParts && completeDate(anchorParts, shiftDate(new Date(), -markers.length));
   if (!anchorDate) return undefined;
 
   const earliestDate = shiftDate(anchorDate, -TRIP_LIMITS.daysPerTrip);
   const dates: string[] = [];
-  let date: string | undefined = shiftDate(
-    anchorDate,
-    -(getSequentialOffsets(markers)[anchorIndex] ?? 0),
-  );
+  const anchorOffset = getSequentialOffsets(markers)[anchorIndex] ?? 0;
+  let date: string | undefined = shiftDate(anchorDate, -anchorOffset);
   for (const [index, marker] of markers.entries()) {
     const previous = markers[index - 1];
     if (marker.date) date = completeDate(marker.date[order], earliestDate);
@@ -108,12 +123,12 @@ function suggestUpcomingDates(weekday: number | undefined): string[] {
   return [dayCount, dayCount + DAYS_PER_WEEK].map(count => shiftDate(new Date(), count));
 }
 
-function createQuestion(
+function createUnresolvedSchedule(
   dateStatus: Schedule['dateStatus'],
   dayOffsets: number[],
   startDates: string[],
 ): Schedule {
-  const suggestedStartDates = [...new Set(startDates)].toSorted();
+  const suggestedStartDates = uniq(startDates).toSorted();
   return { dateStatus, startDate: null, suggestedStartDates, dayOffsets };
 }
 
@@ -132,14 +147,17 @@ function resolveDatedSchedule(markers: DayMarker[]): Schedule {
 
   const isNumbered = markers.every(marker => marker.dayNumber !== undefined);
   if (!reading || (isNumbered && sequentialReadings.length === 0)) {
-    return createQuestion('conflicting', sequentialOffsets, startDates);
+    return createUnresolvedSchedule('conflicting', sequentialOffsets, startDates);
   }
   if (new Set(startDates).size > 1)
-    return createQuestion('ambiguous', reading.dayOffsets, startDates);
+    return createUnresolvedSchedule('ambiguous', reading.dayOffsets, startDates);
 
   const alignedStartDate = alignWithWeekdays(markers, reading);
   if (alignedStartDate !== reading.startDate) {
-    return createQuestion('conflicting', reading.dayOffsets, [reading.startDate, alignedStartDate]);
+    return createUnresolvedSchedule('conflicting', reading.dayOffsets, [
+      reading.startDate,
+      alignedStartDate,
+    ]);
   }
   const endDate = shiftDate(reading.startDate, Math.max(...reading.dayOffsets));
   if (endDate < shiftDate(new Date(), -1))
@@ -149,27 +167,44 @@ function resolveDatedSchedule(markers: DayMarker[]): Schedule {
   return { ...reading, dateStatus: hasYear ? 'stated' : 'assumed', suggestedStartDates: [] };
 }
 
-/** Puts the days on the calendar. `introductionDate` stands in for what their headings omit. */
-export function resolveSchedule(markers: DayMarker[], introductionDate?: WrittenDate): Schedule {
+function resolveSchedule(markers: DayMarker[], titleDate?: WrittenDate): Schedule {
   const anchorIndex = markers.findIndex(marker => marker.date);
   const anchor = markers[anchorIndex];
   if (anchor?.date) {
-    const year = anchor.date.dayFirst.year ?? introductionDate?.dayFirst.year;
+    const year = anchor.date.dayFirst.year ?? titleDate?.dayFirst.year;
     const date = {
       monthFirst: { ...anchor.date.monthFirst, year },
       dayFirst: { ...anchor.date.dayFirst, year },
     };
     return resolveDatedSchedule(markers.with(anchorIndex, { ...anchor, date }));
   }
-  if (introductionDate) {
-    const schedule = resolveDatedSchedule(
-      markers.with(0, { ...markers[0], date: introductionDate }),
-    );
+  if (titleDate) {
+    const [firstMarker, ...otherMarkers] = markers;
+    const schedule = resolveDatedSchedule([{ ...firstMarker, date: titleDate }, ...otherMarkers]);
     return schedule.dateStatus === 'stated' ? { ...schedule, dateStatus: 'assumed' } : schedule;
   }
-  return createQuestion(
-    'missing',
-    getSequentialOffsets(markers),
-    suggestUpcomingDates(markers[0]?.weekday),
-  );
+  const upcomingDates = suggestUpcomingDates(markers[0]?.weekday);
+  return createUnresolvedSchedule('missing', getSequentialOffsets(markers), upcomingDates);
+}
+
+/** Resolves the start date and each day's offset. `titleDate` supplies what `days` omit. */
+export function scheduleDays<Day extends DayMarker>(
+  days: Day[],
+  titleDate?: WrittenDate,
+): ScheduledDays<Day> {
+  const { dayOffsets, ...dates } = resolveSchedule(days, titleDate);
+  const scheduledDays = days.map((day, index) => ({ ...day, dayOffset: dayOffsets[index] ?? 0 }));
+  return { ...dates, days: scheduledDays };
+}
+
+/** Takes a missing year, and the order of day and month, from the trip's `startDate`. */
+export function resolveBookingDate(
+  date: WrittenDate,
+  startDate: string | null,
+): string | undefined {
+  const earliestDate = shiftDate(startDate ?? new Date(), -MAX_BOOKING_DAYS_BEFORE_TRIP);
+  const readings = [date.monthFirst, date.dayFirst].map(parts => completeDate(parts, earliestDate));
+  const dates = uniq(compact(readings));
+  if (!startDate) return dates.length === 1 ? dates[0] : undefined;
+  return minBy(dates, reading => Math.abs(differenceInCalendarDays(reading, startDate)));
 }

@@ -1,4 +1,5 @@
 import * as chrono from 'chrono-node';
+import { compact } from 'es-toolkit';
 import { calendarDateSchema } from '../trips/schemas.js';
 
 interface DateParts {
@@ -15,6 +16,8 @@ export interface WrittenDate {
 
 interface DateMatch {
   date: WrittenDate;
+  /** The second date of a range such as "April 3–5". */
+  endDate?: WrittenDate;
   text: string;
   index: number;
 }
@@ -22,15 +25,23 @@ interface DateMatch {
 const YEAR_FIRST_DATE = /(?<!\d)(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})(?!\d)/;
 const YEAR_LAST_DATE = /(?<![\d:.])(\d{1,2})[-/.](\d{1,2})[-/.](\d{4}|\d{2})(?![\d:]|\.\d)/;
 const YEARLESS_DATE = /(?<![\d.])(\d{1,2})\/(\d{1,2})(?!\d)/;
-const FOUR_DIGIT_YEAR = /\b20\d\d\b/;
+/** Not in a flight number such as "UA 2031". */
+const FOUR_DIGIT_YEAR = /(?<!\b(?!DE)[A-Z]{2} )\b20\d\d\b/;
+const YEAR_INSIDE_RANGE = /\b20\d\d\b.*\d/;
+/** As in "April 3–5" and "7 al 9 de mayo", which chrono reads as ranges only with a hyphen. */
+const RANGE_SEPARATOR = /(?<=\d)(?:–| al )(?=\d)/g;
+const CLOCK_TIME = /\b\d\d?(?::\d\d(?: ?[ap]m\b)?| ?[ap]m\b)/gi;
 const CENTURY_START_YEAR = 2000;
+
+function createUnambiguousDate(parts: DateParts): WrittenDate {
+  return { monthFirst: parts, dayFirst: parts };
+}
 
 function findYearFirstDate(text: string): DateMatch | undefined {
   const match = YEAR_FIRST_DATE.exec(text);
   if (!match) return undefined;
   const parts = { year: Number(match[1]), month: Number(match[2]), day: Number(match[3]) };
-  const date = { monthFirst: parts, dayFirst: parts };
-  return { date, text: match[0], index: match.index };
+  return { date: createUnambiguousDate(parts), text: match[0], index: match.index };
 }
 
 function findAmbiguousDate(text: string): DateMatch | undefined {
@@ -45,9 +56,15 @@ function findAmbiguousDate(text: string): DateMatch | undefined {
   return { date, text: match[0], index: match.index };
 }
 
+function getMonthAndDay(components: chrono.ParsedComponents): DateParts {
+  return { month: Number(components.get('month')), day: Number(components.get('day')) };
+}
+
 function findNamedMonthDate(text: string): DateMatch | undefined {
+  // The padding preserves the indexes into `text`.
+  const hyphenatedText = text.replace(RANGE_SEPARATOR, separator => '-'.padEnd(separator.length));
   const result = [chrono.en, chrono.es]
-    .flatMap(language => language.strict.parse(text))
+    .flatMap(language => language.strict.parse(hyphenatedText))
     .filter(candidate => !findAmbiguousDate(candidate.text))
     .find(({ start }) => start.isCertain('month') && start.isCertain('day'));
   // A relative date, such as "in 3 days", is a duration in an itinerary.
@@ -55,19 +72,33 @@ function findNamedMonthDate(text: string): DateMatch | undefined {
 
   // chrono omits the year of "April 3–5, 2027", and reads "3 de abril, 10 paradas" as 2010.
   const yearText = FOUR_DIGIT_YEAR.exec(text.slice(result.index))?.[0];
-  const parts = {
-    year: yearText ? Number(yearText) : undefined,
-    month: Number(result.start.get('month')),
-    day: Number(result.start.get('day')),
+  const start = getMonthAndDay(result.start);
+  const end = result.end ? getMonthAndDay(result.end) : undefined;
+  // The only year in "Dec 30 – Jan 1, 2028" is the end's.
+  const isYearOfEnd = end && end.month < start.month && !YEAR_INSIDE_RANGE.test(result.text);
+  const year = yearText ? Number(yearText) - (isYearOfEnd ? 1 : 0) : undefined;
+  return {
+    date: createUnambiguousDate({ ...start, year }),
+    endDate: end && createUnambiguousDate(end),
+    text: text.slice(result.index, result.index + result.text.length).trim(),
+    index: result.index,
   };
-  const date = { monthFirst: parts, dayFirst: parts };
-  return { date, text: result.text.trim(), index: result.index };
 }
 
 /** Finds a calendar date in `text`, in English, Spanish or digits. */
 export function findDate(text: string): DateMatch | undefined {
   if (!/\d/.test(text)) return undefined;
   return findYearFirstDate(text) ?? findNamedMonthDate(text) ?? findAmbiguousDate(text);
+}
+
+/** Returns the first date in `text`, and the end of its range or else the next date. */
+export function findDatePair(text: string): WrittenDate[] {
+  // chrono would read "April 5, 5:15 PM – 4:55 PM" as a range that ends on April 6.
+  const timelessText = text.replace(CLOCK_TIME, ';');
+  const match = findDate(timelessText);
+  if (!match) return [];
+  const remainingText = timelessText.slice(match.index + match.text.length);
+  return compact([match.date, match.endDate ?? findDate(remainingText)?.date]);
 }
 
 /** Returns `YYYY-MM-DD`, or undefined if the year is missing or the date does not exist. */

@@ -23,6 +23,8 @@ const TIME_OR_RANGE = new RegExp(
     String.raw`(?![\p{L}\p{N}]| ?\p{Sc}(?!\d))`,
   'giu',
 );
+const LEADING_NOON = /^(?:12 )?noon\b/i;
+const NOON = { minuteOfDay: MINUTES_PER_HALF_DAY, isAmbiguous: false };
 
 function applyMeridiem(minuteOfDay: number, isAfterNoon: boolean): number {
   const offset = isAfterNoon ? MINUTES_PER_HALF_DAY : 0;
@@ -37,10 +39,8 @@ function readTime(match: RegExpExecArray): WrittenTime | undefined {
   if (hour > 23) return undefined;
 
   if (meridiem && hour <= 12) {
-    return {
-      minuteOfDay: applyMeridiem(minuteOfDay, AFTER_NOON_MERIDIEM.test(meridiem)),
-      isAmbiguous: false,
-    };
+    const isAfterNoon = AFTER_NOON_MERIDIEM.test(meridiem);
+    return { minuteOfDay: applyMeridiem(minuteOfDay, isAfterNoon), isAmbiguous: false };
   }
   if (endMeridiem && hour <= 12) {
     // "1–2:30 pm" starts at 13:00, and "11–1 pm" at 11:00.
@@ -58,6 +58,8 @@ function readTime(match: RegExpExecArray): WrittenTime | undefined {
 
 /** Finds the first time of day in `text`. Of a range, it returns the start. */
 export function findTime(text: string): TimeMatch | undefined {
+  const noonText = LEADING_NOON.exec(text)?.[0];
+  if (noonText) return { time: NOON, text: noonText, index: 0 };
   for (const match of text.matchAll(TIME_OR_RANGE)) {
     const time = readTime(match);
     if (time) return { time, text: match[0], index: match.index };

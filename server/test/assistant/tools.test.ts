@@ -17,6 +17,14 @@ const ITINERARY = {
   flights: [{ flightNo: 'PA 69', depart: { airportCode: 'SFO' }, arrive: { airportCode: 'PDX' } }],
   hotels: [{ hotelName: 'Hotel Alder' }],
 };
+const PINNED_LOCATION = {
+  lat: 45.6,
+  lon: -122.7,
+  address: null,
+  isApproximate: false,
+  externalRef: null,
+  placeId: null,
+};
 
 const serverUrl = await app.listen({ host: '127.0.0.1', port: 0 });
 
@@ -55,6 +63,15 @@ it('offers five tools', async () => {
     'get_trip',
     'save_trip',
   ]);
+});
+
+it('refuses a JSON-RPC batch', async () => {
+  const { accessToken } = await connectAssistant(await createUser());
+  const batch = [{ jsonrpc: '2.0', id: 1, method: 'tools/list' }];
+
+  const response = await sendRequest({ token: accessToken }, 'POST', '/mcp', batch);
+
+  expect(response.json().code).toBe('validation_failed');
 });
 
 describe('list_saved_places', () => {
@@ -144,7 +161,7 @@ describe('save_trip', () => {
     ]);
   });
 
-  it('keeps the documents, and the bookings that an update omits', async () => {
+  it('keeps the documents of an updated trip', async () => {
     const user = await createUser();
     const client = await connectClient(user);
     const { tripId } = await callTool(client, 'save_trip', ITINERARY);
@@ -157,12 +174,50 @@ describe('save_trip', () => {
 
     await callTool(client, 'save_trip', { tripId, title: 'Updated', days: ITINERARY.days });
 
-    expect(await getTrip(user, tripId)).toMatchObject({
-      title: 'Updated',
-      documents: [{ name: 'Ticket.pdf' }],
-      flights: [{ flightNo: 'PA 69' }],
-      hotels: [{ hotelName: 'Hotel Alder' }],
+    expect((await getTrip(user, tripId)).documents).toMatchObject([{ name: 'Ticket.pdf' }]);
+  });
+
+  it.each([{}, { flights: [], hotels: [] }])(
+    'keeps the bookings on an update with %j',
+    async bookings => {
+      const client = await connectClient(await createUser());
+      const { tripId } = await callTool(client, 'save_trip', ITINERARY);
+
+      await callTool(client, 'save_trip', {
+        tripId,
+        title: 'New',
+        days: ITINERARY.days,
+        ...bookings,
+      });
+
+      const { flights, hotels } = ITINERARY;
+      expect(await callTool(client, 'get_trip', { tripId })).toMatchObject({
+        title: 'New',
+        flights,
+        hotels,
+      });
+    },
+  );
+
+  it.each([
+    ['repeats', { lat: 45.6, lon: -122.7, note: 'Table for 4', time: '19:00' }],
+    ['omits', {}],
+  ])("keeps the user's edits of a stop when an update %s them", async (_, fields) => {
+    const user = await createUser();
+    const client = await connectClient(user);
+    const { tripId } = await callTool(client, 'save_trip', ITINERARY);
+    const [{ id }] = (await getTrip(user, tripId)).days[0].stops;
+    await sendRequest(user, 'PATCH', `/trips/${tripId}/stops/${id}`, {
+      note: 'Table for 4',
+      location: PINNED_LOCATION,
     });
+    const days = [{ date: '2027-04-17', stops: [{ name: "Luigi's", ...fields }] }];
+
+    await callTool(client, 'save_trip', { ...ITINERARY, tripId, days });
+
+    expect((await getTrip(user, tripId)).days).toMatchObject([
+      { date: '2027-04-17', stops: [{ ...PINNED_LOCATION, note: 'Table for 4', time: '19:00' }] },
+    ]);
   });
 
   it('accepts the output of get_trip without changing the trip', async () => {

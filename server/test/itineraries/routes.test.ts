@@ -87,7 +87,7 @@ describe('POST /itineraries/preview', () => {
     expect(stop).toMatchObject({ name: 'Rose Garden', lat: null });
   });
 
-  it('keeps a stop as text when its namesake is outside the destination', async () => {
+  it('keeps a stop as text when the venue with its name is outside the destination', async () => {
     const stop = await previewStop(await createUser(), 'Tokyo, Japan', { name: "Luigi's" });
 
     expect(stop).toMatchObject({ name: "Luigi's", lat: null, externalRef: null });

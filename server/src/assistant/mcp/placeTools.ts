@@ -1,14 +1,13 @@
 import type { McpServer } from '@modelcontextprotocol/sdk/server/mcp.js';
-import { pick, uniq } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 import { z } from 'zod';
 import { ApiError } from '../../http/errors.js';
 import { createTextSchema } from '../../http/schemas.js';
-import { getLists } from '../../lists/lists.js';
+import { getListNames } from '../../lists/lists.js';
 import type { List } from '../../lists/schemas.js';
-import { listPlaces } from '../../places/readPlaces.js';
-import type { Place } from '../../places/schemas.js';
+import { listCityNames, listPlaceRows } from '../../places/findPlaces.js';
 import { getMetroScope, resolveArea } from '../../venues/areas.js';
-import { isInCircle } from '../../venues/geo.js';
+import type { Circle } from '../../venues/geo.js';
 import { normalizeName } from '../../venues/names.js';
 import { searchVenues } from '../../venues/search.js';
 import { createToolResult, READ_ONLY_ANNOTATIONS, type ToolContext } from './toolResult.js';
@@ -40,7 +39,7 @@ const venueSearchSchema = z.strictObject({
   area: createTextSchema(100).optional().describe('A city or neighborhood.'),
 });
 
-function getListPlaceIds(lists: Pick<List, 'name' | 'placeIds'>[], listName: string): Set<string> {
+function getListIds(lists: Pick<List, 'id' | 'name'>[], listName: string): string[] {
   const namedLists = lists.filter(list => normalizeName(list.name) === normalizeName(listName));
   if (namedLists.length === 0) {
     const listNames = JSON.stringify(lists.map(list => list.name));
@@ -49,36 +48,40 @@ function getListPlaceIds(lists: Pick<List, 'name' | 'placeIds'>[], listName: str
       `list=${listName} is not one of the user's lists: ${listNames}`,
     );
   }
-  return new Set(namedLists.flatMap(list => list.placeIds));
+  return namedLists.map(list => list.id);
 }
 
-async function filterByCity({ db }: ToolContext, places: Place[], city: string): Promise<Place[]> {
+async function createAreaFilter(
+  { db }: ToolContext,
+  city: string,
+  allCities: string[],
+): Promise<{ cityNames: string[]; scope?: Circle }> {
   const area = await resolveArea(db, city);
-  const normalizedCity = normalizeName(city);
-  return places.filter(
-    place =>
-      normalizeName(place.city ?? '') === normalizedCity ||
-      (area && isInCircle(place, getMetroScope(area))),
-  );
+  return {
+    cityNames: allCities.filter(name => normalizeName(name) === normalizeName(city)),
+    scope: area ? getMetroScope(area) : undefined,
+  };
 }
 
 async function listSavedPlaces(
   context: ToolContext,
   { city, list, offset }: z.infer<typeof placeFilterSchema>,
 ): Promise<object> {
-  const allPlaces = await listPlaces(context.db, context.userId);
-  const lists = await getLists(context.db, context.userId);
-  const listPlaceIds = list ? getListPlaceIds(lists, list) : undefined;
-  const listedPlaces = allPlaces.filter(place => listPlaceIds?.has(place.id) ?? true);
-  const places = city ? await filterByCity(context, listedPlaces, city) : listedPlaces;
-
-  const nextOffset = offset + PLACES_PER_PAGE;
+  const { db, userId } = context;
+  const allCities = await listCityNames(db, userId);
+  const lists = await getListNames(db, userId);
+  const places = await listPlaceRows(db, userId, {
+    listIds: list ? getListIds(lists, list) : undefined,
+    area: city ? await createAreaFilter(context, city, allCities) : undefined,
+    offset,
+    limit: PLACES_PER_PAGE + 1,
+  });
   return {
     places: places
-      .slice(offset, nextOffset)
+      .slice(0, PLACES_PER_PAGE)
       .map(place => ({ placeId: place.id, ...pick(place, SHARED_PLACE_KEYS) })),
-    nextOffset: nextOffset < places.length ? nextOffset : null,
-    allCities: uniq(allPlaces.flatMap(place => place.city ?? [])),
+    nextOffset: places.length > PLACES_PER_PAGE ? offset + PLACES_PER_PAGE : null,
+    allCities,
     allLists: lists.map(({ name }) => name),
   };
 }

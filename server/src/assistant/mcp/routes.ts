@@ -3,6 +3,7 @@ import { StreamableHTTPServerTransport } from '@modelcontextprotocol/sdk/server/
 import OAuth2Server from '@node-oauth/oauth2-server';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { RoutePlugin } from '../../dependencies.js';
+import { ApiError } from '../../http/errors.js';
 import { consumeRateLimit } from '../../http/rateLimit.js';
 import { recordConnectionUse } from '../connections.js';
 import { ENDPOINT_PATHS, getEndpointUrl, PROTOCOL_ROUTE_OPTIONS } from '../endpoints.js';
@@ -26,7 +27,7 @@ export const mcpRoutes: RoutePlugin = async (app, { db, config }) => {
   const metadataUrl = getEndpointUrl(config.PUBLIC_URL, 'resourceMetadata') + ENDPOINT_PATHS.mcp;
   app.setErrorHandler(sendOAuthError);
 
-  async function authenticate(
+  async function authenticateRequest(
     { method, headers }: FastifyRequest,
     reply: FastifyReply,
   ): Promise<OAuth2Server.Token> {
@@ -47,9 +48,13 @@ export const mcpRoutes: RoutePlugin = async (app, { db, config }) => {
     method: ['GET', 'POST', 'DELETE'],
     url: ENDPOINT_PATHS.mcp,
     async handler(request, reply) {
-      const { user } = await authenticate(request, reply);
+      const { user } = await authenticateRequest(request, reply);
       // There are no sessions, so there is no stream to open with GET or to end with DELETE.
       if (request.method !== 'POST') return reply.status(405).header('allow', 'POST').send();
+      // MCP dropped JSON-RPC batches, but the SDK still runs them, past the per-request rate limit.
+      if (Array.isArray(request.body)) {
+        throw new ApiError('validation_failed', 'Expected one JSON-RPC message, not a batch');
+      }
       await consumeRateLimit(db, RATE_LIMIT, user.id);
       await recordConnectionUse(db, user.connectionId);
 

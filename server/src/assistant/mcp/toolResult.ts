@@ -18,7 +18,7 @@ function createErrorResult(text: string): CallToolResult {
   return { isError: true, content: [{ type: 'text', text }] };
 }
 
-/** Without this, the SDK would send the message of any error, SQL included, to the assistant. */
+/** Masks unexpected errors, whose messages, SQL included, the SDK would send to the assistant. */
 export async function createToolResult(
   { logger }: ToolContext,
   pendingOutput: Promise<object>,

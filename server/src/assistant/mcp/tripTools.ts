@@ -2,9 +2,9 @@ import type { McpServer } from '@modelcontextprotocol/sdk/server/mcp.js';
 import { omit, pick } from 'es-toolkit';
 import { z } from 'zod';
 import { itinerarySchema, type Itinerary } from '../../itineraries/format.js';
-import { saveItinerary } from '../../itineraries/saveItinerary.js';
 import { getTrip, listTrips } from '../../trips/readTrips.js';
 import type { StopFields, Trip } from '../../trips/schemas.js';
+import { saveItinerary } from './saveItinerary.js';
 import { createToolResult, READ_ONLY_ANNOTATIONS, type ToolContext } from './toolResult.js';
 
 const tripIdSchema = z.uuid().describe('From list_trips or save_trip.');
@@ -89,7 +89,9 @@ export function registerTripTools(server: McpServer, context: ToolContext): void
       title: 'Save a trip',
       description:
         "Saves a trip to the user's Trips tab. The trip runs from the first to the last date in days. " +
-        'With tripId it replaces all days and stops of that trip, so call get_trip first; flights and hotels are kept if omitted. ' +
+        'With tripId it replaces all days and stops of that trip, so call get_trip first. ' +
+        'A stop with an unchanged name keeps its location, time and note where you omit them. ' +
+        'flights and hotels replace the stored lists, unless they are empty or omitted. ' +
         'The result lists unlocatedStops, which are saved as text, and approximateStops, which use your coordinates. ' +
         'To correct them, call search_venues and save again with the returned tripId.',
       inputSchema: saveTripSchema,

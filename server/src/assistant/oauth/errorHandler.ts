@@ -14,18 +14,18 @@ export function sendOAuthError(
   _request: FastifyRequest,
   reply: FastifyReply,
 ): FastifyReply {
-  const send = (statusCode: number, name: string): FastifyReply =>
+  const sendError = (statusCode: number, name: string): FastifyReply =>
     reply.status(statusCode).send({ error: name, error_description: error.message });
 
   if (error instanceof OAuth2Server.OAuthError) {
     if (error.code >= 500) throw error;
-    return send(error.name === 'invalid_client' ? 401 : error.code, error.name);
+    return sendError(error.name === 'invalid_client' ? 401 : error.code, error.name);
   }
   if (error instanceof ApiError) {
     if (error.code !== 'rate_limited') throw error;
-    return send(error.statusCode, 'too_many_requests');
+    return sendError(error.statusCode, 'too_many_requests');
   }
   if (!error.statusCode || error.statusCode >= 500) throw error;
   const fieldName = error.validation?.[0]?.instancePath.split('/')[1] ?? '';
-  return send(400, ERROR_BY_INVALID_FIELD[fieldName] ?? 'invalid_request');
+  return sendError(400, ERROR_BY_INVALID_FIELD[fieldName] ?? 'invalid_request');
 }

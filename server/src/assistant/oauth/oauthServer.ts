@@ -105,7 +105,7 @@ export function createOAuthServer(db: Queryable): OAuth2Server {
     accessTokenLifetime: secondsInHour,
     refreshTokenLifetime: 90 * secondsInDay,
     requirePKCE: true,
-    // PKCE protects against the request forgery that `state` used to.
+    // `state` is optional because PKCE also prevents cross-site request forgery.
     allowEmptyState: true,
     requireClientAuthentication: { authorization_code: false, refresh_token: false },
   });

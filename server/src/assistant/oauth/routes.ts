@@ -3,7 +3,7 @@ import OAuth2Server from '@node-oauth/oauth2-server';
 import { getUnixTime } from 'date-fns';
 import { z } from 'zod';
 import type { RoutePlugin } from '../../dependencies.js';
-import { consumeRateLimit } from '../../http/rateLimit.js';
+import { consumeIpRateLimit } from '../../http/rateLimit.js';
 import { ENDPOINT_PATHS, PROTOCOL_ROUTE_OPTIONS } from '../endpoints.js';
 import { clientMetadataSchema, registerClient } from './clients.js';
 import { sendOAuthError } from './errorHandler.js';
@@ -35,7 +35,7 @@ export const oauthRoutes: RoutePlugin = async (app, { db, config }) => {
     ENDPOINT_PATHS.registration,
     { ...PROTOCOL_ROUTE_OPTIONS, schema: { hide: true, body: clientMetadataSchema } },
     async (request, reply) => {
-      await consumeRateLimit(db, REGISTRATION_RATE_LIMIT, request.ip);
+      await consumeIpRateLimit(db, REGISTRATION_RATE_LIMIT, request.ip);
       const client = await registerClient(db, request.body);
       const clientInformation: OAuthClientInformationFull = {
         client_id: client.id,

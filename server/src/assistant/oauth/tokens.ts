@@ -18,7 +18,7 @@ interface NewToken extends Pick<AssistantTokenRow, 'kind' | 'expiresAt'> {
   value: string;
 }
 
-/** Two conversations of one assistant can refresh at the same moment, which is not a theft. */
+/** Two conversations of one assistant can refresh concurrently, which is not a replay. */
 const REFRESH_REPLAY_GRACE_SECONDS = 60;
 
 export async function insertTokens(
@@ -58,7 +58,7 @@ export async function revokeConnectionByToken(db: Queryable, value: string): Pro
 }
 
 /**
- * Uses up a code or a refresh token, and returns false if it was used before. A replay means that
+ * Redeems a code or a refresh token, and returns false if it was used before. A replay means that
  * two parties hold the value, so it also revokes the connection.
  */
 export async function redeemToken(db: Queryable, value: string): Promise<boolean> {

@@ -14,10 +14,7 @@ function findValueEnd(text: string, startIndex: number): number | undefined {
     if ('}]'.includes(match[0])) depth -= 1;
     if (depth === 0) return startIndex + match.index + 1;
     if (depth > MAX_NESTING_DEPTH) {
-      throw createUnreadableError(
-        'invalid_json',
-        `The JSON nests deeper than ${MAX_NESTING_DEPTH}`,
-      );
+      throw createUnreadableError('invalid_json', `depth exceeds ${MAX_NESTING_DEPTH}`);
     }
   }
   return undefined;
@@ -45,10 +42,7 @@ export function findJsonValues(text: string): unknown[] {
 
     // jsonrepair would close the brackets, and the stops after the cut would be lost unnoticed.
     if (endIndex === undefined) {
-      throw createUnreadableError(
-        'truncated_json',
-        `The JSON at index ${startIndex} is not closed`,
-      );
+      throw createUnreadableError('truncated_json', `Unclosed JSON at index=${startIndex}`);
     }
     values.push(parseJson(source));
   }

@@ -1,8 +1,10 @@
+import { findKey } from 'es-toolkit';
 import { findDate, getStatedDate } from '../writtenDates.js';
 import { findTime, formatMinuteOfDay } from '../writtenTimes.js';
 
-/** For each key of the format, its spellings in lowercase letters and the synonyms in use. */
-const SPELLINGS_BY_KEY = {
+const CAMEL_CASE_KEYS = ['hotelName', 'checkIn', 'checkOut', 'placeId', 'externalRef'];
+/** In lowercase and without separators. */
+const SYNONYMS_BY_KEY = {
   days: ['itinerary', 'schedule'],
   stops: ['activities', 'places', 'items'],
   name: ['place', 'restaurant', 'venue'],
@@ -15,11 +17,6 @@ const SPELLINGS_BY_KEY = {
   depart: ['departure'],
   arrive: ['arrival'],
   airportCode: ['airportcode', 'airport'],
-  hotelName: ['hotelname'],
-  checkIn: ['checkin'],
-  checkOut: ['checkout'],
-  placeId: ['placeid'],
-  externalRef: ['externalref'],
 };
 
 /** Synonyms that depend on the array that holds the object. */
@@ -41,10 +38,10 @@ export function isRecord(value: unknown): value is Record<PropertyKey, unknown> 
 
 function normalizeKey(key: string, parentKey: string): string {
   const spelling = key.toLowerCase().replace(/[\s_-]/g, '');
-  const entry = Object.entries(SPELLINGS_BY_KEY).find(([, spellings]) =>
-    spellings.includes(spelling),
-  );
-  return KEY_BY_PARENT_AND_SPELLING[`${parentKey}.${spelling}`] ?? entry?.[0] ?? spelling;
+  const formatKey =
+    findKey(SYNONYMS_BY_KEY, synonyms => synonyms.includes(spelling)) ??
+    CAMEL_CASE_KEYS.find(camelCaseKey => camelCaseKey.toLowerCase() === spelling);
+  return KEY_BY_PARENT_AND_SPELLING[`${parentKey}.${spelling}`] ?? formatKey ?? spelling;
 }
 
 function normalizeTime(text: string): string | undefined {

@@ -5,6 +5,7 @@ import { createUnreadableError } from '../errors.js';
 import { itineraryDaySchema, itinerarySchema } from '../format.js';
 import type { ParsedItinerary } from '../parsedItinerary.js';
 import { FORMAT_TEMPLATE } from '../prompt.js';
+import { scheduleDays } from '../schedule.js';
 import { findDate } from '../writtenDates.js';
 import { findJsonValues } from './findJsonValues.js';
 import { isRecord, normalizeJson } from './normalizeJson.js';
@@ -49,7 +50,7 @@ function listInvalidPaths(issue: z.core.$ZodIssue): PropertyKey[][] {
     : [issue.path];
 }
 
-/** Skips unknown and invalid optional fields, so that one bad time does not cost the whole trip. */
+/** Skips unknown and invalid optional fields, so that one of them does not fail the import. */
 function validateItinerary(value: unknown, skippedTexts: string[] = []): ParsedItinerary {
   const result = pastedItinerarySchema.safeParse(value);
   if (result.success) {
@@ -57,7 +58,7 @@ function validateItinerary(value: unknown, skippedTexts: string[] = []): ParsedI
       const writtenDate = findDate(date)?.date;
       return { ...fields, date: writtenDate, dayNumber: writtenDate ? undefined : day };
     });
-    return { ...result.data, days, introduction: [], skippedTexts };
+    return { ...result.data, ...scheduleDays(days), introduction: [], skippedTexts };
   }
 
   const removedTexts = result.error.issues

@@ -1,64 +1,45 @@
-import { findAirport } from '../../trips/airports.js';
-import { getFlightDurationMinutes } from '../../trips/flights.js';
-import type { FlightFields } from '../../trips/schemas.js';
-import { itineraryFlightSchema, itineraryHotelSchema, type ItineraryHotel } from '../format.js';
-import { shiftDate } from '../schedule.js';
-import { findDate, getStatedDate } from '../writtenDates.js';
-import { findTime, formatMinuteOfDay } from '../writtenTimes.js';
+import { uniq } from 'es-toolkit';
+import { resolveBookingDate, shiftDate } from '../schedule.js';
+import { findDatePair } from '../writtenDates.js';
 import type { Line } from './lines.js';
-import { trimSeparators } from './punctuation.js';
-import { getLeadingPhrase } from './stopNames.js';
+import { joinNotes } from './punctuation.js';
+import { BOOKING_FIELD_LABELS, FLIGHT_LABELS, HOTEL_LABELS } from './vocabulary.js';
 
-const FLIGHT_NUMBER = /\b(?![AP]M)(?:[A-Z]{2}|[A-Z]\d) ?\d{1,4}\b(?![:.]\d)/;
-const AIRPORT_CODE = /\b[A-Z]{3}\b/g;
-/** In "Land at BKK from NRT" the first airport is not the origin. */
-const ORIGIN_AFTER_DESTINATION = /\b[A-Z]{3}\b.* (?:from|desde) /;
-const HOTEL_LINE = /^(?:hotel|stay|staying at|accommodation|alojamiento) ?: (.+)/i;
-
-function listTimes(text: string): string[] {
-  const match = findTime(text);
-  if (!match) return [];
-  const remainingText = text.slice(match.index + match.text.length);
-  return [formatMinuteOfDay(match.time.minuteOfDay), ...listTimes(remainingText)];
+/** Consecutive lines that may describe one flight or hotel. */
+export interface BookingBlock {
+  lines: Line[];
+  text: string;
+  /** The first two dates in `text`, or else the date of the day that contains the block. */
+  dates: (string | undefined)[];
 }
 
-/** Returns the first two dates in `text`. One that lacks a year or has two readings is unknown. */
-function findDatePair(text: string): (string | undefined)[] {
-  const first = findDate(text);
-  const second = first && findDate(text.slice(first.index + first.text.length));
-  return [first, second].map(match => match && getStatedDate(match.date));
+const FIELD_LINE = new RegExp(`^(?:${BOOKING_FIELD_LABELS}) ?:`, 'iu');
+const FLIGHT_TITLE = new RegExp(`^(?:${FLIGHT_LABELS})\\b`, 'iu');
+const HOTEL_TITLE = new RegExp(`^(?:${HOTEL_LABELS}):?$`, 'iu');
+export const AIRPORT_CODE = /\b[A-Z]{3}\b/g;
+
+export function isBookingTitle(text: string): boolean {
+  return HOTEL_TITLE.test(text) || (FLIGHT_TITLE.test(text) && !text.match(AIRPORT_CODE));
 }
 
-/** Reads "UA 79, NRT 19:53 → EWR 18:59, April 8, 2027". The note keeps the whole line. */
-export function readFlight({ text }: Line): FlightFields | undefined {
-  const flightNo = FLIGHT_NUMBER.exec(text)?.[0];
-  const airportCodes = text.match(AIRPORT_CODE)?.filter(findAirport) ?? [];
-  if (!flightNo || airportCodes.length !== 2 || ORIGIN_AFTER_DESTINATION.test(text))
-    return undefined;
-
-  // One time could be either end of the flight, and a third could be the check-in.
-  const times = listTimes(text);
-  const [departTime, arriveTime] = times.length === 2 ? times : [];
-  const [departDate, arriveDate] = findDatePair(text);
-  const flight = itineraryFlightSchema.safeParse({
-    flightNo,
-    depart: { airportCode: airportCodes[0], date: departDate, time: departTime },
-    arrive: { airportCode: airportCodes[1], date: arriveDate, time: arriveTime },
-    note: text,
-  }).data;
-  if (!flight || !departDate || arriveDate) return flight;
-
-  const datedArrival = [-1, 0, 1, 2]
-    .map(dayCount => ({ ...flight.arrive, date: shiftDate(departDate, dayCount) }))
-    .find(arrive => (getFlightDurationMinutes({ ...flight, arrive }) ?? 0) > 0);
-  return { ...flight, arrive: datedArrival ?? flight.arrive };
-}
-
-/** Reads "Hotel: Hotel Kawabe, April 4 to 8". The note keeps what follows the name. */
-export function readHotel({ text }: Line): ItineraryHotel | undefined {
-  const description = HOTEL_LINE.exec(text)?.[1];
-  if (!description) return undefined;
-  const hotelName = getLeadingPhrase(description);
-  const note = trimSeparators(description.slice(hotelName.length));
-  return itineraryHotelSchema.safeParse({ hotelName, note }).data;
+/** Joins a title such as "Hotel", the line below it, and fields such as "Check-in: April 3". */
+export function findBookingBlocks(
+  lines: Line[],
+  days: { lines: Line[]; dayOffset: number }[],
+  startDate: string | null,
+): BookingBlock[] {
+  const groups: [Line, ...Line[]][] = [];
+  for (const [index, line] of lines.entries()) {
+    const continuesGroup =
+      FIELD_LINE.test(line.text) || isBookingTitle(lines[index - 1]?.text ?? '');
+    if (index > 0 && continuesGroup) groups.at(-1)?.push(line);
+    else groups.push([line]);
+  }
+  return groups.map(group => {
+    const text = joinNotes(group.map(line => line.text));
+    const day = days.find(candidate => candidate.lines.includes(group[0]));
+    const dayDate = day && startDate ? shiftDate(startDate, day.dayOffset) : undefined;
+    const statedDates = findDatePair(text).map(date => resolveBookingDate(date, startDate));
+    return { lines: group, text, dates: statedDates.length > 0 ? uniq(statedDates) : [dayDate] };
+  });
 }

@@ -3,16 +3,7 @@ import { findDate } from '../writtenDates.js';
 import { findTime } from '../writtenTimes.js';
 import { isTitleLine, type Line } from './lines.js';
 import { isSentence, trimSeparators } from './punctuation.js';
-import {
-  CARDINAL_NUMBERS,
-  findWordIndex,
-  matchWords,
-  ORDINAL_NUMBERS,
-  RELATIVE_DAY_WORDS,
-  STOP_LABELS,
-  WEEKDAY_ABBREVIATIONS,
-  WEEKDAY_NAMES,
-} from './vocabulary.js';
+import { findWordIndex, matchWords, SPELLED_DAYS, STOP_LABELS, WEEKDAYS } from './vocabulary.js';
 
 export interface DayHeading extends DayMarker {
   /** The text beside the marker: the day's theme, or its stops. */
@@ -27,12 +18,11 @@ const MARKER = '\0';
 const DAY_NUMBER = new RegExp(
   matchWords(
     String.raw`(?:days|d[ií]as) (\d{1,2}) ?(?:[-–—&]|to|and|y|al?) ?\d{1,2}|` +
-      String.raw`(?:day|d[ií]a|jornada) ?#?(\d{1,3}(?! de )|${CARDINAL_NUMBERS.join('|')})|` +
-      `(?:(${ORDINAL_NUMBERS.join('|')})|${RELATIVE_DAY_WORDS}) (?:day|d[ií]a)`,
+      String.raw`(?:day|d[ií]a) ?(\d{1,3})(?! de )|` +
+      `(${SPELLED_DAYS.join('|')})|(?:next|last|final) day|[uú]ltimo d[ií]a`,
   ),
   'iu',
 );
-const WEEKDAYS = WEEKDAY_NAMES.map((names, index) => `${names}|${WEEKDAY_ABBREVIATIONS[index]}`);
 const WEEKDAY = new RegExp(matchWords(WEEKDAYS.join('|')), 'iu');
 // "Saturday Market" and "Sun Noodle" are places: a weekday is a marker only if no word follows it.
 const WEEKDAY_MARKER = new RegExp(
@@ -49,13 +39,10 @@ const MARKER_AS_SUBJECT = new RegExp(`^${MARKER} (?!${STOP_LABELS})\\p{Ll}`, 'u'
 const MARKER_BEFORE_WORD = new RegExp(`^${MARKER} \\p{L}`, 'u');
 const MARKER_RUN = new RegExp(`[(]?${MARKER}(?:[^\\p{L}\\p{N}]*${MARKER})*[)]?`, 'gu');
 
-function readDayNumber([, rangeStart, cardinal, ordinal]: RegExpExecArray): number | undefined {
-  if (ordinal) return findWordIndex(ORDINAL_NUMBERS, ordinal) + 1;
-  const numberText = rangeStart ?? cardinal;
-  if (numberText === undefined) return undefined;
-  return /\d/.test(numberText)
-    ? Number(numberText)
-    : findWordIndex(CARDINAL_NUMBERS, numberText) + 1;
+function readDayNumber([, rangeStart, digits, spelledDay]: RegExpExecArray): number | undefined {
+  if (spelledDay) return findWordIndex(SPELLED_DAYS, spelledDay) + 1;
+  const numberText = rangeStart ?? digits;
+  return numberText ? Number(numberText) : undefined;
 }
 
 /** Reads the day number, date and weekday in `text`, and replaces each with `MARKER`. */

@@ -1,17 +1,22 @@
 import { TRIP_LIMITS } from '../../trips/limits.js';
 import type { ItineraryStop } from '../format.js';
-import { formatMinuteOfDay, resolveMinuteOfDay } from '../writtenTimes.js';
-import { readFieldLine } from './fieldLines.js';
+import { findTime, formatMinuteOfDay, resolveMinuteOfDay } from '../writtenTimes.js';
+import { isFlightText } from './flights.js';
 import { isTitleLine, type Line } from './lines.js';
 import { readNamedStops, readPhraseAsStop, type LineStop } from './lineStops.js';
 import { isSentence, joinNotes, truncateText } from './punctuation.js';
+import { removeVisitVerb } from './stopNames.js';
 import { hasTimeOrLabel, splitPrefix, type PrefixedText } from './stopPrefix.js';
 import { AFTER_NOON_LABELS, CLOSING_PHRASES, DETAIL_LABELS, matchWords } from './vocabulary.js';
 
 /** 11:00, so that lunch at "11:30" stays in the morning and lunch at "1:00" does not. */
 const EARLIEST_LUNCH_MINUTE = 11 * 60;
 const DETAIL_LINE = new RegExp(`^(?:${DETAIL_LABELS}) ?:`, 'iu');
+const TIME_LINE = /^(?:time|when|hora) ?: (.+)/i;
+const ADDRESS_LINE = /^(?:address|location|where|direcci[oó]n|ubicaci[oó]n|d[oó]nde) ?: (.+)/i;
 const CLOSING_LINE = new RegExp(`^¡?(?:${CLOSING_PHRASES})|\\?$`, 'iu');
+/** A sentence, the introduction of a list, or a source's label such as "reddit" or "+2". */
+const COMMENTARY_LINE = /[.!?:]$|^[\p{Ll}+]\S*$/u;
 const AFTER_NOON_LABEL = new RegExp(matchWords(AFTER_NOON_LABELS), 'iu');
 
 /** Whether the layout puts `line` under `parent`. */
@@ -27,13 +32,15 @@ function isNestedUnder(line: Line, parent: Line): boolean {
 /** Whether `line` describes the stop on the line `parent` and is not a stop itself. */
 function isDescriptionOf(line: Line, parent: Line): boolean {
   if (DETAIL_LINE.test(line.text)) return true;
-  if (hasTimeOrLabel(line.text) || readFieldLine(line).name || !isNestedUnder(line, parent))
-    return false;
+  if (hasTimeOrLabel(line.text) || !isNestedUnder(line, parent)) return false;
 
   const names = readNamedStops(line).map(stop => stop.name);
-  if (line.kind === 'listItem') return names.length === 0;
+  const hasHighlightedName = names.some(name => line.highlights.includes(name));
   const isParentTimed = splitPrefix(parent.text).time !== undefined;
-  return isParentTimed || !names.some(name => line.highlights.includes(name));
+  if (line.kind !== 'listItem') return isParentTimed || !hasHighlightedName;
+  // "Arrive early to see the Mona Lisa." has a name, but not as its subject.
+  const hasLeadingName = names.some(name => removeVisitVerb(line.text).startsWith(name));
+  return isSentence(line.text) ? !hasHighlightedName && !hasLeadingName : names.length === 0;
 }
 
 /** Whether a line that holds only `prefix` belongs to `nextLine`, unlike "13:00 Lunch" in a list. */
@@ -43,33 +50,21 @@ function introducesLine(line: Line, prefix: PrefixedText, nextLine: Line | undef
   return line.kind !== 'listItem' && !(prefix.time && splitPrefix(nextLine.text).time);
 }
 
-/** A stop nested under a timed or labelled one does not become the parent of its siblings. */
+/** A stop that is nested under another does not become the parent of its siblings. */
 function selectParentLine(line: Line, parent: Line | undefined): Line {
-  return parent &&
-    hasTimeOrLabel(parent.text) &&
-    line.kind === 'listItem' &&
-    !hasTimeOrLabel(line.text) &&
-    isNestedUnder(line, parent)
-    ? parent
-    : line;
+  const isPlainItem = line.kind === 'listItem' && !hasTimeOrLabel(line.text);
+  return parent && isPlainItem && isNestedUnder(line, parent) ? parent : line;
 }
 
-function startsNewBlock(line: Line, parent: Line): boolean {
-  return line.followsBlankLine && line.kind === parent.kind;
-}
-
-/** Returns no stop for a sentence of commentary. */
+/** Returns no stop for a flight or for commentary. */
 function readLineStops(line: Line, prefixed: PrefixedText): LineStop[] {
-  const { name } = readFieldLine(line);
-  if (name) return [readPhraseAsStop({ body: name })];
-
+  if (isFlightText(line.text)) return [];
   const isProse = line.kind === 'paragraph' && !prefixed.time && !prefixed.label;
   if (DETAIL_LINE.test(line.text) || (isProse && CLOSING_LINE.test(line.text))) return [];
 
   const namedStops = readNamedStops(line);
   if (namedStops.length > 0) return namedStops;
-  const isCommentary = isProse && (isSentence(line.text) || line.text.endsWith(':'));
-  return isCommentary ? [] : [readPhraseAsStop(prefixed)];
+  return isProse && COMMENTARY_LINE.test(line.text) ? [] : [readPhraseAsStop(prefixed)];
 }
 
 /** Resolves each time without a.m. or p.m. from the stop's label and the previous time. */
@@ -88,7 +83,7 @@ function convertToItineraryStops(stops: LineStop[]): ItineraryStop[] {
   });
 }
 
-/** Reads the lines of one day. Each becomes a stop, a part of one, or one of `skippedLines`. */
+/** Reads the lines of one day. Each is a stop, a part of one, a flight or in `skippedLines`. */
 export function readDayStops(lines: Line[]): { stops: ItineraryStop[]; skippedLines: Line[] } {
   const stops: LineStop[] = [];
   const skippedLines: Line[] = [];
@@ -98,15 +93,17 @@ export function readDayStops(lines: Line[]): { stops: ItineraryStop[]; skippedLi
 
   for (const [index, line] of lines.entries()) {
     const prefixed = splitPrefix(line.text);
-    const { time, address } = readFieldLine(line);
+    const { label, body } = prefixed;
+    const time = findTime(TIME_LINE.exec(line.text)?.[1] ?? '')?.time;
+    const address = ADDRESS_LINE.exec(line.text)?.[1];
 
-    if (!prefixed.body && prefixed.label && !introducesLine(line, prefixed, lines[index + 1])) {
-      previous = { line, stop: { name: prefixed.label, time: prefixed.time, note: '' } };
+    if (!body && label && !introducesLine(line, prefixed, lines[index + 1])) {
+      previous = { line, stop: { name: label, time: prefixed.time, note: '' } };
       stops.push(previous.stop);
-    } else if (!prefixed.body) {
+    } else if (!body) {
       pendingPrefix = prefixed;
       previous = undefined;
-    } else if (time && previous && !previous.stop.time && !startsNewBlock(line, previous.line)) {
+    } else if (time && previous && !previous.stop.time) {
       previous.stop.time = time;
     } else if (time) {
       pendingPrefix = { time, body: '' };
@@ -123,10 +120,8 @@ export function readDayStops(lines: Line[]): { stops: ItineraryStop[]; skippedLi
       firstStop.time ??= pendingPrefix?.time;
       firstStop.label ??= pendingPrefix?.label;
       stops.push(firstStop, ...otherStops);
-      previous = {
-        line: selectParentLine(line, previous?.line),
-        stop: otherStops.at(-1) ?? firstStop,
-      };
+      const lastStop = otherStops.at(-1) ?? firstStop;
+      previous = { line: selectParentLine(line, previous?.line), stop: lastStop };
       pendingPrefix = undefined;
     }
   }

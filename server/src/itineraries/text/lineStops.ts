@@ -1,9 +1,9 @@
 import { findTime, type WrittenTime } from '../writtenTimes.js';
 import type { InlineText } from './lines.js';
 import { joinNotes, trimSeparators } from './punctuation.js';
-import { findStopNames, getLeadingPhrase } from './stopNames.js';
+import { findFallbackNames, findStopNames, getLeadingPhrase } from './stopNames.js';
 import { splitPrefix, type PrefixedText } from './stopPrefix.js';
-import { matchWords, SEQUENCE_WORDS } from './vocabulary.js';
+import { matchWords, SEQUENCE_WORDS, VISIT_VERBS } from './vocabulary.js';
 
 export interface LineStop {
   name: string;
@@ -21,7 +21,10 @@ const SEQUENCE_SEPARATOR = new RegExp(
   'iu',
 );
 /** The conjunction in "lunch at Luigi's and dinner at Kumo Ramen". */
-const CLAUSE_CONJUNCTION = /,? (?:and|y) (?=(?:\p{Ll}+ ){1,4}(?:at|en) \p{Lu})/u;
+const CLAUSE_CONJUNCTION = new RegExp(
+  String.raw`,? (?:and|y) (?=(?:(?:\p{Ll}+ ){1,4}(?:at|to|en)|${VISIT_VERBS}) (?:the |el |la )?\p{Lu})`,
+  'u',
+);
 const OPENING_HOURS_WORD = new RegExp(
   matchWords('opens?|closes?|until|till|before|after|by|hours|abre|cierra|hasta|antes|despu[eé]s'),
   'iu',
@@ -39,12 +42,8 @@ function createStop(name: string, { time, label, body }: PrefixedText): LineStop
   const description = trimSeparators(body.slice(name.length));
   if (time) return { name, label, time, note: description };
   const suffix = splitPrefix(description);
-  return {
-    name,
-    label: label ?? suffix.label,
-    time: suffix.time ?? findVisitTime(description),
-    note: suffix.body,
-  };
+  const suffixTime = suffix.time ?? findVisitTime(description);
+  return { name, label: label ?? suffix.label, time: suffixTime, note: suffix.body };
 }
 
 function splitClauses(text: string): string[] {
@@ -58,9 +57,10 @@ function splitClauses(text: string): string[] {
 export function readNamedStops(line: InlineText): LineStop[] {
   const stops: LineStop[] = [];
   const leadingClauses: PrefixedText[] = [];
-  for (const clause of splitClauses(line.text)) {
+  for (const [index, clause] of splitClauses(line.text).entries()) {
     const prefixed = splitPrefix(clause);
-    const [name, ...otherNames] = findStopNames(prefixed.body, line.highlights);
+    const names = findStopNames(prefixed.body, line.highlights);
+    const [name, ...otherNames] = names[0] || index > 0 ? names : findFallbackNames(clause);
     const lastStop = stops.at(-1);
     // A one-word sentence, such as "Unmissable.", is capitalized without being a name.
     const isRemark = lastStop && /^\S+[.!]$/.test(clause) && line.text.includes(`. ${clause}`);

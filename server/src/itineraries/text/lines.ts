@@ -1,4 +1,4 @@
-import MarkdownIt, { type Token } from 'markdown-it';
+import MarkdownIt from 'markdown-it';
 
 export interface InlineText {
   /** Without Markdown syntax or emoji. */
@@ -27,7 +27,7 @@ const LIST_MARKER =
 const NESTED_LIST_MARKER = /^[◦○]/;
 const EMOJI = /\p{Extended_Pictographic}|\p{Regional_Indicator}|\p{Emoji_Modifier}|\uFE0F|\u200D/gu;
 const ARROW = /➡|➔|⇒|-?->/gu;
-const CITATION = /\[\d+\]/g;
+const CITATION = /\[\^?\d+\^?\](?:\(\S*?\))?/g;
 const HTML_LINE_BREAK = /<br ?\/?>/gi;
 const HTML_FORMATTING_TAG = /<\/?(?:b|i|u|p|em|strong|span|sup|li|ul)>/gi;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
@@ -35,9 +35,8 @@ const OUTER_PIPES = /^\||\|$/g;
 const CELL_SEPARATOR = /(?<!\\)\|/;
 const HIGHLIGHT_TAGS = ['strong', 'a'];
 
-// Assistants write "---" between days, which as a setext underline would turn the preceding stop
-// into a heading. A link reference definition would swallow a line such as "[9:00]: Luigi's".
-const markdown = new MarkdownIt().disable(['lheading', 'reference', 'fence']);
+// As a link reference definition, a line such as "[9:00]: Luigi's" would have no text.
+const markdown = new MarkdownIt().disable('reference');
 
 function cleanText(text: string): string {
   return text
@@ -45,7 +44,6 @@ function cleanText(text: string): string {
     .replace(HTML_LINE_BREAK, '; ')
     .replace(HTML_FORMATTING_TAG, '')
     .replace(EMOJI, ' ')
-    .replace(CITATION, '')
     .replaceAll('**', '')
     .replace(/\s+/g, ' ')
     .trim();
@@ -55,7 +53,7 @@ function readInlineText(source: string): InlineText {
   const highlights: string[] = [];
   let text = '';
   let highlightStart = 0;
-  for (const token of markdown.parseInline(source, {})[0]?.children ?? []) {
+  for (const token of markdown.parseInline(source.replace(CITATION, ''), {})[0]?.children ?? []) {
     text += token.content;
     if (!HIGHLIGHT_TAGS.includes(token.tag)) continue;
     if (token.nesting === -1) highlights.push(cleanText(text.slice(highlightStart)));
@@ -70,72 +68,38 @@ function measureIndentation(sourceLine: string): number {
   return expandedLine.length - content.length + (NESTED_LIST_MARKER.test(content) ? 1 : 0);
 }
 
-/** Pasted text is indented and bulleted in ways that Markdown reads as code or as a paragraph. */
-function normalizeSourceLine(sourceLine: string): string {
-  return sourceLine.trim().replace(FENCE_MARKER, '').replace(LIST_MARKER, '- ');
+/** A selection of a rendered table has tabs where Markdown has pipes. */
+function splitCells(sourceLine: string): string[] | undefined {
+  const content = sourceLine.trim();
+  if (content.startsWith('|')) return content.replace(OUTER_PIPES, '').split(CELL_SEPARATOR);
+  return content.replace(LIST_MARKER, '').includes('\t') ? sourceLine.split('\t') : undefined;
 }
 
-function readPipeRow(sourceLine: string): InlineText[] {
-  return sourceLine.trim().replace(OUTER_PIPES, '').split(CELL_SEPARATOR).map(readInlineText);
+function readLine(sourceLine: string, followsBlankLine: boolean): Line {
+  const content = sourceLine.trim().replace(FENCE_MARKER, '');
+  const tokens = markdown.parse(content.replace(LIST_MARKER, '- '), {});
+  const heading = tokens.find(token => token.type === 'heading_open');
+  const inlineText = readInlineText(tokens.find(token => token.type === 'inline')?.content ?? '');
+  const line = { ...inlineText, followsBlankLine };
+  if (heading) return { ...line, kind: 'heading', depth: heading.markup.length };
+  const kind = LIST_MARKER.test(content) ? 'listItem' : 'paragraph';
+  return { ...line, kind, depth: measureIndentation(sourceLine) };
 }
 
-/** For a table that is not valid Markdown: copied from a rendered page, or without its header. */
-function appendRow(blocks: (Line | Table)[], row: InlineText[]): void {
-  const lastBlock = blocks.at(-1);
-  if (lastBlock?.kind === 'table') lastBlock.rows.push(row);
-  else blocks.push({ kind: 'table', rows: [row] });
-}
-
-function appendLines(
-  blocks: (Line | Table)[],
-  inline: Token,
-  parent: Token,
-  sourceLines: string[],
-): void {
-  for (const [offset, content] of inline.content.split('\n').entries()) {
-    const lineIndex = (inline.map?.[0] ?? 0) + offset;
-    const sourceLine = sourceLines[lineIndex] ?? '';
-    const line = {
-      ...readInlineText(content),
-      depth: measureIndentation(sourceLine),
-      followsBlankLine: !sourceLines[lineIndex - 1]?.trim(),
-    };
-    if (!LETTER_OR_DIGIT.test(line.text)) continue;
-
-    if (parent.type === 'heading_open') {
-      blocks.push({ ...line, kind: 'heading', depth: parent.markup.length });
-    } else if (content.startsWith('|')) {
-      appendRow(blocks, readPipeRow(sourceLine));
-    } else if (content.includes('\t')) {
-      appendRow(blocks, sourceLine.split('\t').map(readInlineText));
-    } else {
-      blocks.push({
-        ...line,
-        kind: LIST_MARKER.test(sourceLine.trim()) ? 'listItem' : 'paragraph',
-      });
-    }
-  }
-}
-
-/** Reads Markdown or plain text as a flat sequence of lines and tables. */
+/** Parses each line separately, since Markdown reads the indentation of pasted text as code. */
 export function readBlocks(text: string): (Line | Table)[] {
   const sourceLines = text.split(LINE_BREAK);
-  const tokens = markdown.parse(sourceLines.map(normalizeSourceLine).join('\n'), {});
   const blocks: (Line | Table)[] = [];
-  let tableRows: InlineText[][] = [];
-  for (const [index, token] of tokens.entries()) {
-    const parent = tokens[index - 1];
-    if (token.type === 'table_open') {
-      tableRows = [];
-      blocks.push({ kind: 'table', rows: tableRows });
-    } else if (token.type === 'tr_open') {
-      // markdown-it drops the cells that a row has beyond its header's.
-      tableRows.push(readPipeRow(sourceLines[token.map?.[0] ?? 0] ?? ''));
-    } else if (parent?.type === 'paragraph_open' || parent?.type === 'heading_open') {
-      appendLines(blocks, token, parent, sourceLines);
-    }
+  for (const [index, sourceLine] of sourceLines.entries()) {
+    if (!sourceLine.trim()) continue;
+    const followsBlankLine = !sourceLines[index - 1]?.trim();
+    const row = splitCells(sourceLine)?.map(readInlineText);
+    const lastBlock = blocks.at(-1);
+    if (!row) blocks.push(readLine(sourceLine, followsBlankLine));
+    else if (lastBlock?.kind === 'table' && !followsBlankLine) lastBlock.rows.push(row);
+    else blocks.push({ kind: 'table', rows: [row] });
   }
-  return blocks;
+  return blocks.filter(block => block.kind === 'table' || LETTER_OR_DIGIT.test(block.text));
 }
 
 /** Whether `line` is a heading or is bold from start to end. */

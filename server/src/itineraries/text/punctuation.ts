@@ -5,6 +5,13 @@ const TRAILING_SEPARATORS = [...' -–—:;,|·•(['];
 const EMPTY_BRACKETS = /[([] ?[)\]]/g;
 const SEPARATOR_AFTER_SENTENCE = /(?<=[.!?]) · /g;
 const ENCLOSING_PARENTHESES = /^\(([^()]*)\)\.?$/;
+const LISTED_NAME_SEPARATOR =
+  /(?<=[\p{Lu}\p{Lo})]\S{0,30})(?:,(?: and| y)?| [·•|/]) (?=[\p{Lu}\p{Lo}\d])(?![^(]*\))/gu;
+
+/** Rewrites "Roscioli, Pantheon" with semicolons, which always separate stops. */
+export function separateListedNames(text: string): string {
+  return text.replace(LISTED_NAME_SEPARATOR, '; ');
+}
 
 /** Removes the punctuation that remains around `text` after a date, time or name is cut out. */
 export function trimSeparators(text: string): string {

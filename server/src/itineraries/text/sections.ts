@@ -1,5 +1,5 @@
-import { isDeepStrictEqual } from 'node:util';
-import type { DayMarker } from '../schedule.js';
+import { isSameDay } from '../schedule.js';
+import { isBookingTitle } from './bookings.js';
 import { readDayHeading, type DayHeading } from './dayHeadings.js';
 import { isTitleLine, type Line } from './lines.js';
 import { isSentence } from './punctuation.js';
@@ -35,37 +35,12 @@ function endsSection(line: Line, { headingLine }: DaySection): boolean {
   return isAppendixTitle(line) || (isPeerHeading && !hasTimeOrLabel(line.text));
 }
 
-/** Whether two headings agree on every part that both state, and state at least one. */
-export function isSameDay(first: DayMarker, second: DayMarker): boolean {
-  const sharedKeys = (['dayNumber', 'date', 'weekday'] as const).filter(
-    key => first[key] !== undefined && second[key] !== undefined,
-  );
-  return (
-    sharedKeys.length > 0 && sharedKeys.every(key => isDeepStrictEqual(first[key], second[key]))
-  );
-}
-
 /** Whether `heading` is the date on the line below "Day 1". */
 function completesHeading(heading: DayHeading, section: DaySection): boolean {
   const lacksDate = section.heading.dayNumber !== undefined && !section.heading.date;
   const isOnlyDate =
     heading.dayNumber === undefined && (heading.date ?? heading.weekday) !== undefined;
   return section.lines.length === 0 && lacksDate && isOnlyDate;
-}
-
-function openSection(days: DaySection[], heading: DayHeading, headingLine: Line): void {
-  const lastSection = days.at(-1);
-  if (lastSection && completesHeading(heading, lastSection)) {
-    const { dayNumber, remainder } = lastSection.heading;
-    lastSection.heading = {
-      ...heading,
-      dayNumber,
-      remainder: `${remainder} ${heading.remainder}`.trim(),
-    };
-    lastSection.dateLine = headingLine;
-  } else {
-    days.push({ heading, headingLine, lines: [] });
-  }
 }
 
 /** Whether a line of an appendix only mentions a day, as "Day 1: $80" does under "Budget". */
@@ -82,10 +57,17 @@ function splitIntoSections(lines: Line[]): DaySection[] {
   let isInAppendix = false;
   for (const line of lines) {
     const lastSection = sections.at(-1);
-    const heading = readDayHeading(line);
+    // Outside the days, "Return – April 8" is the title of a flight.
+    const isBooking = (isInAppendix || !lastSection) && isBookingTitle(line.text);
+    const heading = isBooking ? undefined : readDayHeading(line);
 
-    if (heading && !(isInAppendix && isDayReference(line, heading, sections))) {
-      openSection(sections, heading, line);
+    if (heading && lastSection && completesHeading(heading, lastSection)) {
+      const { dayNumber, remainder: theme } = lastSection.heading;
+      const remainder = `${theme} ${heading.remainder}`.trim();
+      lastSection.heading = { ...heading, dayNumber, remainder };
+      lastSection.dateLine = line;
+    } else if (heading && !(isInAppendix && isDayReference(line, heading, sections))) {
+      sections.push({ heading, headingLine: line, lines: [] });
       isInAppendix = false;
     } else if (lastSection) {
       // A line such as "Afternoon" returns from a list of tips to its day.

@@ -1,6 +1,6 @@
 import { findTime, type WrittenTime } from '../writtenTimes.js';
 import { trimSeparators } from './punctuation.js';
-import { matchWords, STOP_LABELS } from './vocabulary.js';
+import { matchWords, NAME_LABELS, STOP_LABELS } from './vocabulary.js';
 
 /** A line split as "12:30 – Lunch: Kumo Ramen, cash only": time, label, body. */
 export interface PrefixedText {
@@ -9,11 +9,16 @@ export interface PrefixedText {
   body: string;
 }
 
-const STOP_NUMBER = /^(?:\d{1,2}[.)] |(?:stop|parada) \d{1,2}\b)/i;
+/** "2.", "Stop 2", "Option B" and "Restaurant:" say nothing about the stop that follows. */
+const STOP_MARKER = new RegExp(
+  String.raw`^(?:\d\d?[.)] |(?:stop|parada|option|opci[oó]n) (?:\d\d?|[a-d])\b|(?:${NAME_LABELS}):)`,
+  'i',
+);
 const LABEL = `(?:(?:early|late|mid|quick|light|por la|media)[- ])?${matchWords(STOP_LABELS)}`;
+const LABEL_SUFFIX = '(?:break|stop|option|idea|pick|recommendation|suggestion)s?';
 // Punctuation, a time or a preposition must follow: "Breakfast Club" and "Night Market" are names.
 const LEADING_LABEL = new RegExp(
-  String.raw`^(${LABEL}(?:(?: ?[/&] ?| and | y | )${LABEL})?(?: break| stop| options)?)` +
+  String.raw`^(${LABEL}(?:(?: ?[/&] ?| and | y | )${LABEL})?(?: ${LABEL_SUFFIX})?)` +
     String.raw`(?:$|(?= ?[:(|·–—,]| [-\d]| at \d| a las? \d)| (?:at|en|@) )`,
   'iu',
 );
@@ -37,7 +42,7 @@ function removeLeadingLabel(prefixed: PrefixedText): PrefixedText {
 
 /** Of two labels, as in "Evening: dinner at Luigi's", the second is kept. */
 export function splitPrefix(text: string): PrefixedText {
-  const body = trimSeparators(text.replace(STOP_NUMBER, ''));
+  const body = trimSeparators(text.replace(STOP_MARKER, ''));
   const afterFirstLabel = removeLeadingLabel(removeLeadingTime({ body }));
   return removeLeadingLabel(removeLeadingTime(afterFirstLabel));
 }

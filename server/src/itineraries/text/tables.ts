@@ -1,7 +1,7 @@
 import { findKey, mapValues } from 'es-toolkit';
-import Papa from 'papaparse';
 import { readDayHeading } from './dayHeadings.js';
 import type { InlineText, Line, Table } from './lines.js';
+import { separateListedNames } from './punctuation.js';
 import { findStopNames } from './stopNames.js';
 import { matchWords, STOP_LABELS } from './vocabulary.js';
 
@@ -23,8 +23,6 @@ interface Cell extends InlineText {
 }
 
 const EMPTY_CELL = /^(?:[-–—: ]*|n\/a)$/i;
-/** Consecutive lines, up to a blank line or a code fence. */
-const PARAGRAPH = /^(?:(?!```).+(?:\r?\n|$))+/gm;
 const BARE_DAY_NUMBER = /^\d{1,2}(?=$| ?[(,:·] ?| [-–—] )/;
 
 const COLUMN_PATTERNS = mapValues(COLUMN_WORDS, words => new RegExp(matchWords(words), 'iu'));
@@ -63,7 +61,7 @@ function convertRow(cells: Cell[]): Line[] {
     : ['location', 'activity'];
   const otherCellsLine = convertPlainRow(selectCells('time', 'name', ...placeRoles, 'note'));
   const labelledLines = selectCells('label').map(cell =>
-    createLine('listItem', [cell.columnTitle, cell.text], cell.highlights),
+    createLine('listItem', [cell.columnTitle, separateListedNames(cell.text)], cell.highlights),
   );
   // Beside "Lunch" and "Dinner" columns, the other cells describe the day and are not a stop.
   if (labelledLines.length > 0 && selectCells('name', 'activity').length === 0) {
@@ -95,7 +93,7 @@ export function convertTableToLines(table: Table): Line[] {
   if (dayColumnCount > 1 && dayColumnCount >= header.length - 1) {
     return convertDayColumns(header, rows);
   }
-  if (!isHeaderRow(header)) return table.rows.map(convertPlainRow);
+  if (!isHeaderRow(header)) return [header, ...rows].map(convertPlainRow);
 
   const columns = header.map(({ text }) => ({ columnTitle: text, role: getColumnRole(text) }));
   const untitledColumn = { columnTitle: '', role: 'note' } as const;
@@ -103,24 +101,4 @@ export function convertTableToLines(table: Table): Line[] {
     .map(row => row.map((cell, index) => ({ ...cell, ...(columns[index] ?? untitledColumn) })))
     .flatMap(convertRow)
     .filter(line => line.text);
-}
-
-/** Rewrites each CSV table in `text` as tab-separated lines, which `readBlocks` reads as a table. */
-export function convertCsvTables(text: string): string {
-  return text.replace(PARAGRAPH, paragraph => {
-    if (paragraph.trimStart().startsWith('|')) return paragraph;
-    const { data: rows } = Papa.parse<string[]>(paragraph, {
-      delimitersToGuess: [',', ';', '|'],
-      skipEmptyLines: true,
-    });
-    const [header = []] = rows;
-    const roles = header.map(getColumnRole);
-    const isTable =
-      rows.length > 1 &&
-      rows.every(row => row.length === header.length) &&
-      roles.some(role => role === 'day' || role === 'time') &&
-      roles.some(role => role === 'name' || role === 'activity') &&
-      !/\d/.test(header.join());
-    return isTable ? rows.map(row => `${row.join('\t')}\n`).join('') : paragraph;
-  });
 }

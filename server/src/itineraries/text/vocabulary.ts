@@ -1,55 +1,29 @@
 // The English and Spanish words that structure an itinerary, as regular expression alternatives.
 
-/** In the order of `Date.getDay()`. */
-export const WEEKDAY_NAMES = [
-  'sunday|domingo',
-  'monday|lunes',
-  'tuesday|martes',
-  'wednesday|mi[eé]rcoles',
-  'thursday|jueves',
-  'friday|viernes',
-  'saturday|s[aá]bado',
+/** In the order of `Date.getDay()`. "mar" (martes) is absent because it also abbreviates March. */
+export const WEEKDAYS = [
+  'sunday|domingo|sun|dom',
+  'monday|lunes|mon|lun',
+  'tuesday|martes|tues?',
+  'wednesday|mi[eé]rcoles|wed|mi[eé]',
+  'thursday|jueves|thu(?:rs?)?|jue',
+  'friday|viernes|fri|vie',
+  'saturday|s[aá]bado|sat|s[aá]b',
 ];
 
-/** "mar" (martes) is absent because it also abbreviates March. */
-export const WEEKDAY_ABBREVIATIONS = [
-  'sun|dom',
-  'mon|lun',
-  'tues?',
-  'wed|mi[eé]',
-  'thu(?:rs?)?|jue',
-  'fri|vie',
-  'sat|s[aá]b',
-];
-
-export const CARDINAL_NUMBERS = [
-  'one|uno',
-  'two|dos',
-  'three|tres',
-  'four|cuatro',
-  'five|cinco',
-  'six|seis',
-  'seven|siete',
-  'eight|ocho',
-  'nine|nueve',
-  'ten|diez',
-];
-
-export const ORDINAL_NUMBERS = [
-  'first|1st|primer',
-  'second|2nd|segundo',
-  'third|3rd|tercer',
-  'fourth|4th|cuarto',
-  'fifth|5th|quinto',
-  'sixth|6th|sexto',
-  'seventh|7th|s[eé]ptimo',
-  'eighth|8th|octavo',
-  'ninth|9th|noveno',
-  'tenth|10th|d[eé]cimo',
-];
-
-/** Words that start a day without numbering it: "On the last day". */
-export const RELATIVE_DAY_WORDS = 'next|last|final|[uú]ltimo';
+/** "Day one" and "first day" are at index 0. */
+export const SPELLED_DAYS = [
+  ['one|uno', 'first|primer'],
+  ['two|dos', 'second|segundo'],
+  ['three|tres', 'third|tercer'],
+  ['four|cuatro', 'fourth|cuarto'],
+  ['five|cinco', 'fifth|quinto'],
+  ['six|seis', 'sixth|sexto'],
+  ['seven|siete', 'seventh|s[eé]ptimo'],
+  ['eight|ocho', 'eighth|octavo'],
+  ['nine|nueve', 'ninth|noveno'],
+  ['ten|diez', 'tenth|d[eé]cimo'],
+].map(([cardinal, ordinal]) => `(?:day|d[ií]a) (?:${cardinal})|(?:${ordinal}) (?:day|d[ií]a)`);
 
 export const AFTER_NOON_LABELS =
   'afternoon|evening|night|lunch|dinner|supper|drinks|cocktails|nightcap|sunset|late|pm|' +
@@ -57,43 +31,54 @@ export const AFTER_NOON_LABELS =
 
 /** Parts of the day and meals, which precede a stop's name: "Lunch: Kumo Ramen". */
 export const STOP_LABELS =
-  `${AFTER_NOON_LABELS}|morning|midday|noon|breakfast|brunch|coffee|snack|dessert|optional|am|` +
+  `${AFTER_NOON_LABELS}|morning|midday|breakfast|brunch|coffee|snack|dessert|optional|am|` +
   'mañana|mediod[ií]a|desayuno|almuerzo|aperitivo|postre|opcional';
 
 /** Labels of a line that describes the previous stop: "Order: the spicy miso". */
 export const DETAIL_LABELS =
-  '(?:pro |insider )?tips?|notes?|why(?: go)?|(?:what to |must[- ])?(?:order|try)|cost|price|cuisine|time|when|' +
-  'budget|hours|duration|vibe|reservations?|booking|getting there|transport|neighbou?rhood|' +
+  '(?:(?:pro|insider|local|travel|a few) )?(?:tips?|notes?)|(?:what to |must[- ])?(?:order|try)|' +
+  '(?:(?:daily|estimated|total) )*(?:cost|budget|total)|why(?: go)?|price|cuisine|time|when|' +
+  'hours|duration|vibe|theme|focus|reservations?|booking|getting there|transport|neighbou?rhood|' +
   'consejos?|notas?|por qu[eé]|qu[eé] pedir|pide|precio|coste|horario|duraci[oó]n|reservas?|' +
-  'c[oó]mo llegar|barrio';
+  'c[oó]mo llegar|barrio|tema';
 
 export const NAME_LABELS = 'place|restaurant|venue|name|spot|lugar|restaurante|sitio|nombre';
-export const TIME_LABELS = 'time|when|hora';
-export const ADDRESS_LABELS = 'address|location|where|direcci[oó]n|ubicaci[oó]n|d[oó]nde';
+export const FLIGHT_LABELS = 'outbound|inbound|return(?! to)|(?:vuelo de )?(?:ida|vuelta)(?! a)';
+export const HOTEL_LABELS = 'hotel|stay|staying at|accommodation|alojamiento';
+export const BOOKING_FIELD_LABELS =
+  'check[- ]?(?:in|out)|dates|depart(?:s|ure)?|arriv(?:es?|al)|fechas|entrada|salida|llegada';
 
 /** Words in the title of a section that is not part of any day. */
 export const APPENDIX_WORDS =
   'tips?|notes?|budget|costs?|packing|getting around|good to know|where to stay|hotels|' +
-  'accommodations?|flights|reservations|alternatives|extras|summary|sources|' +
+  'accommodations?|flight(?:s| details)|reservations|alternatives|extras|summary|sources|' +
+  'logistics|reminders|related|' +
   'consejos?|notas?|presupuesto|recomendaciones|alojamiento|d[oó]nde dormir|vuelos|reservas|' +
   'alternativas|resumen|fuentes';
 
 export const APPENDIX_QUALIFIERS =
-  'for|and|to|before|on|breakdown|estimate|para|y|de|[uú]tiles|pr[aá]ctic[oa]s|finales|estimado';
+  'for|and|to|before|on|breakdown|estimate|para|y|de|[uú]tiles|pr[aá]ctic[oa]s|finales|estimado|aproximado';
 
+/** The lookaheads exclude names such as "Tour Eiffel" and "Cross Bones". */
 export const VISIT_VERBS =
-  'visit|explore|see|browse|stroll|wander|stop by|visitar?|explorar?|recorrer?';
+  'visit|explore|see|browse|stroll|wander|walk|tour(?= \\S+ \\w)|hike|climb|cross(?= the)|discover|stop by|' +
+  'visitar?|explorar?|recorrer?|descubre';
 
-/** Words that a place's name follows in a sentence. */
-export const PLACE_INTRODUCERS = `${VISIT_VERBS}|at|to|into|tour|through|around|along|en|a|al|por|hacia|hasta`;
+/** Words that a place's name follows. The Spanish "a" needs context to differ from the article. */
+export const PLACE_INTRODUCERS =
+  `${VISIT_VERBS}|at|to|into|through|around|along|down|en|al|por|hacia|hasta|a(?= l[ao]s? )|` +
+  '(?:visita|excursi[oó]n|viaje|tren|ve|ir|sub(?:e|ir|ida)|dir[ií]gete|ac[eé]rcate) a';
 
-/** Words that a dish's name follows in a sentence. */
-export const DISH_INTRODUCERS =
-  'order|get the|try the|known for|famous for|pide|prueba|famos[oa] por';
+/** Words that precede a place's name, but also a district or a weekday: "in Roma", "on Mondays". */
+export const WEAK_PLACE_INTRODUCERS = 'in|on|across|from|of the';
+
+/** Words that the name of a dish or a purchase follows. */
+export const ITEM_INTRODUCERS =
+  'order|(?:get|try|buy) (?:the|an?)|known for|famous for|pide|prueba|famos[oa] por';
 
 /** Lowercase words inside a proper name: "Mercado de San Miguel". */
 export const NAME_PARTICLES =
-  'of|the|by the|de|del|la|las|los|el|al|da|das|do|dos|di|della|du|des|le|no|&';
+  'of|the|by the|de|del|la|las|los|el|al|da|das|do|dos|di|dei|degli|dell[ae]|du|des|le|no|&';
 
 export const SEQUENCE_WORDS = 'then|followed by|luego|despu[eé]s(?! de)';
 
