@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Queryable } from '../../src/db/client.js';
 import type { AppDependencies } from '../../src/dependencies.js';
 import { saveFile } from '../../src/files/files.js';
-import { listPlaces } from '../../src/places/readPlaces.js';
+import { findPlaceRows } from '../../src/places/findPlaces.js';
 import { attachDocument } from '../../src/trips/documents.js';
 import type { StopFields, TripPlan } from '../../src/trips/schemas.js';
 import { editTrip, saveTripPlan } from '../../src/trips/writeTrips.js';
@@ -14,7 +14,7 @@ import { buildPortlandPlan, buildTokyoPlan } from './tripPlans.js';
 async function locateStops(db: Queryable, userId: string, plan: TripPlan): Promise<TripPlan> {
   const externalRefs = plan.days.flatMap(day => day.stops.flatMap(stop => stop.externalRef ?? []));
   const venues = await getVenuesByExternalRefs(db, externalRefs);
-  const places = await listPlaces(db, userId);
+  const places = await findPlaceRows(db, userId, { externalRefs });
 
   function locateStop(stop: StopFields): StopFields {
     if (!stop.externalRef) return stop;

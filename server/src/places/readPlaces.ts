@@ -41,16 +41,6 @@ async function attachSources(db: Queryable, rows: PlaceRow[]): Promise<Place[]> 
   }));
 }
 
-/** All of the user's places, newest first. */
-export async function listPlaces(db: Queryable, userId: string): Promise<Place[]> {
-  const rows = await db
-    .select()
-    .from(places)
-    .where(eq(places.userId, userId))
-    .orderBy(desc(places.createdAt), places.id);
-  return attachSources(db, rows);
-}
-
 /** Pages are ordered by id, so that a write between two requests shifts no row. */
 export async function listPlacesPage(
   db: Queryable,
