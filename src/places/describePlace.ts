@@ -4,6 +4,7 @@ import type { Place } from '../api/schema';
 import { selectFoodArt } from '../components/art/selectFoodArt';
 import type { ThumbnailContent } from '../components/art/Thumbnail';
 import type { MapMarker } from '../services/map';
+import { listCuisineTokens, type CuisineFields } from './cuisines';
 
 const OPENING_HOURS_TOKEN_PATTERN = /\b(?:Mo|Tu|We|Th|Fr|Sa|Su|PH|off)\b/g;
 
@@ -11,12 +12,9 @@ export function joinDetails(...details: (string | null | undefined)[]): string {
   return details.filter(Boolean).join(' · ');
 }
 
-/** The first of the index's tokens, such as `ice_cream;coffee_shop`, in the user's language. */
-export function formatCuisine({
-  cuisine,
-  category,
-}: Pick<Place, 'cuisine' | 'category'>): string | null {
-  const token = (cuisine ?? category)?.split(';')[0]?.trim().toLowerCase();
+/** The first cuisine, in the user's language. */
+export function formatCuisine(place: CuisineFields): string | null {
+  const [token] = listCuisineTokens(place);
   if (!token) return null;
   return t(`place.cuisines.${token}`, { defaultValue: upperFirst(token.replaceAll('_', ' ')) });
 }

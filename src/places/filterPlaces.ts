@@ -1,7 +1,12 @@
 import type { Place, VisitState } from '../api/schema';
+import { place as spanishText } from '../i18n/es/place';
+import { listCuisineTokens } from './cuisines';
 
 const ACCENT_OR_APOSTROPHE_PATTERN = /[\u0300-\u036f'’]/g;
 const TERM_SEPARATOR_PATTERN = /[\s#@,.;:!?¡¿"“”()&/_-]+/;
+
+/** Keyed by the index's English token. */
+const SPANISH_CUISINES: Partial<Record<string, string>> = spanishText.cuisines;
 
 /** A place matches when it meets every criterion that is set. */
 export interface PlaceFilter {
@@ -22,8 +27,9 @@ function foldText(text: string): string {
 function getSearchText(place: Place): string {
   let searchText = searchTextsByPlace.get(place);
   if (searchText === undefined) {
-    const { name, cuisine, note, address, neighborhood, city } = place;
-    searchText = foldText([name, cuisine, note, address, neighborhood, city].join(' '));
+    const { name, note, address, neighborhood, city } = place;
+    const cuisines = listCuisineTokens(place).flatMap(token => [token, SPANISH_CUISINES[token]]);
+    searchText = foldText([name, ...cuisines, note, address, neighborhood, city].join(' '));
     searchTextsByPlace.set(place, searchText);
   }
   return searchText;

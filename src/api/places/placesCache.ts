@@ -1,17 +1,15 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { isEqual, uniqBy } from 'es-toolkit';
+import { isEqual, orderBy, uniqBy } from 'es-toolkit';
 import type { Place, PlaceChangesInput } from '../schema';
 import { updateCachedQuery } from '../updateCachedQuery';
 import type { WritableCache } from '../writeTypes';
 
 /** The server's timestamps share one format, so they compare as text. */
 export function sortNewestFirst(places: Place[]): Place[] {
-  return [...places].sort(
-    (a, b) => Number(a.createdAt < b.createdAt) - Number(a.createdAt > b.createdAt),
-  );
+  return orderBy(places, ['createdAt'], ['desc']);
 }
 
-/** Returns `places` itself when the place already has `changes`, which spares a refetch. */
+/** Returns `places` itself when the place already has `changes`, which avoids a refetch. */
 function applyChanges(
   places: Place[],
   placeId: string,

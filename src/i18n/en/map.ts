@@ -23,6 +23,8 @@ export const map = {
     title: 'Your map starts here',
     message: 'Share a food video to get your first pin.',
     action: 'Add your first place',
+    reviewMessage: 'We found a place. Save it to get your first pin.',
+    review: 'Review your first place',
   },
   noneInView: {
     title: 'No places here',

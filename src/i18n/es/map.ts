@@ -25,6 +25,8 @@ export const map: typeof english = {
     title: 'Tu mapa empieza aquí',
     message: 'Comparte un video de comida para marcar tu primer lugar.',
     action: 'Añadir tu primer lugar',
+    reviewMessage: 'Encontramos un lugar. Guárdalo para verlo en tu mapa.',
+    review: 'Revisar tu primer lugar',
   },
   noneInView: {
     title: 'No hay lugares aquí',

@@ -13,11 +13,14 @@ const taqueria = buildPlace({
   sources: [{ keywords: 'birria consomme' }],
 });
 const ramenShop = buildPlace({ name: 'らーめん凪', city: 'Tokyo', visitState: 'visited' });
-const places = [luigis, taqueria, ramenShop];
+const bakery = buildPlace({ name: 'Maison Pluie', cuisine: null, category: 'bakery' });
+const places = [luigis, taqueria, ramenShop, bakery];
 
 it.each([
   ['  LUIGIS cafe ', luigis],
   ['ice cream', luigis],
+  ['helados', luigis],
+  ['panaderia', bakery],
   ['booth corner', luigis],
   ['#birria', taqueria],
   ['consommé tacos', taqueria],

@@ -48,7 +48,7 @@ export function MapScreen(): ReactElement {
   const places = placesQuery.data ?? NO_PLACES;
   const lists = useLists().data ?? NO_LISTS;
   const { filter, setFilter, matchingPlaces } = useMapFilter(places, lists);
-  const viewport = useMapViewport(selectNearestToFirst(places), CONTROLS_FRACTION);
+  const viewport = useMapViewport(() => selectNearestToFirst(places), CONTROLS_FRACTION);
   const userLocation = useUserLocation();
   const [selectedPlaceId, setSelectedPlaceId] = useState<string | null>(null);
   const [isSheetExpanded, setIsSheetExpanded] = useState(false);
@@ -68,7 +68,8 @@ export function MapScreen(): ReactElement {
   }
 
   function showNearestMatches(): void {
-    showPlaces(sortByDistance(matchingPlaces, viewport.region));
+    // `matchingPlaces` is deferred, so it can lag behind a query that is submitted quickly.
+    showPlaces(sortByDistance(applyMapFilter(places, lists, filter), viewport.region));
   }
 
   function changeFilter(newFilter: MapFilter): void {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import type { Place } from '../../api/schema';
 import { MapSnippet } from '../../components/common/MapSnippet';
+import { Section } from '../../components/common/Section';
 import { Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
 import { Screen } from '../../components/layout/Screen';
@@ -56,6 +57,7 @@ function PlaceDetail({
   const scrollRef = useRef<ScrollView>(null);
   const [noteOffset, setNoteOffset] = useState(0);
   const [isMapHidden, setIsMapHidden] = useState(false);
+  const [firstSource, ...otherSources] = place.sources;
 
   // iOS does not scroll a multiline input above the keyboard by itself.
   useEffect(() => {
@@ -117,13 +119,18 @@ function PlaceDetail({
               </Text>
             </View>
             <VisitStateToggle place={place} />
-            {place.sources.map(source => (
-              <SourceCard key={source.id} place={place} source={source} />
-            ))}
+            {firstSource && <SourceCard place={place} source={firstSource} />}
             <ListMembership placeId={place.id} />
             <View onLayout={event => setNoteOffset(event.nativeEvent.layout.y)}>
               <NoteField {...noteForm} />
             </View>
+            {otherSources.length > 0 && (
+              <Section title={t('place.otherSources')}>
+                {otherSources.map(source => (
+                  <SourceCard key={source.id} place={place} source={source} />
+                ))}
+              </Section>
+            )}
             <VenueFacts place={place} />
           </View>
         </View>

@@ -12,7 +12,7 @@ interface Props {
 }
 
 export function ListMap({ places, onShowAsList }: Props): ReactElement {
-  const viewport = useMapViewport(places);
+  const viewport = useMapViewport(() => places);
   const [selectedPlaceId, setSelectedPlaceId] = useState<string | null>(null);
   const selectedPlace = places.find(({ id }) => id === selectedPlaceId);
   return (

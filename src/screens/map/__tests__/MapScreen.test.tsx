@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildList, buildPlace, buildPlaceRoutes } from '../../../../test/support/buildPlace';
+import { buildSource } from '../../../../test/support/buildSource';
 import { createErrorResponse } from '../../../../test/support/fakeApi';
 import { pressButton, pressControl } from '../../../../test/support/pressControl';
 import { renderApp } from '../../../../test/support/renderApp';
@@ -34,10 +35,18 @@ function waitForMarkers(expectedLabels) {
   return waitFor(() => expect(getLabels()).toEqual(expectedLabels));
 }
 
-it('invites the first share when there is no place', async () => {
+it('shows the empty state when there is no place', async () => {
   await renderApp();
 
   expect(await screen.findByText('Share a food video to get your first pin.')).toBeOnTheScreen();
+});
+
+it('opens a waiting source from the empty state', async () => {
+  await renderApp({ routes: { 'GET /sources': { sources: [buildSource()], nextCursor: null } } });
+
+  await pressButton('Review your first place');
+
+  expect(await screen.findByText('Is this the place?')).toBeOnTheScreen();
 });
 
 it('loads the places on Retry after an error', async () => {
@@ -116,4 +125,26 @@ it('centers on the last pin when the location is denied', async () => {
   await pressButton('Show my location');
 
   await waitForMarkers(['Kumo Ramen, Want to visit']);
+});
+
+it('hides the distances once the location permission is revoked', async () => {
+  const { services } = await renderMap();
+  services.location.requestPosition.mockResolvedValueOnce({ status: 'granted', coordinates: kumo });
+  await pressButton('Show my location');
+  await screen.findByText('Ramen · 0.1 mi');
+
+  await pressButton('Show my location');
+
+  expect(await screen.findByText('Ramen · Portland')).toBeOnTheScreen();
+});
+
+it("clears the city filter when that city's last place is deleted", async () => {
+  await renderMap();
+  await pressControl('checkbox', 'City');
+  await pressControl('radio', /^Tokyo/);
+  await pressButton(/^Kissa Aoi ·/);
+
+  await pressButton('Delete place');
+
+  expect(await screen.findByText('Your pins are elsewhere on the map.')).toBeOnTheScreen();
 });

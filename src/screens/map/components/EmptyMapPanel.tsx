@@ -3,19 +3,26 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Loadable } from '../../../api/loadable';
 import type { Place } from '../../../api/schema';
+import { useWaitingSources } from '../../../api/sources/sourceQueries';
 import { ArtFan } from '../../../components/art/ArtFan';
 import { Button } from '../../../components/common/Button';
 import { LoadingState } from '../../../components/common/LoadingState';
 import { SkeletonRows } from '../../../components/common/Skeleton';
 import { Text } from '../../../components/common/Text';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useStyles, type Theme } from '../../../styles/theme';
 import { useOpenAddSource } from '../../addSource/hooks/useOpenAddSource';
 
-/** Takes the sheet's position while there is no place to list: loading, failed or none saved. */
+/** Replaces the sheet while there is no place to list: loading, failed or none saved. */
 export function EmptyMapPanel({ placesQuery }: { placesQuery: Loadable<Place[]> }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const navigation = useAppNavigation();
   const openAddSource = useOpenAddSource();
+  const sourceId = useWaitingSources()[0]?.id;
+  const action = sourceId
+    ? { label: t('map.empty.review'), onPress: () => navigation.navigate('Review', { sourceId }) }
+    : { label: t('map.empty.action'), onPress: openAddSource };
   return (
     <View style={styles.panel}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
@@ -26,9 +33,9 @@ export function EmptyMapPanel({ placesQuery }: { placesQuery: Loadable<Place[]> 
               {t('map.empty.title')}
             </Text>
             <Text color="textMuted" isCentered>
-              {t('map.empty.message')}
+              {t(sourceId ? 'map.empty.reviewMessage' : 'map.empty.message')}
             </Text>
-            <Button label={t('map.empty.action')} onPress={openAddSource} style={styles.action} />
+            <Button {...action} style={styles.action} />
           </>
         ) : (
           <LoadingState query={placesQuery} skeleton={<SkeletonRows rowCount={2} />} />

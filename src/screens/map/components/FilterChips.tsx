@@ -1,3 +1,4 @@
+import { countBy, identity } from 'es-toolkit';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -16,11 +17,8 @@ interface Props {
 
 /** Each city with its number of places, the largest number first. */
 function countPlacesByCity(places: Place[]): [string, number][] {
-  const countsByCity = new Map<string, number>();
-  for (const { city } of places) {
-    if (city) countsByCity.set(city, (countsByCity.get(city) ?? 0) + 1);
-  }
-  return [...countsByCity].sort(([, a], [, b]) => b - a);
+  const cities = places.flatMap(place => place.city ?? []);
+  return Object.entries(countBy(cities, identity)).sort(([, a], [, b]) => b - a);
 }
 
 export function FilterChips({ places, lists, filter, onChange }: Props): ReactElement {

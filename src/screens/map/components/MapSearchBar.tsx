@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../../components/common/Icon';
 import { IconButton } from '../../../components/common/IconButton';
+import { MAX_FONT_SCALE } from '../../../components/common/Text';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useStyles, useTheme, type Theme } from '../../../styles/theme';
 
@@ -35,6 +36,7 @@ export function MapSearchBar({ query, onChangeQuery, onSubmit }: Props): ReactEl
         autoCapitalize="none"
         autoCorrect={false}
         maxLength={MAX_QUERY_LENGTH}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         numberOfLines={1}
         value={query}
         onChangeText={onChangeQuery}

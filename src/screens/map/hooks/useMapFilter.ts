@@ -25,6 +25,10 @@ export function applyMapFilter(
 
 export function useMapFilter(places: Place[], lists: List[]): MapFilterState {
   const [filter, setFilter] = useState<MapFilter>({});
+  // The chip offers only cities that have a place, so it could not show or clear this criterion.
+  if (filter.city && !places.some(({ city }) => city === filter.city)) {
+    setFilter({ ...filter, city: undefined });
+  }
   // Deferred, so that typing never waits for the markers.
   const deferredFilter = useDeferredValue(filter);
   const matchingPlaces = useMemo(

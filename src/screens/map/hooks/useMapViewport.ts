@@ -9,7 +9,7 @@ const MAX_MARGIN_LAT_DELTA = 20;
 export interface MapViewport {
   mapRef: RefObject<MapHandle | null>;
   initialRegion: Region;
-  /** Where the map last came to rest. */
+  /** The region at the end of the last camera movement. */
   region: Region;
   setRegion(region: Region): void;
   /** Moves the map so that `region` is clear of the controls at its top. */
@@ -25,9 +25,14 @@ function addTopMargin(region: Region, coveredFraction: number): Region {
 }
 
 /** `coveredFraction` is the part of the map's height that controls cover at its top. */
-export function useMapViewport(initialPoints: Coordinates[], coveredFraction = 0): MapViewport {
+export function useMapViewport(
+  getInitialPoints: () => Coordinates[],
+  coveredFraction = 0,
+): MapViewport {
   const mapRef = useRef<MapHandle>(null);
-  const [initialRegion] = useState(() => addTopMargin(fitRegion(initialPoints), coveredFraction));
+  const [initialRegion] = useState(() =>
+    addTopMargin(fitRegion(getInitialPoints()), coveredFraction),
+  );
   const [region, setRegion] = useState(initialRegion);
   const showRegion = (target: Region): void =>
     mapRef.current?.moveToRegion(addTopMargin(target, coveredFraction));

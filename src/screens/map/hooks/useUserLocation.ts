@@ -5,7 +5,7 @@ import type { Coordinates } from '../../../services/map';
 import { useServices } from '../../../services/ServicesContext';
 
 interface UserLocation {
-  /** Null until the user has asked for it. */
+  /** Null before the first request, and after one that failed. */
   position: Coordinates | null;
   isLocating: boolean;
   /** Asks for the permission if needed. Resolves to null after telling the user why it failed. */
@@ -25,6 +25,7 @@ export function useUserLocation(): UserLocation {
       setPosition(result.coordinates);
       return result.coordinates;
     }
+    setPosition(null);
     if (result.status === 'denied') {
       const action = { label: t('map.turnOnLocation'), onPress: externalApps.openSystemSettings };
       showToast({ message: t('map.locationDenied'), isError: true, action });
