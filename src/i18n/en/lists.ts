@@ -56,6 +56,8 @@ export const lists = {
     title: 'Delete “{{name}}”?',
     message: 'Its places stay on your map.',
     sharedMessage: 'Its places stay on your map, and its link stops working.',
+    sharedOfflineMessage:
+      'Its places stay on your map. Its link keeps working until you’re back online.',
     done: 'List deleted',
   },
   sharing: {

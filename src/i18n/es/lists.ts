@@ -58,13 +58,15 @@ export const lists: typeof english = {
     title: '¿Eliminar «{{name}}»?',
     message: 'Sus lugares seguirán en tu mapa.',
     sharedMessage: 'Sus lugares seguirán en tu mapa y su enlace dejará de funcionar.',
+    sharedOfflineMessage:
+      'Sus lugares seguirán en tu mapa. Su enlace funcionará hasta que recuperes la conexión.',
     done: 'Lista eliminada',
   },
   sharing: {
     title: 'Compartir esta lista',
     off: 'Solo tú puedes verla.',
     on: 'El enlace muestra nombres y ubicaciones, no tus notas.',
-    send: 'Enviar enlace',
+    send: 'Enviar',
     copy: 'Copiar enlace',
     copied: 'Enlace copiado',
     revoked: 'La lista es privada. Su enlace ya no funciona.',

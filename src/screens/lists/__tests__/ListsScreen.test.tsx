@@ -1,8 +1,10 @@
+import { onlineManager } from '@tanstack/react-query';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildList, buildPlace, buildPlaceRoutes } from '../../../../test/support/buildPlace';
 import { pressButton, pressControl } from '../../../../test/support/pressControl';
 import { renderApp } from '../../../../test/support/renderApp';
 
+const SHARE_URL = 'http://127.0.0.1/l/slug';
 const places = [buildPlace(), buildPlace({ name: 'Luigi’s', visitState: 'visited' })];
 const list = buildList({ placeIds: places.map(({ id }) => id) });
 
@@ -12,6 +14,12 @@ function waitForRows(expectedNames) {
   const getNames = () =>
     screen.queryAllByText(/^(Kumo Ramen|Luigi’s)$/).map(text => text.props.children);
   return waitFor(() => expect(getNames()).toEqual(expectedNames));
+}
+
+async function shareList() {
+  api.isReachable = true;
+  api.routes['PUT /lists/:id/share'] = { ...list, isShared: true, shareUrl: SHARE_URL };
+  await pressControl('switch', 'Share this list');
 }
 
 // Offline, so that the screens show the queued writes and not the fake API's fixed list.
@@ -86,18 +94,26 @@ describe('an open list', () => {
   });
 
   it('opens the system share sheet when sharing is turned on', async () => {
-    const shareUrl = 'http://127.0.0.1/l/slug';
-    api.isReachable = true;
-    api.routes['PUT /lists/:id/share'] = { ...list, isShared: true, shareUrl };
-
-    await pressControl('switch', 'Share this list');
+    await shareList();
 
     await waitFor(() =>
       expect(services.externalApps.shareLink).toHaveBeenCalledWith({
         title: list.name,
-        url: shareUrl,
+        url: SHARE_URL,
       }),
     );
+  });
+
+  it('warns offline that the link of a shared list outlives its deletion', async () => {
+    await shareList();
+    await screen.findByText('Copy link');
+    api.isReachable = false;
+    onlineManager.setOnline(false);
+
+    await pressButton('More actions');
+    await pressButton('Delete list');
+
+    expect(await screen.findByText(/keeps working until you’re back online/)).toBeOnTheScreen();
   });
 
   it('stays private, and says why, when sharing is turned on offline', async () => {

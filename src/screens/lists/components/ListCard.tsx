@@ -26,7 +26,7 @@ export function ListCard({ list, places }: { list: List; places: Place[] }): Rea
       </Text>
       <View style={[styles.row, styles.details]}>
         <Text variant="secondary" color="textMuted">
-          {placeCount} ·
+          {placeCount}
         </Text>
         <View style={styles.row}>
           <Icon name={list.isShared ? 'link' : 'lock-closed'} size={13} color="textMuted" />
@@ -42,5 +42,5 @@ export function ListCard({ list, places }: { list: List; places: Place[] }): Rea
 const styles = StyleSheet.create({
   cover: { height: 'auto', aspectRatio: 4 / 3, marginBottom: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.xs },
-  details: { flexWrap: 'wrap' },
+  details: { flexWrap: 'wrap', columnGap: spacing.sm },
 });

@@ -11,7 +11,7 @@ import { SkeletonBlock } from '../../../components/common/Skeleton';
 import { useRefreshControl } from '../../../components/layout/useRefreshControl';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { spacing } from '../../../styles/tokens';
-import { useCollection } from '../hooks/useListPlaces';
+import { useListsAndPlaces } from '../hooks/useListsAndPlaces';
 import { formatPlaceCounts } from '../listText';
 import { ListCard } from './ListCard';
 
@@ -20,7 +20,7 @@ const CELL_PADDING = spacing.md / 2;
 export function ListGrid({ onCreateList }: { onCreateList(): void }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const query = useCollection();
+  const query = useListsAndPlaces();
   const refreshControl = useRefreshControl(query.refetch);
   if (!query.data) return <LoadingState query={query} skeleton={<GridSkeleton />} />;
 

@@ -7,6 +7,7 @@ import { ActionSheet, type SheetAction } from '../../../components/layout/Action
 import { ConfirmSheet } from '../../../components/layout/ConfirmSheet';
 import { showToast } from '../../../components/layout/Toast';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useIsOnline } from '../../../offline/connectivity';
 import { ListFormSheet } from './ListFormSheet';
 
 /** The button that edits, reorders or deletes `list`, with its sheets. */
@@ -14,6 +15,7 @@ export function ListMenu({ list }: { list: List }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const enqueueWrite = useEnqueueWrite();
+  const isOnline = useIsOnline();
   const [openSheet, setOpenSheet] = useState<'menu' | 'form' | 'deletion' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const listReference = { listId: list.id, listName: list.name };
@@ -33,6 +35,10 @@ export function ListMenu({ list }: { list: List }): ReactElement {
       onPress: () => setOpenSheet('deletion'),
     },
   ];
+
+  const sharedMessageKey = isOnline
+    ? 'lists.delete.sharedMessage'
+    : 'lists.delete.sharedOfflineMessage';
 
   function deleteList(): void {
     navigation.goBack();
@@ -60,7 +66,7 @@ export function ListMenu({ list }: { list: List }): ReactElement {
       {openSheet === 'deletion' && (
         <ConfirmSheet
           title={t('lists.delete.title', { name: list.name })}
-          message={t(list.isShared ? 'lists.delete.sharedMessage' : 'lists.delete.message')}
+          message={t(list.isShared ? sharedMessageKey : 'lists.delete.message')}
           confirmLabel={t('lists.delete.action')}
           onConfirm={deleteList}
           onClose={closeSheet}

@@ -1,12 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCreateList, useLists, type NamedList } from '../../../api/lists/listQueries';
+import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { IconTile } from '../../../components/common/IconTile';
 import { LoadingState } from '../../../components/common/LoadingState';
 import { Row } from '../../../components/common/Row';
 import { Sheet } from '../../../components/layout/Sheet';
-import { Button } from '../../../components/common/Button';
 import { LIST_KINDS } from '../listKinds';
 import { ListFormSheet } from './ListFormSheet';
 

@@ -87,6 +87,7 @@ export function PlaceBrowser({
       ListEmptyComponent={places.length === 0 ? emptyState : noMatchesState}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={{ ...styles.margins, paddingBottom: insets.bottom + spacing.lg }}
     />
   );
