@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
+import { orderBy, unionBy } from 'es-toolkit';
 import type { Source, SourcePage } from '../schema';
 
 export const SOURCES_QUERY_KEY = ['sources'];
@@ -18,10 +19,9 @@ export async function fetchNextSourcePage(
   const { data: page } = await client.get<SourcePage>('/sources', {
     params: { cursor: list.nextCursor },
   });
-  const loadedIds = new Set(list.sources.map(({ id }) => id));
   return {
     ...list,
-    sources: [...list.sources, ...page.sources.filter(({ id }) => !loadedIds.has(id))],
+    sources: unionBy(list.sources, page.sources, ({ id }) => id),
     nextCursor: page.nextCursor,
     pageCount: list.pageCount + 1,
   };
@@ -50,9 +50,8 @@ export function storeSource(queryClient: QueryClient, source: Source): void {
   void queryClient.cancelQueries({ queryKey: SOURCES_QUERY_KEY });
   queryClient.setQueryData<SourceList>(SOURCES_QUERY_KEY, list => {
     if (!list) return undefined;
-    const sources = [source, ...list.sources.filter(({ id }) => id !== source.id)];
-    sources.sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
-    return { ...list, sources, etag: undefined };
+    const sources = unionBy([source], list.sources, ({ id }) => id);
+    return { ...list, sources: orderBy(sources, ['createdAt'], ['desc']), etag: undefined };
   });
   void queryClient.invalidateQueries({ queryKey: SOURCES_QUERY_KEY });
 }

@@ -2,8 +2,8 @@ export const inbox = {
   tabLabel: 'Inbox, {{count}} waiting',
   quota: '{{used}} / {{limit}} videos this month',
   quotaResets: 'Resets {{date}}',
-  quotaReached: 'New videos wait and start by themselves on {{date}}. Screenshots still work.',
-  upgrade: 'Upgrade for 300 a month',
+  quotaReached: 'New videos start automatically on {{date}}. Screenshots still work.',
+  upgrade: 'Upgrade to 300 videos',
   noPlan: 'You need a plan to add videos and screenshots.',
   seePlans: 'See plans',
   sections: {

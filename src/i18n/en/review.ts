@@ -25,7 +25,7 @@ export const review = {
   checkIt: 'Check it',
   locationsMatch: '{{count}} locations match',
   change: 'Change {{name}}',
-  unsure: 'The clues don’t settle it. Check the address, or search instead.',
+  unsure: 'We’re not sure about this one. Check the address, or search instead.',
   save: 'Save to my map',
   saveCount_one: 'Save 1 place',
   saveCount_other: 'Save {{count}} places',
@@ -34,7 +34,8 @@ export const review = {
   addAnother: 'Add another',
   needsConnection: 'Saving a place needs a connection.',
   saved_one: 'Saved to your map',
-  saved_other: '{{count}} places saved to your map',
+  saved_other: '{{count}} places saved',
+  merged: 'Added to a place you’d already saved',
   next: 'Review next',
   nextWithCount: 'Review next · {{count}} waiting',
   discarded: 'Suggestion discarded',
@@ -47,13 +48,15 @@ export const review = {
     plan_required: 'It’s safe on this phone. Choose a plan and we’ll find the restaurant.',
     inProgress:
       'We’re looking for the restaurant. You can leave; the result will be in your Inbox.',
+    waitingToRetry:
+      'The video app isn’t letting us open this video. We’ll keep trying, or you can add a screenshot of it.',
     noPlace: 'We didn’t find a restaurant here. If you know its name, search for it.',
     notListed:
       'This looks like “{{name}}”, which we don’t have listed. Search for it, or pin it yourself.',
     discarded: 'You discarded our suggestion. You can still search for the place.',
     saved: 'Did it show another restaurant? You can add that one too.',
     quota_exceeded:
-      'This video starts by itself when your month resets, or as soon as you upgrade.',
+      'We’ll look for the restaurant as soon as your monthly limit resets or goes up.',
     video_unavailable: 'The video was removed or is private. A screenshot of it works too.',
     platform_blocked:
       'The video app isn’t letting us open this video right now. A screenshot with the name or the caption works just as well.',

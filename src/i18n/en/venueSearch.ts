@@ -18,7 +18,6 @@ export const venueSearch = {
     hint: 'Move the map to put the pin on the restaurant',
     zoomIn: 'Zoom in until you can see the street.',
     locate: 'Go to my location',
-    locationUnavailable: 'We couldn’t get your location.',
     nameRequired: 'Enter the restaurant’s name.',
     confirm: 'Use this spot',
   },

@@ -4,13 +4,12 @@ export const inbox: typeof english = {
   tabLabel: 'Bandeja, {{count}} por revisar',
   quota: '{{used}} / {{limit}} videos este mes',
   quotaResets: 'Se renueva el {{date}}',
-  quotaReached:
-    'Los videos nuevos esperan y empiezan solos el {{date}}. Las capturas siguen funcionando.',
-  upgrade: 'Sube a 300 al mes',
+  quotaReached: 'Los videos nuevos se analizarán el {{date}}. Las capturas siguen funcionando.',
+  upgrade: 'Ampliar a 300 videos',
   noPlan: 'Necesitas un plan para añadir videos y capturas.',
   seePlans: 'Ver planes',
   sections: {
-    waiting: 'Te están esperando',
+    waiting: 'Por revisar',
     inProgress: 'En curso',
     earlier: 'Anteriores',
   },

@@ -16,7 +16,7 @@ export const review: typeof english = {
   noClues: 'No encontramos texto que nos sirva.',
   channels: {
     caption: 'Descripción',
-    transcript: 'Se oye',
+    transcript: 'En el audio',
     ocrText: 'En pantalla',
     locationHints: 'Ubicación etiquetada',
   },
@@ -36,7 +36,8 @@ export const review: typeof english = {
   addAnother: 'Añadir otro',
   needsConnection: 'Necesitas conexión para guardar un lugar.',
   saved_one: 'Guardado en tu mapa',
-  saved_other: '{{count}} lugares guardados en tu mapa',
+  saved_other: '{{count}} lugares guardados',
+  merged: 'Añadido a un lugar que ya tenías',
   next: 'Siguiente',
   nextWithCount: 'Revisar el siguiente ({{count}})',
   discarded: 'Sugerencia descartada',
@@ -48,12 +49,13 @@ export const review: typeof english = {
     offline: 'Está guardado en este teléfono. Buscaremos el restaurante en cuanto tengas conexión.',
     plan_required: 'Está guardado en este teléfono. Elige un plan y buscaremos el restaurante.',
     inProgress: 'Estamos buscando el restaurante. Puedes salir; el resultado estará en tu bandeja.',
+    waitingToRetry:
+      'La app de videos no nos deja abrirlo. Seguiremos intentándolo, o puedes añadir una captura.',
     noPlace: 'No encontramos un restaurante. Si sabes el nombre, búscalo.',
     notListed: 'Parece ser «{{name}}», que no tenemos registrado. Búscalo o coloca tú el pin.',
     discarded: 'Descartaste nuestra sugerencia. Aún puedes buscar el lugar.',
     saved: '¿Aparecía otro restaurante? También puedes añadirlo.',
-    quota_exceeded:
-      'Este video empezará solo cuando se renueve tu mes o en cuanto mejores tu plan.',
+    quota_exceeded: 'Buscaremos el restaurante en cuanto tu límite mensual se renueve o aumente.',
     video_unavailable: 'El video se eliminó o es privado. También sirve una captura.',
     platform_blocked:
       'La app de videos no nos deja abrirlo ahora. Una captura con el nombre o la descripción sirve igual.',

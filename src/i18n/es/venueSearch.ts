@@ -14,12 +14,11 @@ export const venueSearch: typeof english = {
   notInList: '¿No está? Coloca tú el pin',
   ownPin: 'Tu propio pin',
   pin: {
-    mapsLink: 'Enlace de mapas (opcional)',
+    mapsLink: 'Enlace de mapas',
     paste: 'Pegar',
     hint: 'Mueve el mapa hasta el restaurante',
     zoomIn: 'Acerca el mapa hasta ver la calle.',
     locate: 'Ir a mi ubicación',
-    locationUnavailable: 'No pudimos obtener tu ubicación.',
     nameRequired: 'Escribe el nombre del restaurante.',
     confirm: 'Usar este punto',
   },

@@ -19,12 +19,7 @@ export function AddSourceSheetHost(): ReactElement | null {
 function AddSourceSheet(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { addScreenshots, errorMessage } = useAddScreenshots(showInbox);
-
-  function showInbox(): void {
-    closeAddSource();
-    navigation.popTo('Tabs', { screen: 'Inbox' });
-  }
+  const { addScreenshots, errorMessage } = useAddScreenshots();
 
   function openSearch(): void {
     closeAddSource();
@@ -33,7 +28,7 @@ function AddSourceSheet(): ReactElement {
 
   return (
     <Sheet title={t('addSource.title')} onClose={closeAddSource}>
-      <LinkForm onAdded={showInbox} />
+      <LinkForm />
       <Card>
         <Row
           title={t('addSource.screenshots')}

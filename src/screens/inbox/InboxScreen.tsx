@@ -1,10 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../api/account';
 import { getErrorMessage } from '../../api/errors';
 import { useLoadOlderSources, useSources } from '../../api/sources/sourceQueries';
+import { useQueuedWrites } from '../../api/writeHooks';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { LoadingState } from '../../components/common/LoadingState';
@@ -29,6 +30,14 @@ export function InboxScreen(): ReactElement {
   const refreshControl = useRefreshControl(refreshInbox);
   const header = <TabHeader title={t('common.tabs.Inbox')} />;
   const list = sourcesQuery.data;
+
+  const listRef = useRef<FlashListRef<InboxItem>>(null);
+  const addedSourceWriteId = useQueuedWrites()
+    .filter(({ write }) => write.type === 'addLink' || write.type === 'addScreenshot')
+    .at(-1)?.id;
+  useEffect(() => {
+    if (addedSourceWriteId) listRef.current?.scrollToOffset({ offset: 0 });
+  }, [addedSourceWriteId]);
 
   if (!list?.sources.length) {
     return (
@@ -60,6 +69,7 @@ export function InboxScreen(): ReactElement {
   return (
     <Screen header={header} isScrollable={false}>
       <FlashList
+        ref={listRef}
         data={listInboxItems(list.sources)}
         renderItem={renderItem}
         keyExtractor={item => (typeof item === 'string' ? item : item.id)}

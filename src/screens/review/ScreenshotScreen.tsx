@@ -8,11 +8,10 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
 import { useServices } from '../../services/ServicesContext';
-import { useStyles, type Theme } from '../../styles/theme';
+import { spacing } from '../../styles/tokens';
 
 export function ScreenshotScreen({ route }: StaticScreenProps<{ fileKey: string }>): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const { RemoteImage } = useServices();
   const getFileRequest = useFileRequest();
@@ -20,7 +19,7 @@ export function ScreenshotScreen({ route }: StaticScreenProps<{ fileKey: string 
   const title = t('inbox.origins.screenshot');
   return (
     <Screen header={<Header title={title} />} isScrollable={false}>
-      <View style={styles.frame}>
+      <View style={[styles.frame, { marginBottom: insets.bottom }]}>
         {hasFailed ? (
           <EmptyState
             art="cloud"
@@ -37,19 +36,8 @@ export function ScreenshotScreen({ route }: StaticScreenProps<{ fileKey: string 
           />
         )}
       </View>
-      <View style={{ height: insets.bottom }} />
     </Screen>
   );
 }
 
-const createStyles = ({ colors, radii, spacing }: Theme) =>
-  StyleSheet.create({
-    frame: {
-      flex: 1,
-      marginHorizontal: spacing.lg,
-      marginVertical: spacing.sm,
-      borderRadius: radii.card,
-      overflow: 'hidden',
-      backgroundColor: colors.surfaceMuted,
-    },
-  });
+const styles = StyleSheet.create({ frame: { flex: 1, marginTop: spacing.sm } });

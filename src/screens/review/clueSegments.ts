@@ -1,9 +1,10 @@
+import { escapeRegExp } from 'es-toolkit';
+
 export interface ClueSegment {
   text: string;
   isMatch: boolean;
 }
 
-const REGEXP_SYNTAX_PATTERN = /[.*+?^${}()|[\]\\]/g;
 /** How much text an excerpt keeps before its first match, and after each match. */
 const CONTEXT_LENGTH = 28;
 
@@ -12,7 +13,7 @@ export function splitIntoSegments(text: string, matchedTexts: string[]): ClueSeg
   const alternatives = matchedTexts
     .filter(Boolean)
     .sort((a, b) => b.length - a.length)
-    .map(matchedText => matchedText.replace(REGEXP_SYNTAX_PATTERN, '\\$&'));
+    .map(escapeRegExp);
   const parts =
     alternatives.length > 0 ? text.split(new RegExp(`(${alternatives.join('|')})`)) : [text];
   // With one capture group, split puts the matches at the odd indexes.

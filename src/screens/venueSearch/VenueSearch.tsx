@@ -90,16 +90,17 @@ export function VenueSearch({
     );
   }
 
-  const hasResults = query !== '' && Boolean(search.data?.results.length);
+  // The empty result has the same action as its own button.
+  const isResultEmpty = query !== '' && search.data?.results.length === 0;
   return (
     <Screen
       header={<Header title={title ?? t('venueSearch.title')} />}
       footer={
-        hasResults && (
+        !isResultEmpty && (
           <Button
             variant="text"
             icon="location-outline"
-            label={t('venueSearch.notInList')}
+            label={t(query && search.data ? 'venueSearch.notInList' : 'venueSearch.pinYourself')}
             onPress={() => setIsPinning(true)}
           />
         )

@@ -1,3 +1,4 @@
+import { t } from 'i18next';
 import { v4 as createUuid } from 'uuid';
 import type { NewPlaceInput, Venue } from '../../api/schema';
 import { formatAddress } from '../../places/describePlace';
@@ -19,4 +20,8 @@ export function convertToNewPlace({ externalRef, name, lat, lon }: VenueChoice):
 /** The street, or else the neighborhood, with the city: enough to tell two branches apart. */
 export function formatVenueAddress({ address, neighborhood, city }: VenueAddress): string | null {
   return formatAddress({ address: address ?? neighborhood, city });
+}
+
+export function formatChoiceLocation(choice: VenueChoice): string | null {
+  return choice.externalRef ? formatVenueAddress(choice) : t('venueSearch.ownPin');
 }

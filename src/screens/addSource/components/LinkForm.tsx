@@ -9,15 +9,17 @@ import { IconButton } from '../../../components/common/IconButton';
 import { TextField } from '../../../components/common/TextField';
 import { useServices } from '../../../services/ServicesContext';
 import { useAddSourceStore } from '../addSourceStore';
+import { useShowAddedSource } from '../hooks/useShowAddedSource';
 
 function setLinkText(linkText: string): void {
   useAddSourceStore.setState({ linkText, isLinkRejected: false });
 }
 
-export function LinkForm({ onAdded }: { onAdded(): void }): ReactElement {
+export function LinkForm(): ReactElement {
   const { t } = useTranslation();
   const { clipboard } = useServices();
   const enqueueWrite = useEnqueueWrite();
+  const showAddedSource = useShowAddedSource();
   const { linkText, isLinkRejected } = useAddSourceStore();
   const text = linkText.trim();
   const errorMessage = text ? t('errors.unsupported_link') : t('addSource.linkRequired');
@@ -31,7 +33,7 @@ export function LinkForm({ onAdded }: { onAdded(): void }): ReactElement {
       createdAt: new Date().toISOString(),
     });
     setLinkText('');
-    onAdded();
+    showAddedSource();
   }
 
   return (

@@ -5,6 +5,7 @@ import { MAX_UPLOAD_BYTES } from '../../../api/uploadFile';
 import { useEnqueueWrite } from '../../../api/writeHooks';
 import { PermissionDeniedError, type StoredFile } from '../../../services/files';
 import { useServices } from '../../../services/ServicesContext';
+import { useShowAddedSource } from './useShowAddedSource';
 
 export const MAX_SCREENSHOT_COUNT = 10;
 
@@ -14,24 +15,25 @@ interface ScreenshotAdder {
   errorMessage: string | null;
 }
 
-/** Calls `onAdded` when every chosen file was queued; otherwise `errorMessage` names the cause. */
-export function useAddScreenshots(onAdded: () => void): ScreenshotAdder {
+/** Opens the Inbox when every chosen file was queued; otherwise `errorMessage` names the cause. */
+export function useAddScreenshots(): ScreenshotAdder {
   const { t } = useTranslation();
   const { filePicker, fileStorage } = useServices();
   const enqueueWrite = useEnqueueWrite();
+  const showAddedSource = useShowAddedSource();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
-  function findProblem({ name, mime, sizeBytes }: StoredFile): string | null {
+  function validateFile({ name, mime, sizeBytes }: StoredFile): string | null {
     if (sizeBytes > MAX_UPLOAD_BYTES) return t('addSource.fileTooLarge', { name });
     return mime.startsWith('image/') ? null : t('addSource.notAnImage', { name });
   }
 
   async function queueFiles(files: StoredFile[]): Promise<void> {
-    const problems: string[] = [];
+    const fileErrors: string[] = [];
     for (const file of files) {
-      const problem = findProblem(file);
-      if (problem) {
-        problems.push(problem);
+      const fileError = validateFile(file);
+      if (fileError) {
+        fileErrors.push(fileError);
         await fileStorage.remove(file.path);
       } else {
         enqueueWrite({
@@ -42,13 +44,13 @@ export function useAddScreenshots(onAdded: () => void): ScreenshotAdder {
         });
       }
     }
-    const count = files.length - problems.length;
-    if (problems.length > 0) {
+    const count = files.length - fileErrors.length;
+    if (fileErrors.length > 0) {
       setErrorMessage(
-        [...problems, count > 0 ? t('addSource.othersAdded', { count }) : ''].join(' ').trim(),
+        [...fileErrors, count > 0 ? t('addSource.othersAdded', { count }) : ''].join(' ').trim(),
       );
     } else if (count > 0) {
-      onAdded();
+      showAddedSource();
     }
   }
 

@@ -6,9 +6,9 @@ import { showToast } from '../../../components/layout/Toast';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import type { IncomingShare } from '../../../services/files';
 import { useServices } from '../../../services/ServicesContext';
-import { useRequirePlan } from '../../paywall/hooks/useRequirePlan';
 import { closeAddSource, useAddSourceStore } from '../addSourceStore';
 import { classifySharedText } from '../classifySharedText';
+import { useShowAddedSource } from './useShowAddedSource';
 
 function showShareError(): void {
   showToast({ message: t('addSource.shareUnreadable'), isError: true });
@@ -19,15 +19,13 @@ export function useShareIntake(): void {
   const { shareReceiver } = useServices();
   const { writeQueue } = useSession();
   const navigation = useAppNavigation();
-  const requirePlan = useRequirePlan();
+  const showAddedSource = useShowAddedSource();
 
   const openShare = useEffectEvent((share: IncomingShare): void => {
     const fields = { newId: share.id, createdAt: new Date().toISOString() };
     const addSource = (write: NewSourceWrite): void => {
       writeQueue.enqueueWrite(write);
-      closeAddSource();
-      navigation.popTo('Tabs', { screen: 'Inbox' });
-      requirePlan(() => showToast({ message: t('addSource.added') }));
+      showAddedSource();
     };
 
     if (share.kind === 'unreadable') return showShareError();
@@ -37,6 +35,7 @@ export function useShareIntake(): void {
       case 'videoLink':
         return addSource({ type: 'addLink', text: share.text, ...fields });
       case 'itinerary':
+        closeAddSource();
         return navigation.push('TripImport', { text: share.text });
       case 'unsupported':
         return useAddSourceStore.setState({

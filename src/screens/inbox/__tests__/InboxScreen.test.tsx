@@ -2,19 +2,16 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { buildSource } from '../../../../test/support/buildSource';
 import { createErrorResponse } from '../../../../test/support/fakeApi';
+import { pressButton, pressControl } from '../../../../test/support/pressControl';
 import { renderApp } from '../../../../test/support/renderApp';
 
 const VIDEO_URL = 'https://www.tiktok.com/@chef/video/123';
-
-function selectInboxTab() {
-  fireEvent.press(screen.getByRole('tab', { name: /Inbox/ }));
-}
 
 async function openInbox(sources, routes = {}) {
   const app = await renderApp({
     routes: { 'GET /sources': { sources, nextCursor: null }, ...routes },
   });
-  selectInboxTab();
+  await pressControl('tab', /Inbox/);
   await screen.findByText(sources[0]?.title ?? 'Nothing here yet');
   return app;
 }
@@ -50,7 +47,7 @@ it('loads older sources on request', async () => {
         : { sources: [newSource], nextCursor: '1' },
   });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Show older' }));
+  await pressButton('Show older');
 
   expect(await screen.findByText('Old video')).toBeVisible();
 });
@@ -75,7 +72,7 @@ it('still shows a link shared offline after a restart', async () => {
   await waitFor(async () => expect(await services.shareReceiver.listPendingShares()).toEqual([]));
 
   await restartApp();
-  selectInboxTab();
+  await pressControl('tab', /Inbox/);
 
   expect(await screen.findByText('TikTok video')).toBeVisible();
 });
@@ -106,12 +103,12 @@ it('names the cause of a write that the server refused', async () => {
   });
   shareLink(services);
 
-  fireEvent.press(await screen.findByRole('button', { name: '1 change couldn’t be saved' }));
+  await pressButton('1 change couldn’t be saved');
 
   expect(await screen.findByText(/isn’t a link to a TikTok/)).toBeVisible();
 });
 
-it('sends a write that met a 401 after the next sign-in', async () => {
+it('sends a write that was answered with 401 after the next sign-in', async () => {
   const { account, api, services, restartApp } = await openInbox([], {
     'POST /sources': createErrorResponse(401, 'unauthorized'),
   });

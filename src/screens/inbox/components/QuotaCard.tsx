@@ -10,7 +10,7 @@ import { useFormatters } from '../../../i18n/formatters';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useStyles, type Theme } from '../../../styles/theme';
 
-/** The month's use and its reset date, with the upgrade at the limit; or the way to a plan. */
+/** Quota usage and its reset date. Without a plan, or at the limit, it links to the Paywall. */
 export function QuotaCard(): ReactElement | null {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();

@@ -1,3 +1,4 @@
+import { upperFirst } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,6 +12,7 @@ import { Row } from '../../../components/common/Row';
 import { showToast } from '../../../components/layout/Toast';
 import { useFormatters } from '../../../i18n/formatters';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { joinDetails } from '../../../places/describePlace';
 import { spacing } from '../../../styles/tokens';
 import { useSourceBadge } from '../hooks/useSourceBadge';
 import { getSourceOrigin, getSourceTitle } from '../sourceText';
@@ -23,7 +25,9 @@ export function SourceRow({ source }: { source: Source }): ReactElement {
   const retry = useRetrySource();
   const badge = useSourceBadge(source);
   const title = getSourceTitle(source);
-  const subtitle = `${getSourceOrigin(source)} · ${formatAge(source.createdAt)}`;
+  const age = formatAge(source.createdAt);
+  // The fallback title already names the origin.
+  const subtitle = source.title ? joinDetails(getSourceOrigin(source), age) : upperFirst(age);
 
   const retrySource = (): void =>
     retry.mutate(source.id, {

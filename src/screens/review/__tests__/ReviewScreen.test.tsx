@@ -1,5 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildPlace } from '../../../../test/support/buildPlace';
 import { buildCandidate, buildSource } from '../../../../test/support/buildSource';
+import { pressButton, pressControl } from '../../../../test/support/pressControl';
 import { renderApp } from '../../../../test/support/renderApp';
 
 const KUMO = buildCandidate({ externalRef: 'kumo' });
@@ -18,22 +20,23 @@ const ALBERTA = buildCandidate({
 const CONFIDENT_MENTION = { isConfident: true, candidates: [KUMO] };
 const AMBIGUOUS_MENTION = { isConfident: false, candidates: [HAWTHORNE, ALBERTA] };
 
-async function pressControl(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
-async function openReview(sourceFields, searchResults = []) {
+async function openReview(sourceFields, { searchResults = [], account } = {}) {
   const source = buildSource({ title: 'Shared video', ...sourceFields });
   const app = await renderApp({
+    account,
     routes: {
       'GET /sources': { sources: [source], nextCursor: null },
       'GET /places/search': { results: searchResults, area: source.area },
       'POST /sources/:id/confirm': () => new Promise(() => {}),
     },
   });
-  await pressControl(/Inbox/, 'tab');
-  await pressControl(/^Shared video/);
+  await pressControl('tab', /Inbox/);
+  await pressButton(/^Shared video/);
   return app;
+}
+
+function buildMergeResult() {
+  return { source: buildSource({ status: 'saved' }), places: [buildPlace()] };
 }
 
 function waitForConfirmedPlaces(api) {
@@ -43,7 +46,7 @@ function waitForConfirmedPlaces(api) {
 it('preselects a confident candidate', async () => {
   const { api } = await openReview({ mentions: [CONFIDENT_MENTION] });
 
-  await pressControl('Save to my map');
+  await pressButton('Save to my map');
 
   expect(await waitForConfirmedPlaces(api)).toMatchObject([{ externalRef: 'kumo' }]);
 });
@@ -57,9 +60,9 @@ it('preselects none of several equally likely branches', async () => {
 it('saves a picked branch together with the confident mentions', async () => {
   const { api } = await openReview({ mentions: [CONFIDENT_MENTION, AMBIGUOUS_MENTION] });
 
-  await pressControl(/Casa Sol, 2 locations match/, 'checkbox');
-  await pressControl(/Alberta/, 'radio');
-  await pressControl('Save 2 places');
+  await pressControl('checkbox', /Casa Sol, 2 locations match/);
+  await pressControl('radio', /Alberta/);
+  await pressButton('Save 2 places');
 
   expect(await waitForConfirmedPlaces(api)).toMatchObject([
     { externalRef: 'kumo' },
@@ -68,12 +71,12 @@ it('saves a picked branch together with the confident mentions', async () => {
 });
 
 it('adds a searched venue beside the suggested one', async () => {
-  const { api } = await openReview({ mentions: [CONFIDENT_MENTION] }, [ALBERTA]);
+  const { api } = await openReview({ mentions: [CONFIDENT_MENTION] }, { searchResults: [ALBERTA] });
 
-  await pressControl('Add another');
+  await pressButton('Add another');
   fireEvent.changeText(await screen.findByLabelText('Restaurant name'), 'casa');
-  await pressControl(/Alberta/);
-  await pressControl('Save 2 places');
+  await pressButton(/Alberta/);
+  await pressButton('Save 2 places');
 
   expect(await waitForConfirmedPlaces(api)).toMatchObject([
     { externalRef: 'kumo' },
@@ -84,7 +87,7 @@ it('adds a searched venue beside the suggested one', async () => {
 it('prefills Manual search with the suggested name and area', async () => {
   const { api } = await openReview({ status: 'no_place', mentions: [], suggestedName: 'Nori Bar' });
 
-  await pressControl('Search by name');
+  await pressButton('Search by name');
 
   await waitFor(() =>
     expect(api.findRequests('GET /places/search')[0].params).toMatchObject({
@@ -97,14 +100,14 @@ it('prefills Manual search with the suggested name and area', async () => {
 it('saves an unindexed restaurant at the coordinates of a maps link', async () => {
   const { api } = await openReview({ status: 'no_place', mentions: [], suggestedName: 'Nori Bar' });
   api.routes['POST /places/maps-link'] = { lat: 45.1, lon: -122.2, name: 'Nori Bar East' };
-  await pressControl('Search by name');
-  await pressControl('Pin it yourself');
+  await pressButton('Search by name');
+  await pressButton('Pin it yourself');
 
   fireEvent.changeText(await screen.findByLabelText('Maps link (optional)'), 'geo:45.1,-122.2');
   fireEvent.changeText(screen.getByLabelText('Restaurant name'), '');
   await screen.findByDisplayValue('Nori Bar East');
-  await pressControl('Use this spot');
-  await pressControl('Save to my map');
+  await pressButton('Use this spot');
+  await pressButton('Save to my map');
 
   expect(await waitForConfirmedPlaces(api)).toMatchObject([
     { name: 'Nori Bar East', lat: 45.1, lon: -122.2 },
@@ -125,17 +128,58 @@ it('says that saving needs a connection', async () => {
   const { api } = await openReview({});
   api.isReachable = false;
 
-  await pressControl('Save to my map');
+  await pressButton('Save to my map');
 
   expect(await screen.findByText('Saving a place needs a connection.')).toBeVisible();
 });
 
 it('restores a discarded source on Undo', async () => {
   await openReview({});
-  await pressControl('Discard');
+  await pressButton('Discard');
   await screen.findByText('No place saved');
 
-  await pressControl('Undo');
+  await pressButton('Undo');
 
   expect(await screen.findByText('Place found')).toBeVisible();
+});
+
+it('says that a confirm was merged into an existing place', async () => {
+  const { api } = await openReview({});
+  api.routes['POST /sources/:id/confirm'] = buildMergeResult();
+
+  await pressButton('Save to my map');
+
+  expect(await screen.findByText('Added to a place you’d already saved')).toBeVisible();
+});
+
+it.each([
+  ['monthly', 1],
+  ['yearly', 0],
+])('at the limit of a %s plan, shows %i upgrade buttons', async (planTier, expectedCount) => {
+  await openReview({ status: 'queued', errorCode: 'quota_exceeded' }, { account: { planTier } });
+  await screen.findByText(/monthly limit resets/);
+
+  expect(screen.queryAllByRole('button', { name: 'See plans' })).toHaveLength(expectedCount);
+});
+
+it.each([
+  { status: 'failed', errorCode: 'video_unavailable' },
+  { status: 'processing', step: 'waiting_to_retry' },
+])('opens the image picker from a video with %j', async sourceFields => {
+  const { services } = await openReview(sourceFields);
+
+  await pressButton('Add a screenshot');
+
+  expect(services.filePicker.pickImages).toHaveBeenCalled();
+});
+
+it("hides the confirm's toast on opening the next source", async () => {
+  const { api } = await openReview({});
+  api.routes['POST /sources/:id/confirm'] = buildMergeResult();
+  await pressButton('Save to my map');
+
+  await pressButton(/^Review next/);
+
+  await screen.findByText('Is this the place?');
+  expect(screen.queryByText(/already saved/)).not.toBeOnTheScreen();
 });

@@ -5,7 +5,7 @@ import { Badge } from '../../../components/common/Badge';
 import { Card } from '../../../components/common/Card';
 import { IconButton } from '../../../components/common/IconButton';
 import { Row } from '../../../components/common/Row';
-import { formatVenueAddress } from '../../venueSearch/venueChoice';
+import { formatChoiceLocation } from '../../venueSearch/venueChoice';
 import type { ReviewItem, ReviewOption } from '../reviewItems';
 import { ConfidenceBadge } from './ConfidenceBadge';
 
@@ -16,7 +16,7 @@ interface Props {
   onOpenOptions(): void;
 }
 
-/** One of several Mentions: a checkbox, and the way to its other options. */
+/** One of several Mentions: a checkbox, and a button that opens its other options. */
 export function MentionRow({ item, number, onSelect, onOpenOptions }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { options, selectedOption, isConfident } = item;
@@ -32,7 +32,7 @@ export function MentionRow({ item, number, onSelect, onOpenOptions }: Props): Re
         subtitle={
           isAmbiguous
             ? t('review.locationsMatch', { count: options.length })
-            : formatVenueAddress(option)
+            : formatChoiceLocation(option)
         }
         selection={{ role: 'checkbox', isSelected: selectedOption !== null }}
         onPress={isAmbiguous ? onOpenOptions : () => onSelect(selectedOption ? null : option)}

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/common/Card';
 import { MapSnippet } from '../../../components/common/MapSnippet';
 import { Row } from '../../../components/common/Row';
 import { radii, spacing } from '../../../styles/tokens';
-import { formatVenueAddress } from '../../venueSearch/venueChoice';
+import { formatChoiceLocation } from '../../venueSearch/venueChoice';
 import { listNumberedMarkers, type ReviewItem, type ReviewOption } from '../reviewItems';
 import { ConfidenceBadge } from './ConfidenceBadge';
 
@@ -16,7 +15,6 @@ interface Props {
 
 /** The options of one Mention. The selected one shows its map; until then, one map shows all. */
 export function OptionList({ item, onSelect }: Props): ReactElement {
-  const { t } = useTranslation();
   const isUndecided = item.selectedOption === null;
   return (
     <View role="radiogroup" style={styles.list}>
@@ -38,7 +36,7 @@ export function OptionList({ item, onSelect }: Props): ReactElement {
             )}
             <Row
               title={isUndecided ? `${index + 1} · ${name}` : name}
-              subtitle={option.externalRef ? formatVenueAddress(option) : t('venueSearch.ownPin')}
+              subtitle={formatChoiceLocation(option)}
               selection={{ role: 'radio', isSelected }}
               trailing={<ConfidenceBadge item={item} option={option} isVerbose />}
               onPress={() => onSelect(option)}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../../api/account';
 import { getErrorMessage } from '../../../api/errors';
 import type { Source } from '../../../api/schema';
 import { useRetrySource } from '../../../api/sources/sourceQueries';
@@ -18,6 +19,7 @@ export function SourceActions({ source }: { source: Source }): ReactElement {
   const removeSource = useRemoveSource(source.id);
   const retry = useRetrySource();
   const blocker = useSourceBlocker(source);
+  const canUpgrade = useAccount().data?.planTier !== 'yearly';
   const isSaved = source.status === 'saved';
 
   function openSearch(): void {
@@ -32,7 +34,7 @@ export function SourceActions({ source }: { source: Source }): ReactElement {
   return (
     <>
       {retry.error && <Notice tone="danger" message={getErrorMessage(retry.error)} />}
-      {blocker && blocker !== 'offline' && (
+      {(blocker === 'plan_required' || (blocker === 'quota_exceeded' && canUpgrade)) && (
         <Button label={t('inbox.seePlans')} onPress={() => navigation.navigate('Paywall')} />
       )}
       {!isInProgress(source) && (

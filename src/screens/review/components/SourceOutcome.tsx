@@ -5,18 +5,17 @@ import type { Source } from '../../../api/schema';
 import { isInProgress } from '../../../api/sources/sourceStatus';
 import { Thumbnail } from '../../../components/art/Thumbnail';
 import { Badge } from '../../../components/common/Badge';
-import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { Section } from '../../../components/common/Section';
 import { Text } from '../../../components/common/Text';
 import { Screen } from '../../../components/layout/Screen';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { radii, spacing } from '../../../styles/tokens';
-import { useOpenAddSource } from '../../addSource/hooks/useOpenAddSource';
 import { useSourceBadge } from '../../inbox/hooks/useSourceBadge';
 import { useSourceBlocker } from '../../inbox/hooks/useSourceBlocker';
 import { getSourceOrigin, getSourceTitle } from '../../inbox/sourceText';
 import { CoverageNotice } from '../../venueSearch/components/CoverageNotice';
+import { AddScreenshotButton } from './AddScreenshotButton';
 import { ClueList } from './ClueList';
 import { ReviewHeader } from './ReviewHeader';
 import { SavedPlaces } from './SavedPlaces';
@@ -25,7 +24,8 @@ import { SourceActions } from './SourceActions';
 function useExplanation(source: Source): string {
   const { t } = useTranslation();
   const blocker = useSourceBlocker(source);
-  const { status, errorCode, mentions, suggestedName } = source;
+  const { status, step, errorCode, mentions, suggestedName } = source;
+  if (step === 'waiting_to_retry') return t('review.explanations.waitingToRetry');
   if (isInProgress(source)) return t(`review.explanations.${blocker ?? 'inProgress'}`);
   if (status === 'failed') return t(`review.explanations.${errorCode ?? 'processing_failed'}`);
   if (status === 'saved') return t('review.explanations.saved');
@@ -38,7 +38,6 @@ function useExplanation(source: Source): string {
 /** Review when there is nothing to confirm: in progress, failed, no place, or already saved. */
 export function SourceOutcome({ source }: { source: Source }): ReactElement {
   const { t } = useTranslation();
-  const openAddSource = useOpenAddSource();
   const badge = useSourceBadge(source);
   const explanation = useExplanation(source);
   useAnnouncement(badge.label);
@@ -61,13 +60,8 @@ export function SourceOutcome({ source }: { source: Source }): ReactElement {
         <Text color="textMuted" isCentered>
           {explanation}
         </Text>
-        {source.status === 'failed' && (
-          <Button
-            variant="text"
-            icon="images-outline"
-            label={t('review.addScreenshot')}
-            onPress={openAddSource}
-          />
+        {(source.status === 'failed' || source.step === 'waiting_to_retry') && (
+          <AddScreenshotButton />
         )}
       </View>
       {source.status === 'no_place' && <CoverageNotice area={source.area} />}

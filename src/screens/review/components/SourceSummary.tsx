@@ -6,6 +6,7 @@ import { Button } from '../../../components/common/Button';
 import { Row } from '../../../components/common/Row';
 import { Touchable } from '../../../components/common/Touchable';
 import { Sheet } from '../../../components/layout/Sheet';
+import { joinDetails } from '../../../places/describePlace';
 import { radii, spacing } from '../../../styles/tokens';
 import { SourceThumbnail } from '../../inbox/components/SourceThumbnail';
 import { getSourceOrigin, getSourceTitle } from '../../inbox/sourceText';
@@ -28,7 +29,7 @@ export function SourceSummary({ source, isCompact = false }: Props): ReactElemen
       {isCompact ? (
         <Row
           title={getSourceTitle(source)}
-          subtitle={[getSourceOrigin(source), source.area?.name].filter(Boolean).join(' · ')}
+          subtitle={joinDetails(getSourceOrigin(source), source.area?.name)}
           leading={<SourceThumbnail source={source} style={styles.smallThumbnail} />}
           actions={<Button variant="text" label={t('review.clues')} onPress={openSheet} />}
           style={styles.compactRow}
@@ -58,7 +59,7 @@ export function SourceSummary({ source, isCompact = false }: Props): ReactElemen
 const styles = StyleSheet.create({
   compactRow: { gap: spacing.md, marginVertical: -spacing.sm },
   smallThumbnail: { width: 48, height: 62, borderRadius: radii.small },
-  summary: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   largeThumbnail: { width: '31%', height: 'auto', aspectRatio: 0.66, borderRadius: radii.card },
   clues: { flex: 1 },
 });

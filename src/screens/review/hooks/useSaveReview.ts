@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { getErrorCode, getErrorMessage } from '../../../api/errors';
-import type { Place } from '../../../api/schema';
+import type { NewPlaceInput, Place } from '../../../api/schema';
 import { useConfirmSource, useWaitingSources } from '../../../api/sources/sourceQueries';
 import { showToast } from '../../../components/layout/Toast';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
@@ -19,12 +19,12 @@ export function useSaveReview(sourceId: string): ReviewSaver {
   const { mutate, isPending, error } = useConfirmSource(sourceId);
   const nextSource = useWaitingSources().find(({ id }) => id !== sourceId);
 
-  function showSavedPlaces(places: Place[]): void {
+  function showSavedPlaces(places: Place[], newPlaces: NewPlaceInput[]): void {
     const placeIds = [...new Set(places.map(({ id }) => id))];
-    const message = t('review.saved', { count: placeIds.length });
     if (placeIds[0] && placeIds.length === 1) {
       navigation.replace('PlaceDetail', { placeId: placeIds[0], isJustSaved: true });
-      showToast({ message });
+      const isMerged = newPlaces.every(({ id }) => id !== placeIds[0]);
+      showToast({ message: isMerged ? t('review.merged') : t('review.saved', { count: 1 }) });
       return;
     }
     navigation.popTo('Tabs', { screen: 'Map', params: { focusPlaceIds: placeIds } });
@@ -32,13 +32,13 @@ export function useSaveReview(sourceId: string): ReviewSaver {
       label: t('review.next'),
       onPress: () => navigation.navigate('Review', { sourceId: nextSource.id }),
     };
-    showToast({ message, action });
+    showToast({ message: t('review.saved', { count: placeIds.length }), action });
   }
 
   return {
     saveChoices: choices =>
       mutate(choices.map(convertToNewPlace), {
-        onSuccess: ({ places }) => showSavedPlaces(places),
+        onSuccess: ({ places }, newPlaces) => showSavedPlaces(places, newPlaces),
       }),
     isSaving: isPending,
     errorMessage:

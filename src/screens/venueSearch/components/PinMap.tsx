@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { PinGlyph } from '../../../components/art/PinGlyph';
 import { IconButton } from '../../../components/common/IconButton';
 import { Text } from '../../../components/common/Text';
-import { showToast } from '../../../components/layout/Toast';
 import type { Coordinates, MapHandle, MapMarker, Region } from '../../../services/map';
 import { useServices } from '../../../services/ServicesContext';
 import { useStyles, type Theme } from '../../../styles/theme';
+import { useUserLocation } from '../../map/hooks/useUserLocation';
 
 const NO_MARKERS: MapMarker[] = [];
 
@@ -22,12 +22,12 @@ interface Props {
 export function PinMap({ mapRef, initialRegion, onRegionChange, onLocated }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { MapView, location } = useServices();
+  const { MapView } = useServices();
+  const { requestPosition, isLocating } = useUserLocation();
 
   async function locateUser(): Promise<void> {
-    const result = await location.requestPosition();
-    if (result.status === 'granted') onLocated(result.coordinates);
-    else showToast({ message: t('venueSearch.pin.locationUnavailable'), isError: true });
+    const position = await requestPosition();
+    if (position) onLocated(position);
   }
 
   return (
@@ -52,6 +52,7 @@ export function PinMap({ mapRef, initialRegion, onRegionChange, onLocated }: Pro
         variant="floating"
         icon="navigate-outline"
         accessibilityLabel={t('venueSearch.pin.locate')}
+        isDisabled={isLocating}
         onPress={locateUser}
         style={styles.locateButton}
       />
