@@ -10,7 +10,7 @@ export const MIN_MISSPELLED_LENGTH = 5;
 export const MAX_EDIT_RATE = 0.2;
 
 /** How the words of a name in a post relate to those of a venue's name. */
-export interface NameAlignment {
+interface NameAlignment {
   spanWords: string[];
   /** The words of the span that the venue's name lacks. */
   addedWords: string[];

@@ -76,13 +76,17 @@ function createGroup(leader: ScoredVenue, rivals: ScoredVenue[]): VenueGroup {
     ? THRESHOLDS.maxConfidence
     : THRESHOLDS.maxUncertainConfidence;
   const scale = Math.min(1, maxConfidence / convertToConfidence(leader.score));
-  const candidates = [leader, ...rivals].slice(0, MAX_CANDIDATE_COUNT).map(member => {
-    const confidence =
-      convertToConfidence(member.score) *
-      scale *
-      (areTied(leader, member) ? 1 : THRESHOLDS.runnerUpFactor);
-    return { externalRef: member.venue.externalRef, confidence: round(confidence, 2) };
-  });
+  const candidates = [leader, ...rivals]
+    .map(member => {
+      const confidence =
+        convertToConfidence(member.score) *
+        scale *
+        (areTied(leader, member) ? 1 : THRESHOLDS.runnerUpFactor);
+      return { externalRef: member.venue.externalRef, confidence: round(confidence, 2) };
+    })
+    .filter(({ confidence }) => confidence >= THRESHOLDS.candidate)
+    .sort((first, second) => second.confidence - first.confidence)
+    .slice(0, MAX_CANDIDATE_COUNT);
   const isConfident = candidates.some(({ confidence }) => confidence >= THRESHOLDS.confident);
   return { leader, isConfident, candidates };
 }

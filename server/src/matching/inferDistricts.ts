@@ -14,16 +14,23 @@ import { AREA_VOTES } from './weights.js';
 
 const MIN_NAME_RARITY = 4.5;
 const MIN_BUSINESS_COUNT = 3;
+const MIN_LEADING_NAME_COUNT = 10;
 const MIN_CLUSTERED_SHARE = 0.65;
 const DISTRICT_RADIUS_METERS = 800;
 const BUSINESS_PREFIX_LENGTH = 4;
 
-/** How the names start that contain `key` further on, as "Kumo Ramen Old Town" does. */
-function listNamePrefixes(venue: VenueSummary, key: string): string[] {
-  return [venue.name, ...venue.aliases]
-    .map(normalizeName)
-    .filter(name => name.indexOf(key) > 0)
+/** The branches of a chain start with its name, so a leading `key` takes more names to convince. */
+function areSeveralBusinesses(venues: VenueSummary[], key: string): boolean {
+  const names = venues.flatMap(
+    ({ name, aliases }) =>
+      [name, ...aliases].map(normalizeName).find(form => form.includes(key)) ?? [],
+  );
+  const prefixes = names
+    .filter(name => !name.startsWith(key))
     .map(name => name.slice(0, BUSINESS_PREFIX_LENGTH));
+  return (
+    uniq(prefixes).length >= MIN_BUSINESS_COUNT || uniq(names).length >= MIN_LEADING_NAME_COUNT
+  );
 }
 
 function canBeDistrict({ metros }: MatchContext, span: Span): boolean {
@@ -46,10 +53,7 @@ function inferDistrict({ post }: MatchContext, span: Span, leads: Lead[]): AreaV
   };
   const clusteredVenues = venues.filter(venue => isInCircle(venue, circle));
   if (clusteredVenues.length < venues.length * MIN_CLUSTERED_SHARE) return undefined;
-  const businesses = uniq(
-    clusteredVenues.flatMap(venue => listNamePrefixes(venue, key).slice(0, 1)),
-  );
-  if (businesses.length < MIN_BUSINESS_COUNT) return undefined;
+  if (!areSeveralBusinesses(clusteredVenues, key)) return undefined;
 
   const area: Area = {
     ...circle,

@@ -16,7 +16,7 @@ import { resolveAreas } from './resolveAreas.js';
 import { scoreVenues } from './scoreVenues.js';
 import { formatSuggestedName } from './suggestName.js';
 
-export interface MatchOptions {
+interface MatchOptions {
   /** The cities of the user's places: a weak prior when the clues name no area. */
   savedCities?: Coordinates[];
 }

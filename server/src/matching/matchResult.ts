@@ -28,6 +28,6 @@ export interface MatchResult {
   /** The likeliest restaurant name in the clues, also when the index lacks it. */
   suggestedName: string | null;
   area: MatchedArea | null;
-  /** The number of places that the caption announces, as in "top 5". */
+  /** The number of places that the post announces, as in "top 5". */
   announcedPlaceCount: number | null;
 }

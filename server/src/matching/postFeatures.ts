@@ -114,7 +114,8 @@ function compareWithOthers(
     likelyOthers.filter(({ features }) => !features.hashtag),
     ({ score }) => score,
   );
-  const isOutranked = !!leader && (leader.score > scored.score || !!scored.features.hashtag);
+  const isWeak = scored.features.hashtag || scored.features.unnamed;
+  const isOutranked = !!leader && (leader.score > scored.score || !!isWeak);
   const addressedCount = likelyOthers.filter(other => other.features.sameAddress).length;
   const areAddressesTaken = addressedCount >= Math.max(1, post.addresses.length);
   return {
@@ -145,7 +146,8 @@ function describeProminence(
   // A post that gives a restaurant's location is about that restaurant, recipe or not.
   if (isExplicit) return { likeliestName: isLikeliest, recipe: false };
 
-  const isOtherNameLikelier = isNamed && !!likeliestName && !isNamedBy(scored, likeliestName);
+  const isOtherNameLikelier =
+    isNamed && markedSpans.length === 0 && !!likeliestName && !isNamedBy(scored, likeliestName);
   return {
     likeliestName: isLikeliest,
     otherNameMarked: markedSpans.length > 0,

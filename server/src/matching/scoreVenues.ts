@@ -21,12 +21,13 @@ interface SpanMatch {
 }
 
 /** Whether a match is close enough to count as one more occurrence of the name. */
-function isRepetition({ features }: SpanMatch): boolean {
+function isRepetition({ features, span }: SpanMatch): boolean {
   const isPartial =
     features.addedFirstWord || features.omittedFirstWord || features.endOfLongerName;
   const isVague =
     features.topicWordsOnly || features.areaAndTopicOnly || features.omittedWordElsewhere;
-  return !isPartial && !isVague && !features.insideAddress;
+  const joinsOtherName = features.addedWords && span.words.includes('and');
+  return !isPartial && !isVague && !joinsOtherName && !features.insideAddress;
 }
 
 /** The span's cues, its comparison with a name, and the features that combine the two. */

@@ -91,7 +91,7 @@ const WEIGHTS = {
   nearDistrict: 1,
   farFromDistrict: -0.9,
   farFromOwnDistrict: -0.9,
-  districtInName: 0.7,
+  districtInName: 1,
 
   // The rest of the post (postFeatures.ts, postType.ts)
   repeated: 0.4,
@@ -162,12 +162,13 @@ export type NameFeatures = FeatureValues<keyof typeof NAME_WEIGHTS>;
 
 export const THRESHOLDS = {
   // Confidences
+  candidate: 0.08,
   mention: 0.4,
   confident: 0.75,
   maxUncertainConfidence: 0.7,
   runnerUpFactor: 0.5,
   maxConfidence: 0.99,
-  // Log-odds
+  // Log-odds. Below the first two, a name or a venue is dropped without further work.
   possibleNameScore: -8.2,
   possibleScore: -6,
   listItemScore: -3,

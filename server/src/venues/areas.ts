@@ -16,7 +16,7 @@ const MAX_TYPO_KEY_LENGTH = 20;
 const NEIGHBORHOOD_POPULATION = 20_000;
 const COVERED_POPULATION_FACTOR = 10;
 
-export interface AreaHit {
+interface AreaHit {
   key: string;
   area: Area;
 }

@@ -16,7 +16,7 @@ import { isGenericWord, VENUE_TYPE_WORDS } from './vocabulary.js';
 
 const MAX_BRANCH_COUNT = 200;
 
-export interface VenueDescription {
+interface VenueDescription {
   name: string;
   area?: string | null;
   near?: Coordinates | null;

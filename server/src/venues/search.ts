@@ -30,7 +30,7 @@ const MIN_PREFIX_LENGTH = 2;
 const TYPO_KEY_PATTERN = /^[a-z]{3,24}$/;
 const LIMIT_PER_MISSPELLING = 4;
 
-export interface VenueSearch {
+interface VenueSearch {
   query: string;
   /** A city or neighborhood as typed. It takes precedence over `near`. */
   area?: string;

@@ -48,7 +48,7 @@ export function removeGenericWords(words: string[]): string[] {
   return words.filter(word => !isGenericWord(word));
 }
 
-export function removeDuplicateKeys(keys: VenueKey[]): VenueKey[] {
+export function removeDuplicateKeys<Key extends VenueKey>(keys: Key[]): Key[] {
   return uniqBy(keys, ({ kind, key }) => `${kind} ${key}`);
 }
 

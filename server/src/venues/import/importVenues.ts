@@ -25,7 +25,7 @@ import { saveVenues, type SaveOutcome } from './saveVenues.js';
 
 const BARE_DOMAIN_PATTERN = /^[\w-]+(?:\.[\w-]+)+(?:\/|$)/;
 
-export type VenueImportCounts = Record<SaveOutcome | 'neighborhoods' | 'skipped', number>;
+type VenueImportCounts = Record<SaveOutcome | 'neighborhoods' | 'skipped', number>;
 
 interface VenueImportOptions extends ImportListener {
   /** The credit that the app shows for the publishers in this input. */
