@@ -65,7 +65,8 @@ function listSourceExamples({ ids, newIds }: ExampleAccount): ExampleRequest[] {
 function listPlaceExamples({ ids, newIds }: ExampleAccount): ExampleRequest[] {
   const params = { id: ids.place };
   return [
-    { route: 'GET /places/search', query: { q: 'kumo', area: 'Portland', lat: '45', lon: '-122' } },
+    { route: 'GET /places/search', variant: 'area', query: { q: 'kumo', area: 'Portland' } },
+    { route: 'GET /places/search', variant: 'near', query: { q: 'kumo', lat: '45', lon: '-122' } },
     { route: 'POST /places/maps-link', body: { text: 'geo:45.52,-122.68' } },
     { route: 'GET /places/attributions' },
     { route: 'GET /places', query: { cursor: '00000000-0000-0000-0000-000000000000' } },

@@ -84,3 +84,15 @@ it.each(examples.filter(({ idPaths }) => idPaths.length > 0))(
     expect(isSuccess(response), response.body).toBe(true);
   },
 );
+
+it.each(
+  examples.flatMap(({ name, paths }) =>
+    paths.filter(path => path.endsWith('.lat')).map(path => ({ name, path })),
+  ),
+)('accepts a latitude that underflows in SQL as $path of $name', async ({ name, path }) => {
+  const request = getExample(await createAccount(), name);
+
+  const response = await sendExample(replaceFieldValues(request, { [path]: Number.MIN_VALUE }));
+
+  expect(isSuccess(response), response.body).toBe(true);
+});
