@@ -3,7 +3,7 @@ import type { signIn as english } from '../en/signIn';
 export const signIn: typeof english = {
   brand: 'Bitepin',
   headline: 'Videos de comida,\ndirecto a tu mapa',
-  tagline: 'Comparte un video y te decimos dónde es.',
+  tagline: 'Comparte un video y descubre el lugar.',
   requestCode: 'Enviarme un código',
   usePassword: 'Usar una contraseña',
   submit: 'Iniciar sesión',

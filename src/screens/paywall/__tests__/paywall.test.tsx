@@ -189,19 +189,34 @@ describe('with the release Billing', () => {
   });
 });
 
-it('sends a share that was answered with 402 again after a purchase', async () => {
-  const app = await renderApp();
-  const { api, account, services } = app;
-  api.routes['POST /sources'] = () => {
-    api.routes['GET /account'] = { ...account, hasActivePlan: false };
-    api.routes['POST /sources'] = ({ body }) => buildSource({ id: body.id });
-    return createErrorResponse(402, 'plan_required');
-  };
-  api.routes[RECEIPT_ROUTE] = () => activatePlan(app);
-  services.shareReceiver.deliverShare({ id: randomUUID(), kind: 'text', text: buildSource().url });
-  await screen.findByText('Your plan has ended');
+describe('after a share is answered with 402', () => {
+  let api;
 
-  await pressButton('Continue with Yearly');
+  beforeEach(async () => {
+    const app = await renderApp();
+    const { account, services } = app;
+    api = app.api;
+    api.routes['POST /sources'] = () => {
+      api.routes['GET /account'] = { ...account, hasActivePlan: false };
+      api.routes['POST /sources'] = ({ body }) => buildSource({ id: body.id });
+      return createErrorResponse(402, 'plan_required');
+    };
+    api.routes[RECEIPT_ROUTE] = () => activatePlan(app);
+    services.shareReceiver.deliverShare({
+      id: randomUUID(),
+      kind: 'text',
+      text: buildSource().url,
+    });
+    await screen.findByText('Your plan has ended');
+  });
 
-  await waitFor(() => expect(api.findRequests('POST /sources')).toHaveLength(2));
+  it("hides the share's success toast", () => {
+    expect(screen.queryByText('Added to Bitepin')).toBeNull();
+  });
+
+  it('sends the share again after a purchase', async () => {
+    await pressButton('Continue with Yearly');
+
+    await waitFor(() => expect(api.findRequests('POST /sources')).toHaveLength(2));
+  });
 });

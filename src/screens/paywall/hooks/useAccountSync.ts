@@ -5,7 +5,7 @@ import { getErrorCode } from '../../../api/errors';
 import { useReceiptReport } from '../../../api/purchases';
 import { SOURCES_QUERY_KEY } from '../../../api/sources/sourceList';
 import { useSession } from '../../../auth/SessionContext';
-import { showToast } from '../../../components/layout/Toast';
+import { hideToast, showToast } from '../../../components/layout/Toast';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useTimeZoneSync } from '../../settings/hooks/useTimeZoneSync';
 import { paywallStore } from '../paywallStore';
@@ -59,6 +59,8 @@ function usePaywallOnPlanRequired(): void {
     const interceptorId = client.interceptors.response.use(undefined, (error: unknown) => {
       if (getErrorCode(error) === 'plan_required') {
         void queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY });
+        // The refused write's optimistic success toast may still be visible.
+        hideToast();
         navigation.navigate('Paywall');
       }
       throw error;
