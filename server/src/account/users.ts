@@ -22,6 +22,15 @@ export async function lockUser(tx: Queryable, userId: string): Promise<UserRow> 
   return requireUser(rows, userId);
 }
 
+/** Runs `write` in a transaction that holds the lock on the user's row. */
+export function runWithUserLock<Result>(
+  db: Queryable,
+  userId: string,
+  write: (tx: Queryable, user: UserRow) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction(async tx => write(tx, await lockUser(tx, userId)));
+}
+
 export async function updateUser(
   db: Queryable,
   userId: string,

@@ -40,11 +40,7 @@ export async function requestCode(
   await consumeRateLimit(db, EMAIL_RATE_LIMIT_BY_PURPOSE[key.purpose], key.email);
 
   const code = String(randomInt(10 ** CODE_DIGIT_COUNT)).padStart(CODE_DIGIT_COUNT, '0');
-  await upsertChallenge(db, key, {
-    codeHash: await hash(code),
-    codeExpiresAt: addMinutes(new Date(), CODE_LIFETIME_MINUTES),
-  });
-
+  const codeHash = await hash(code);
   const content = renderCodeEmail({
     code,
     language,
@@ -54,9 +50,14 @@ export async function requestCode(
   try {
     await mailer.sendEmail({ to: key.email, ...content });
   } catch (error) {
-    logger.error(error, 'SMTP delivery failed');
+    // An SMTP server's reply can quote the recipient.
+    logger.error(`SMTP delivery failed: ${String(error).replaceAll(key.email, '[recipient]')}`);
     throw new ApiError('email_unavailable', 'The SMTP server did not accept the email');
   }
+
+  // Stored after the delivery, so that a failed resend leaves the previous code valid.
+  const codeExpiresAt = addMinutes(new Date(), CODE_LIFETIME_MINUTES);
+  await upsertChallenge(db, key, { codeHash, codeExpiresAt });
 }
 
 /** Consumes `code`, or throws `invalid_code` or `account_locked`. */

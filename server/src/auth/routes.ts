@@ -1,31 +1,21 @@
 import { z } from 'zod';
 import { accountSchema, timeZoneSchema } from '../account/schemas.js';
-import { serializeAccount } from '../account/serializeAccount.js';
-import type { Queryable } from '../db/client.js';
-import type { UserRow } from '../db/schema/users.js';
 import type { RoutePlugin } from '../dependencies.js';
 import { noContentSchema } from '../http/schemas.js';
 import { requestCode } from './codes.js';
 import { codeSchema, emailSchema, languageSchema, passwordSchema } from './schemas.js';
-import { authenticateWithCode, authenticateWithPassword } from './signIn.js';
-import { issueToken, revokeToken } from './tokens.js';
+import { authenticateWithCode, authenticateWithPassword, startSession } from './signIn.js';
+import { revokeToken } from './tokens.js';
 
 const signInBodySchema = z.object({
   email: emailSchema,
   // A time zone that is newer than the server's tz database must not prevent a sign-in.
-  timeZone: timeZoneSchema.catch('UTC').optional(),
+  timeZone: timeZoneSchema.optional().catch(undefined),
 });
 
 const signInResultSchema = z
   .object({ token: z.string(), account: accountSchema })
   .meta({ id: 'SignInResult' });
-
-async function startSession(
-  db: Queryable,
-  user: UserRow,
-): Promise<z.infer<typeof signInResultSchema>> {
-  return { token: await issueToken(db, user.id), account: serializeAccount(user) };
-}
 
 export const authRoutes: RoutePlugin = async (app, dependencies) => {
   const { db } = dependencies;
@@ -57,7 +47,7 @@ export const authRoutes: RoutePlugin = async (app, dependencies) => {
       },
     },
     async ({ body, ip }) =>
-      startSession(db, await authenticateWithCode(db, { ...body, ipAddress: ip })),
+      startSession(db, await authenticateWithCode(db, { ...body, ipAddress: ip }), body.timeZone),
   );
 
   app.post(
@@ -71,7 +61,11 @@ export const authRoutes: RoutePlugin = async (app, dependencies) => {
       },
     },
     async ({ body, ip }) =>
-      startSession(db, await authenticateWithPassword(db, { ...body, ipAddress: ip })),
+      startSession(
+        db,
+        await authenticateWithPassword(db, { ...body, ipAddress: ip }),
+        body.timeZone,
+      ),
   );
 
   app.post(

@@ -1,6 +1,6 @@
 import { isPast, max } from 'date-fns';
 import { eq } from 'drizzle-orm';
-import { getUser, lockUser, updateUser } from '../account/users.js';
+import { getUser, runWithUserLock, updateUser } from '../account/users.js';
 import type { Queryable } from '../db/client.js';
 import { purchases } from '../db/schema/billing.js';
 import type { UserRow } from '../db/schema/users.js';
@@ -55,7 +55,7 @@ async function grantPurchase(
   if (isPast(purchase.expiresAt)) return;
 
   // A change of plan never shortens the period that is already paid for.
-  const planExpiresAt = max([purchase.expiresAt, user.planExpiresAt ?? purchase.expiresAt]);
+  const planExpiresAt = max([purchase.expiresAt, user.planExpiresAt ?? 0]);
   await setPlan(tx, user.id, { planTier: purchase.planId, planExpiresAt });
 }
 
@@ -65,8 +65,7 @@ export function redeemPurchase(
   userId: string,
   purchase: VerifiedPurchase,
 ): Promise<void> {
-  return db.transaction(async tx => {
-    const user = await lockUser(tx, userId);
+  return runWithUserLock(db, userId, async (tx, user) => {
     if (await claimTransaction(tx, userId, purchase.transactionId)) {
       await grantPurchase(tx, user, purchase);
     }

@@ -1,5 +1,5 @@
 import { add, max } from 'date-fns';
-import { findUserByEmail, lockUser } from '../account/users.js';
+import { findUserByEmail, runWithUserLock } from '../account/users.js';
 import { emailSchema } from '../auth/schemas.js';
 import type { Queryable } from '../db/client.js';
 import { unlockGuide } from '../guides/unlocks.js';
@@ -24,8 +24,7 @@ export async function grantPlan(
   expiresAt?: Date,
 ): Promise<Date> {
   const userId = await getUserIdByEmail(db, email);
-  return db.transaction(async tx => {
-    const user = await lockUser(tx, userId);
+  return runWithUserLock(db, userId, async (tx, user) => {
     const periodStart = max([new Date(), user.planExpiresAt ?? 0]);
     const planExpiresAt = expiresAt ?? add(periodStart, PERIOD_BY_PLAN_ID[planId]);
     await setPlan(tx, userId, { planTier: planId, planExpiresAt });

@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { EXPIRED_PLAN } from '../billing/billingFixtures.js';
 import { createUser, sendRequest } from '../support/testApp.js';
 
 it('returns the plan and the quota, and no credentials', async () => {
@@ -19,7 +20,7 @@ it('returns the plan and the quota, and no credentials', async () => {
 });
 
 it('reports an expired plan as inactive', async () => {
-  const user = await createUser({ planExpiresAt: new Date('2020-01-01') });
+  const user = await createUser(EXPIRED_PLAN);
 
   const response = await sendRequest(user, 'GET', '/account');
 

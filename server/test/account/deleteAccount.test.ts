@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { sql } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
@@ -7,6 +6,7 @@ import { seedPlaces } from '../../dev/seed/places.js';
 import { seedTrips } from '../../dev/seed/trips.js';
 import { connectAssistant } from '../assistant/oauthFlow.js';
 import { receiveCode, submitCode } from '../auth/authRequests.js';
+import { createReceipt, sendReceipt } from '../billing/billingFixtures.js';
 import { createGuide } from '../guides/guideFixtures.js';
 import { analyzeSample, submitScreenshot } from '../sources/sourceRequests.js';
 import { importSampleIndex } from '../support/sampleIndex.js';
@@ -64,9 +64,7 @@ async function populateAccount(user, guide) {
   await analyzeSample(user);
   await connectAssistant(user);
   await sendRequest(user, 'POST', '/account/password/code', {});
-  await sendRequest(user, 'POST', '/billing/receipts', {
-    receipt: `fake:${guide.priceId}:${randomUUID()}`,
-  });
+  await sendReceipt(user, createReceipt(guide.priceId));
   const [list] = (await sendRequest(user, 'GET', '/lists')).json().lists;
   return (await sendRequest(user, 'PUT', `/lists/${list.id}/share`, {})).json().shareUrl;
 }

@@ -1,7 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { hash } from '@node-rs/argon2';
-import { add } from 'date-fns';
-import { onTestFinished, vi } from 'vitest';
 import { findCode } from '../../dev/smtpSink.js';
 import { app, createUser, sentEmails } from '../support/testApp.js';
 
@@ -51,9 +49,4 @@ export function submitPassword(email, password) {
 
 export function runConcurrently(count, action) {
   return Promise.all(Array.from({ length: count }, (_, index) => action(index)));
-}
-
-export function advanceClock(duration) {
-  vi.setSystemTime(add(new Date(), duration));
-  onTestFinished(() => void vi.useRealTimers());
 }

@@ -2,10 +2,10 @@ import { eq } from 'drizzle-orm';
 import { expect, it, vi } from 'vitest';
 import { findUserByEmail } from '../../src/account/users.js';
 import { authChallenges } from '../../src/db/schema/auth.js';
+import { advanceClock } from '../support/clock.js';
 import { createUser, dependencies, sendRequest } from '../support/testApp.js';
 import { db } from '../support/testDatabase.js';
 import {
-  advanceClock,
   createEmail,
   getLastCode,
   getLastEmail,
@@ -154,10 +154,30 @@ it('answers 503 when the email cannot be sent', async () => {
   expect([response.statusCode, response.json().code]).toEqual([503, 'email_unavailable']);
 });
 
+it('keeps the previous code valid when a resend fails', async () => {
+  const email = createEmail();
+  const code = await receiveCode(email);
+  vi.spyOn(dependencies.mailer, 'sendEmail').mockRejectedValueOnce(new Error('ECONNREFUSED'));
+
+  await sendPublicRequest('/auth/code/request', { email });
+
+  expect((await submitCode(email, code)).statusCode).toBe(200);
+});
+
+it("logs an SMTP refusal without the recipient's address", async () => {
+  const email = createEmail();
+  vi.spyOn(dependencies.mailer, 'sendEmail').mockRejectedValueOnce(new Error(`550 ${email}`));
+  const logError = vi.spyOn(dependencies.logger, 'error');
+
+  await sendPublicRequest('/auth/code/request', { email });
+
+  expect(logError).toHaveBeenCalledWith('SMTP delivery failed: Error: 550 [recipient]');
+});
+
 it.each([
   { timeZone: 'Pacific/Auckland', expected: 'Pacific/Auckland' },
   { timeZone: undefined, expected: 'Europe/Madrid' },
-  { timeZone: 'Mars/Olympus', expected: 'UTC' },
+  { timeZone: 'Mars/Olympus', expected: 'Europe/Madrid' },
 ])(
   'stores time zone $expected for a sign-in that sends $timeZone',
   async ({ timeZone, expected }) => {

@@ -1,8 +1,8 @@
 import { addMinutes } from 'date-fns';
 import { expect, it } from 'vitest';
+import { advanceClock } from '../support/clock.js';
 import { createUser, sendRequest } from '../support/testApp.js';
 import {
-  advanceClock,
   createEmail,
   createUserWithPassword,
   getWrongCode,

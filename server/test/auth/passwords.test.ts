@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { getUser } from '../../src/account/users.js';
+import { startSession } from '../../src/auth/signIn.js';
 import { issueToken } from '../../src/auth/tokens.js';
 import { connectAssistant, getMcpStatus } from '../assistant/oauthFlow.js';
 import { createUser, sendRequest } from '../support/testApp.js';
@@ -62,6 +63,16 @@ it("revokes every token but the caller's", async () => {
 
   expect((await sendRequest(user, 'GET', '/account')).statusCode).toBe(200);
   expect((await sendRequest(otherDevice, 'GET', '/account')).statusCode).toBe(401);
+});
+
+it('issues no token for a sign-in that was authenticated before a password change', async () => {
+  const authenticatedUser = await createUserWithPassword();
+
+  await changePassword(authenticatedUser);
+
+  await expect(startSession(db, authenticatedUser)).rejects.toMatchObject({
+    code: 'invalid_credentials',
+  });
 });
 
 it('disconnects assistants', async () => {

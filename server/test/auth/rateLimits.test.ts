@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { consumeIpRateLimit, consumeRateLimit } from '../../src/http/rateLimit.js';
+import { advanceClock } from '../support/clock.js';
 import { sentEmails } from '../support/testApp.js';
 import { db } from '../support/testDatabase.js';
-import { advanceClock, createEmail, runConcurrently, sendPublicRequest } from './authRequests.js';
+import { createEmail, runConcurrently, sendPublicRequest } from './authRequests.js';
 
 const ONE_PER_MINUTE = { name: 'one_per_minute', maxRequests: 1, windowSeconds: 60 };
 

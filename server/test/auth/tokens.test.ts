@@ -2,9 +2,10 @@ import { expect, it } from 'vitest';
 import { deleteExpiredAuthRecords } from '../../src/auth/cleanup.js';
 import { issueToken } from '../../src/auth/tokens.js';
 import { authChallenges, authTokens, rateLimits } from '../../src/db/schema/auth.js';
+import { advanceClock } from '../support/clock.js';
 import { createUser, sendRequest } from '../support/testApp.js';
 import { db } from '../support/testDatabase.js';
-import { advanceClock, createEmail, receiveCode, submitCode } from './authRequests.js';
+import { createEmail, receiveCode, submitCode } from './authRequests.js';
 
 async function getAccountStatus(session) {
   return (await sendRequest(session, 'GET', '/account')).statusCode;

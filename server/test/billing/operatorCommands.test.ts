@@ -9,6 +9,7 @@ import { addOperatorCommands } from '../../src/cli/operatorCommands.js';
 import { buildGuideFile, createGuide, UNINDEXED_ROW } from '../guides/guideFixtures.js';
 import { createUser, filesDirectory, sendRequest } from '../support/testApp.js';
 import { databaseUrl, db } from '../support/testDatabase.js';
+import { NO_PLAN } from './billingFixtures.js';
 
 vi.stubEnv('DATABASE_URL', databaseUrl);
 const printLine = vi.spyOn(console, 'log').mockReturnValue(undefined);
@@ -24,7 +25,7 @@ async function getEntitlements(user) {
 }
 
 it('grant-plan accepts the address and the plan in any case', async () => {
-  const user = await createUser({ planTier: 'none', planExpiresAt: null });
+  const user = await createUser(NO_PLAN);
 
   await runCommand('grant-plan', user.email.toUpperCase(), 'Yearly');
 

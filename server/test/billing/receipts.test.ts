@@ -1,18 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it, vi } from 'vitest';
 import { refusingPurchaseVerifier } from '../../src/billing/purchaseVerifier.js';
-import { advanceClock } from '../auth/authRequests.js';
+import { submitSample } from '../sources/sourceRequests.js';
+import { advanceClock } from '../support/clock.js';
 import { createUser, dependencies, sendRequest } from '../support/testApp.js';
-
-const NO_PLAN = { planTier: 'none', planExpiresAt: null };
-
-function createReceipt(productId) {
-  return `fake:${productId}:${randomUUID()}`;
-}
-
-function sendReceipt(user, receipt) {
-  return sendRequest(user, 'POST', '/billing/receipts', { receipt });
-}
+import { createReceipt, NO_PLAN, sendReceipt } from './billingFixtures.js';
 
 async function getAccount(user) {
   return (await sendRequest(user, 'GET', '/account')).json();
@@ -105,10 +97,7 @@ it('keeps the current plan when an expired purchase is restored', async () => {
 
 it('admits a quota-blocked link on an upgrade', async () => {
   const user = await createUser({ quotaUsed: 50 });
-  await sendRequest(user, 'POST', '/sources', {
-    id: randomUUID(),
-    url: 'https://www.tiktok.com/@chef/video/7300000000000000001',
-  });
+  await submitSample(user);
 
   await sendReceipt(user, createReceipt('yearly'));
 
