@@ -10,7 +10,7 @@ export const MAX_LISTS_PER_USER = 200;
 export type StoredList = Omit<List, 'shareUrl'>;
 
 /** The SQL condition for one list of one user. */
-export function matchOwnList(userId: string, listId: string): SQL | undefined {
+export function buildListCondition(userId: string, listId: string): SQL | undefined {
   return and(eq(lists.userId, userId), eq(lists.id, listId));
 }
 
@@ -47,7 +47,7 @@ export function getListNames(db: Queryable, userId: string): Promise<Pick<List, 
 }
 
 export async function getList(db: Queryable, userId: string, listId: string): Promise<StoredList> {
-  const [list] = await selectLists(db, matchOwnList(userId, listId));
+  const [list] = await selectLists(db, buildListCondition(userId, listId));
   if (!list) throw createNotFoundError('list', listId);
   return list;
 }
@@ -58,7 +58,7 @@ export async function createList(
   userId: string,
   newList: NewList,
 ): Promise<StoredList> {
-  const [existingList] = await selectLists(tx, matchOwnList(userId, newList.id));
+  const [existingList] = await selectLists(tx, buildListCondition(userId, newList.id));
   if (existingList) return existingList;
   if ((await tx.$count(lists, eq(lists.userId, userId))) >= MAX_LISTS_PER_USER) {
     throw new ApiError('limit_exceeded', `A user has at most ${MAX_LISTS_PER_USER} lists`, {
@@ -78,11 +78,11 @@ export async function updateList(
   listId: string,
   changes: ListChanges,
 ): Promise<StoredList> {
-  await db.update(lists).set(changes).where(matchOwnList(userId, listId));
+  await db.update(lists).set(changes).where(buildListCondition(userId, listId));
   return getList(db, userId, listId);
 }
 
 export async function deleteList(db: Queryable, userId: string, listId: string): Promise<void> {
-  const { rowCount } = await db.delete(lists).where(matchOwnList(userId, listId));
+  const { rowCount } = await db.delete(lists).where(buildListCondition(userId, listId));
   if (rowCount === 0) throw createNotFoundError('list', listId);
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { lockUser } from '../account/users.js';
+import { runWithUserLock } from '../account/users.js';
 import type { Queryable } from '../db/client.js';
 import type { RoutePlugin } from '../dependencies.js';
 import { idParamsSchema, noContentSchema } from '../http/schemas.js';
@@ -32,14 +32,6 @@ export const listRoutes: RoutePlugin = async (app, dependencies) => {
     };
   }
 
-  /** Runs `write` under the lock on the user's row, which orders the writes of two devices. */
-  function runLocked<Result>(userId: string, write: (tx: Queryable) => Promise<Result>) {
-    return db.transaction(async tx => {
-      await lockUser(tx, userId);
-      return write(tx);
-    });
-  }
-
   app.get(
     '/lists',
     { schema: { operationId: 'getLists', response: { 200: listCollectionSchema } } },
@@ -49,7 +41,8 @@ export const listRoutes: RoutePlugin = async (app, dependencies) => {
   app.post(
     '/lists',
     { schema: { operationId: 'createList', body: newListSchema, response } },
-    ({ user, body }) => runLocked(user.id, tx => createList(tx, user.id, body)).then(addShareUrl),
+    ({ user, body }) =>
+      runWithUserLock(db, user.id, tx => createList(tx, user.id, body)).then(addShareUrl),
   );
 
   app.patch(
@@ -75,7 +68,7 @@ export const listRoutes: RoutePlugin = async (app, dependencies) => {
       },
     },
     async ({ user, params }, reply) => {
-      await runLocked(user.id, tx => deleteList(tx, user.id, params.id));
+      await runWithUserLock(db, user.id, tx => deleteList(tx, user.id, params.id));
       return reply.status(204).send(null);
     },
   );
@@ -91,9 +84,9 @@ export const listRoutes: RoutePlugin = async (app, dependencies) => {
       },
     },
     ({ user, params, body }) =>
-      runLocked(user.id, tx => addPlacesToList(tx, user.id, params.id, body.placeIds)).then(
-        addShareUrl,
-      ),
+      runWithUserLock(db, user.id, tx =>
+        addPlacesToList(tx, user.id, params.id, body.placeIds),
+      ).then(addShareUrl),
   );
 
   app.patch(
@@ -107,7 +100,7 @@ export const listRoutes: RoutePlugin = async (app, dependencies) => {
       },
     },
     ({ user, params: { id, placeId }, body: { index } }) =>
-      runLocked(user.id, tx => movePlaceInList(tx, user.id, id, { placeId, index })).then(
+      runWithUserLock(db, user.id, tx => movePlaceInList(tx, user.id, id, { placeId, index })).then(
         addShareUrl,
       ),
   );
@@ -116,7 +109,9 @@ export const listRoutes: RoutePlugin = async (app, dependencies) => {
     '/lists/:id/places/:placeId',
     { schema: { operationId: 'removePlaceFromList', params: entryParamsSchema, response } },
     ({ user, params: { id, placeId } }) =>
-      runLocked(user.id, tx => removePlaceFromList(tx, user.id, id, placeId)).then(addShareUrl),
+      runWithUserLock(db, user.id, tx => removePlaceFromList(tx, user.id, id, placeId)).then(
+        addShareUrl,
+      ),
   );
 
   app.put(

@@ -3,7 +3,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 import type { Queryable } from '../db/client.js';
 import { listEntries, lists } from '../db/schema/lists.js';
 import { places } from '../db/schema/places.js';
-import { getList, matchOwnList, type StoredList } from './lists.js';
+import { buildListCondition, getList, type StoredList } from './lists.js';
 
 export const SHARE_PATH_PREFIX = '/l/';
 
@@ -36,7 +36,7 @@ export async function shareList(
   await db
     .update(lists)
     .set({ shareSlug: randomBytes(SLUG_BYTES).toString('hex') })
-    .where(and(matchOwnList(userId, listId), isNull(lists.shareSlug)));
+    .where(and(buildListCondition(userId, listId), isNull(lists.shareSlug)));
   return getList(db, userId, listId);
 }
 
@@ -45,7 +45,7 @@ export async function unshareList(
   userId: string,
   listId: string,
 ): Promise<StoredList> {
-  await db.update(lists).set({ shareSlug: null }).where(matchOwnList(userId, listId));
+  await db.update(lists).set({ shareSlug: null }).where(buildListCondition(userId, listId));
   return getList(db, userId, listId);
 }
 

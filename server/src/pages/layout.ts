@@ -12,7 +12,7 @@ export interface Page {
   styles?: string;
 }
 
-// A page's URL is a secret or carries one, so it is never cached, indexed or sent as a referrer.
+// A page's URL is a secret or carries one, so it is never cached, indexed or sent to another site.
 const PAGE_HEADERS = {
   'content-type': 'text/html; charset=utf-8',
   'cache-control': 'no-store',

@@ -8,7 +8,7 @@ import { createNotFoundError } from '../http/errors.js';
 import { requireWithinLimit } from './limits.js';
 import type { NewDocument } from './schemas.js';
 
-function matchDocument(trip: TripRow, documentId: string): SQL | undefined {
+function buildDocumentCondition(trip: TripRow, documentId: string): SQL | undefined {
   return and(eq(tripDocuments.tripId, trip.id), eq(tripDocuments.id, documentId));
 }
 
@@ -17,7 +17,8 @@ export async function attachDocument(
   trip: TripRow,
   document: NewDocument,
 ): Promise<void> {
-  const isAttached = (await tx.$count(tripDocuments, matchDocument(trip, document.id))) > 0;
+  const isAttached =
+    (await tx.$count(tripDocuments, buildDocumentCondition(trip, document.id))) > 0;
   if (isAttached) return;
   await requireActivePlan(tx, trip.userId);
   const file = await getFile(tx, trip.userId, document.fileKey);
@@ -35,7 +36,7 @@ export async function renameDocument(
   const { rowCount } = await tx
     .update(tripDocuments)
     .set({ name })
-    .where(matchDocument(trip, documentId));
+    .where(buildDocumentCondition(trip, documentId));
   if (!rowCount) throw createNotFoundError('document', documentId);
 }
 
@@ -46,7 +47,7 @@ export async function deleteDocument(
 ): Promise<void> {
   const [document] = await tx
     .delete(tripDocuments)
-    .where(matchDocument(trip, documentId))
+    .where(buildDocumentCondition(trip, documentId))
     .returning();
   if (!document) throw createNotFoundError('document', documentId);
   await deleteFiles(tx, trip.userId, [document.fileKey]);

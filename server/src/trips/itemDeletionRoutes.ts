@@ -6,7 +6,7 @@ import { createNotFoundError } from '../http/errors.js';
 import { noContentSchema } from '../http/schemas.js';
 import { deleteDocument } from './documents.js';
 import { itemParamsSchema } from './schemas.js';
-import { editTrip } from './writeTrips.js';
+import { runWithTripLock } from './writeTrips.js';
 
 function createRowDeleter(table: typeof tripStops | typeof tripFlights | typeof tripHotels) {
   return async (tx: Queryable, trip: TripRow, itemId: string) => {
@@ -30,7 +30,9 @@ export const itemDeletionRoutes: RoutePlugin = async (app, { db }) => {
       `/trips/:id/${path}/:itemId`,
       { schema: { operationId, params: itemParamsSchema, response: { 204: noContentSchema } } },
       async ({ user, params }, reply) => {
-        await editTrip(db, user.id, params.id, (tx, trip) => deleteItem(tx, trip, params.itemId));
+        await runWithTripLock(db, user.id, params.id, (tx, trip) =>
+          deleteItem(tx, trip, params.itemId),
+        );
         return reply.status(204).send(null);
       },
     );

@@ -4,7 +4,7 @@ import { tripStops, type TripRow } from '../db/schema/trips.js';
 import { ApiError, createNotFoundError } from '../http/errors.js';
 import { savePlaces } from '../places/savePlaces.js';
 import { getVenuesByExternalRefs } from '../venues/lookup.js';
-import { matchStop } from './stops.js';
+import { buildStopCondition } from './stops.js';
 
 /** Links the stop to a Place: a new one with `newPlaceId`, or the one that it merges into. */
 export async function saveStopAsPlace(
@@ -13,7 +13,7 @@ export async function saveStopAsPlace(
   stopId: string,
   newPlaceId: string,
 ): Promise<void> {
-  const [stop] = await tx.select().from(tripStops).where(matchStop(trip.id, stopId));
+  const [stop] = await tx.select().from(tripStops).where(buildStopCondition(trip.id, stopId));
   if (!stop) throw createNotFoundError('stop', stopId);
   if (stop.placeId) return;
   const { name, address, lat, lon, externalRef } = stop;
@@ -28,5 +28,5 @@ export async function saveStopAsPlace(
   const [venue] = await getVenuesByExternalRefs(tx, externalRef ? [externalRef] : []);
   const fields = venue ? { externalRef: venue.externalRef } : { name, address, lat, lon };
   const [place] = await savePlaces(tx, trip.userId, [{ id: newPlaceId, ...fields }]);
-  await tx.update(tripStops).set({ placeId: place?.id }).where(matchStop(trip.id, stopId));
+  await tx.update(tripStops).set({ placeId: place?.id }).where(buildStopCondition(trip.id, stopId));
 }

@@ -1,4 +1,5 @@
 import { and, count, eq, inArray, max, sql, type SQL } from 'drizzle-orm';
+import { sumBy } from 'es-toolkit';
 import type { Queryable } from '../db/client.js';
 import { places } from '../db/schema/places.js';
 import { tripStops, type TripRow } from '../db/schema/trips.js';
@@ -7,7 +8,7 @@ import { requireDateInRange } from './calendarDates.js';
 import { requireWithinLimit } from './limits.js';
 import type { DayOrder, StopChanges, TripDay } from './schemas.js';
 
-export function matchStop(tripId: string, stopId: string): SQL | undefined {
+export function buildStopCondition(tripId: string, stopId: string): SQL | undefined {
   return and(eq(tripStops.tripId, tripId), eq(tripStops.id, stopId));
 }
 
@@ -37,7 +38,7 @@ async function requireStopsFitTrip(tx: Queryable, trip: TripRow): Promise<void> 
     requireDateInRange(day.date, trip);
     requireWithinLimit('stopsPerDay', day.stopCount);
   }
-  const totalStopCount = days.reduce((total, day) => total + day.stopCount, 0);
+  const totalStopCount = sumBy(days, day => day.stopCount);
   requireWithinLimit('stopsPerTrip', totalStopCount);
 }
 
@@ -47,11 +48,11 @@ export async function appendStops(tx: Queryable, trip: TripRow, days: TripDay[])
   if (stops.length === 0) return;
   requireWithinLimit('stopsPerTrip', stops.length);
   await requireOwnPlaces(tx, trip.userId, stops);
-  const [last] = await tx
+  const [lastStop] = await tx
     .select({ position: max(tripStops.position) })
     .from(tripStops)
     .where(eq(tripStops.tripId, trip.id));
-  const firstPosition = (last?.position ?? 0) + 1;
+  const firstPosition = (lastStop?.position ?? 0) + 1;
   await tx
     .insert(tripStops)
     .values(
@@ -72,7 +73,7 @@ export async function updateStop(
     .update(tripStops)
     // `id` keeps the SET clause valid when there are no changes.
     .set({ id: stopId, ...fields, ...location })
-    .where(matchStop(trip.id, stopId));
+    .where(buildStopCondition(trip.id, stopId));
   if (!rowCount) throw createNotFoundError('stop', stopId);
 }
 

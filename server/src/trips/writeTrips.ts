@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
-import { lockUser } from '../account/users.js';
+import { lockUser, runWithUserLock } from '../account/users.js';
 import { requireActivePlan } from '../billing/plans.js';
 import type { Queryable } from '../db/client.js';
 import {
@@ -16,9 +16,9 @@ import { createNotFoundError } from '../http/errors.js';
 import { requireValidRange } from './calendarDates.js';
 import { saveFlight } from './flights.js';
 import { saveHotel } from './hotels.js';
-import { requireWithinLimit } from './limits.js';
+import { requireWithinLimit, TRIP_LIMITS } from './limits.js';
 import { getTrip } from './readTrips.js';
-import type { NewTrip, Trip, TripChanges, TripPlan } from './schemas.js';
+import type { NewTrip, StopFields, Trip, TripChanges, TripPlan } from './schemas.js';
 import { appendStops, orderStops } from './stops.js';
 
 async function findTripRow(
@@ -33,23 +33,29 @@ async function findTripRow(
   return trip;
 }
 
-/** Checks the owner, and takes the owner's row lock, which serializes the trip's writes. */
-async function lockTrip(tx: Queryable, userId: string, tripId: string): Promise<TripRow> {
-  await lockUser(tx, userId);
-  const trip = await findTripRow(tx, userId, tripId);
-  if (!trip) throw createNotFoundError('trip', tripId);
-  return trip;
+/** Runs `write` on the user's trip, under the lock on the user's row. */
+export function runWithTripLock<Result>(
+  db: Queryable,
+  userId: string,
+  tripId: string,
+  write: (tx: Queryable, trip: TripRow) => Promise<Result>,
+): Promise<Result> {
+  return runWithUserLock(db, userId, async tx => {
+    const trip = await findTripRow(tx, userId, tripId);
+    if (!trip) throw createNotFoundError('trip', tripId);
+    return write(tx, trip);
+  });
 }
 
-/** Runs `edit` in a transaction, after `lockTrip`, and returns the edited trip. */
+/** Runs `edit` as `runWithTripLock` does, and returns the edited trip. */
 export function editTrip(
   db: Queryable,
   userId: string,
   tripId: string,
   edit: (tx: Queryable, trip: TripRow) => Promise<unknown>,
 ): Promise<Trip> {
-  return db.transaction(async tx => {
-    await edit(tx, await lockTrip(tx, userId, tripId));
+  return runWithTripLock(db, userId, tripId, async (tx, trip) => {
+    await edit(tx, trip);
     return getTrip(tx, userId, tripId);
   });
 }
@@ -65,8 +71,7 @@ async function insertTrip(tx: Queryable, values: typeof trips.$inferInsert): Pro
 }
 
 export function createTrip(db: Queryable, userId: string, newTrip: NewTrip): Promise<Trip> {
-  return db.transaction(async tx => {
-    await lockUser(tx, userId);
+  return runWithUserLock(db, userId, async tx => {
     const existingTrip = await findTripRow(tx, userId, newTrip.id);
     if (!existingTrip) await insertTrip(tx, { ...newTrip, userId, importedFrom: 'manual' });
     return getTrip(tx, userId, newTrip.id);
@@ -88,6 +93,11 @@ export async function updateTrip(
     .where(eq(trips.id, trip.id));
   await orderStops(tx, updatedTrip, dayOrders);
   return updatedTrip;
+}
+
+/** A located stop has its venue's address, which can be longer than `tripSchema` allows. */
+function truncateAddress(stop: StopFields): StopFields {
+  return { ...stop, address: stop.address?.slice(0, TRIP_LIMITS.addressLength) ?? null };
 }
 
 /**
@@ -112,7 +122,7 @@ export async function saveTripPlan(tx: Queryable, userId: string, plan: TripPlan
   await appendStops(
     tx,
     trip,
-    days.map(day => ({ ...day, stops: day.stops.map(addId) })),
+    days.map(day => ({ ...day, stops: day.stops.map(truncateAddress).map(addId) })),
   );
   for (const flight of flights) await saveFlight(tx, id, addId(flight));
   for (const hotel of hotels) await saveHotel(tx, id, addId(hotel));
@@ -120,8 +130,7 @@ export async function saveTripPlan(tx: Queryable, userId: string, plan: TripPlan
 }
 
 export function deleteTrip(db: Queryable, userId: string, tripId: string): Promise<void> {
-  return db.transaction(async tx => {
-    await lockTrip(tx, userId, tripId);
+  return runWithTripLock(db, userId, tripId, async tx => {
     const documents = await tx.select().from(tripDocuments).where(eq(tripDocuments.tripId, tripId));
     await tx.delete(trips).where(eq(trips.id, tripId));
     await deleteFiles(

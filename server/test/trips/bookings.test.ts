@@ -32,7 +32,11 @@ describe('airports', () => {
     expect(response.json().arrive).toMatchObject({ airportCode: 'HND', timeZone: 'Asia/Tokyo' });
   });
 
-  it('does not guess between the time zones of a reassigned code', () => {
+  it('finds an airport that is listed in two time zones with the same offsets', () => {
+    expect(findAirport('BSL')).toEqual({ code: 'BSL', timeZone: 'Europe/Paris' });
+  });
+
+  it('returns null for a code that is listed with different offsets', () => {
     expect(findAirport('SHO')).toBeNull();
   });
 });

@@ -1,11 +1,11 @@
 import { beforeEach, expect, it } from 'vitest';
 import { updateUser } from '../../src/account/users.js';
+import { EXPIRED_PLAN } from '../billing/billingFixtures.js';
 import { createUser, sendRequest } from '../support/testApp.js';
 import { db } from '../support/testDatabase.js';
 import {
   attachDocument,
   createTrip,
-  EXPIRED_PLAN,
   fetchTrip,
   PDF_CONTENT,
   storeDocumentFile,

@@ -2,16 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { updateUser } from '../../src/account/users.js';
 import { TRIP_LIMITS } from '../../src/trips/limits.js';
+import { EXPIRED_PLAN } from '../billing/billingFixtures.js';
 import { createUser, sendRequest } from '../support/testApp.js';
 import { db } from '../support/testDatabase.js';
-import {
-  addStops,
-  buildStop,
-  createTrip,
-  EXPIRED_PLAN,
-  fetchTrip,
-  getStopNamesByDay,
-} from './tripFixtures.js';
+import { addStops, buildStop, createTrip, fetchTrip, getStopNamesByDay } from './tripFixtures.js';
 
 const FIRST_DATE = '2031-04-03';
 const SECOND_DATE = '2031-04-04';

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { saveFile } from '../../src/files/files.js';
 import { dependencies, sendRequest } from '../support/testApp.js';
 
-export const EXPIRED_PLAN = { planExpiresAt: new Date('2020-01-01') };
 export const PDF_CONTENT = Buffer.from('%PDF-1.7 ticket');
 
 export function buildTrip(overrides = {}) {

@@ -1,4 +1,5 @@
 import { beforeEach, expect, it } from 'vitest';
+import { TRIP_LIMITS } from '../../src/trips/limits.js';
 import { saveTripPlan } from '../../src/trips/writeTrips.js';
 import { createUser } from '../support/testApp.js';
 import { db } from '../support/testDatabase.js';
@@ -53,6 +54,15 @@ it('replaces the dates, stops and bookings of an existing trip', async () => {
 
   expect(trip).toMatchObject({ flights: [], hotels: plan.hotels });
   expect(getStopNamesByDay(trip)).toEqual([['Ramen']]);
+});
+
+it("keeps a trip readable when a venue's address exceeds addressLength", async () => {
+  const stops = [buildStop('Sushi', { address: 'a'.repeat(TRIP_LIMITS.addressLength + 1) })];
+
+  const trip = await savePlan(user, { days: [{ date: plan.startDate, stops }] });
+
+  const { days } = await fetchTrip(user, trip);
+  expect(days[0].stops[0].address).toHaveLength(TRIP_LIMITS.addressLength);
 });
 
 it('keeps the documents of an existing trip', async () => {

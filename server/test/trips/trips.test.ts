@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { updateUser } from '../../src/account/users.js';
 import { trips } from '../../src/db/schema/trips.js';
 import { TRIP_LIMITS } from '../../src/trips/limits.js';
+import { EXPIRED_PLAN } from '../billing/billingFixtures.js';
 import { createUser, sendRequest } from '../support/testApp.js';
 import { db } from '../support/testDatabase.js';
 import {
@@ -9,7 +10,6 @@ import {
   buildStop,
   buildTrip,
   createTrip,
-  EXPIRED_PLAN,
   fetchTrip,
   getStopNamesByDay,
 } from './tripFixtures.js';
@@ -126,6 +126,12 @@ describe('editing a trip', () => {
     const shortenedTrip = await patchTrip({ endDate: '2031-04-04', dayOrders });
 
     expect(getStopNamesByDay(shortenedTrip)).toEqual([[], ['Sushi']]);
+  });
+
+  it('answers 404 to another user', async () => {
+    const response = await sendRequest(await createUser(), 'PATCH', `/trips/${trip.id}`, {});
+
+    expect(response.statusCode).toBe(404);
   });
 
   it('deletes the trip', async () => {
