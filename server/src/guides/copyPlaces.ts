@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { lockUser } from '../account/users.js';
+import { runWithUserLock } from '../account/users.js';
 import type { Queryable } from '../db/client.js';
 import { createNotFoundError } from '../http/errors.js';
 import { addPlacesToList } from '../lists/listEntries.js';
@@ -36,22 +36,18 @@ export function copyGuidePlaces(
   guideId: string,
   { guidePlaceIds, listId, newListName }: GuideCopy,
 ): Promise<Place[]> {
-  return db.transaction(async tx => {
-    await lockUser(tx, userId);
+  return runWithUserLock(db, userId, async tx => {
     const guidePlaces = selectGuidePlaces(
       await listGuidePlaces(tx, userId, guideId),
       guidePlaceIds,
     );
     const places = await savePlaces(tx, userId, await convertToNewPlaces(tx, guidePlaces));
 
-    if (newListName)
+    if (newListName) {
       await createList(tx, userId, { id: listId, name: newListName, kind: 'custom' });
-    await addPlacesToList(
-      tx,
-      userId,
-      listId,
-      places.map(place => place.id),
-    );
+    }
+    const placeIds = places.map(place => place.id);
+    await addPlacesToList(tx, userId, listId, placeIds);
     return places;
   });
 }

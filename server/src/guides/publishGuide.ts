@@ -1,8 +1,10 @@
 import assert from 'node:assert';
+import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { isNotNil } from 'es-toolkit';
 import type { Queryable } from '../db/client.js';
 import { guidePlaces, guides } from '../db/schema/guides.js';
+import { findMergeTarget } from '../places/mergeRule.js';
 import { locateVenue } from '../venues/locate.js';
 import { getVenuesByExternalRefs } from '../venues/lookup.js';
 import { formatRowName, GuideFileError, type GuideFile, type GuideRow } from './guideFile.js';
@@ -30,27 +32,23 @@ async function resolveRow(
   };
 }
 
-/** Throws one error that names every unresolved or repeated row. */
-async function resolveRows(db: Queryable, file: GuideFile): Promise<ResolvedPlace[]> {
-  const places: ResolvedPlace[] = [];
+/** Throws one error that names every row that is unresolved or would merge into an earlier one. */
+async function resolveRows(db: Queryable, file: GuideFile): Promise<GuidePlace[]> {
+  const places: GuidePlace[] = [];
   const problems: string[] = [];
   for (const [rowIndex, row] of file.places.entries()) {
     const rowName = `${formatRowName(rowIndex)} ("${row.name}")`;
     const result = await resolveRow(db, { ...row, area: row.area || file.area });
     if ('problem' in result) {
       problems.push(`${rowName}: ${result.problem}`);
-    } else if (places.some(place => isSamePlace(place, result))) {
-      problems.push(`${rowName}: repeats an earlier row`);
-    } else {
-      places.push(result);
+      continue;
     }
+    const place = { ...result, id: randomUUID() };
+    if (findMergeTarget(place, places)) problems.push(`${rowName}: repeats an earlier row`);
+    else places.push(place);
   }
   if (problems.length > 0) throw new GuideFileError(problems);
   return places;
-}
-
-function isSamePlace(a: ResolvedPlace, b: ResolvedPlace): boolean {
-  return a.name === b.name && a.lat === b.lat && a.lon === b.lon;
 }
 
 /** Returns the guide's id. An existing `priceId` replaces that guide's content and keeps its unlocks. */

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { parseGuideFile } from '../../src/guides/guideFile.js';
 import { publishGuide } from '../../src/guides/publishGuide.js';
+import { createReceipt, NO_PLAN, sendReceipt } from '../billing/billingFixtures.js';
 import { createUser, sendRequest } from '../support/testApp.js';
 import { db } from '../support/testDatabase.js';
 
@@ -27,10 +28,8 @@ export async function createGuide(overrides) {
 
 /** Returns a user without a plan who has bought `guide`. */
 export async function createBuyer(guide) {
-  const user = await createUser({ planTier: 'none', planExpiresAt: null });
-  await sendRequest(user, 'POST', '/billing/receipts', {
-    receipt: `fake:${guide.priceId}:${randomUUID()}`,
-  });
+  const user = await createUser(NO_PLAN);
+  await sendReceipt(user, createReceipt(guide.priceId));
   return user;
 }
 

@@ -49,6 +49,14 @@ it('names each row that is unknown, ambiguous or repeated', async () => {
   ]);
 });
 
+it('refuses two rows that a copy would merge into one place', async () => {
+  const nearbyRow = { ...UNINDEXED_ROW, name: 'NIGHT CART', lat: UNINDEXED_ROW.lat + 0.0001 };
+
+  await expect(createGuide({ places: [UNINDEXED_ROW, nearbyRow] })).rejects.toThrow(
+    'repeats an earlier row',
+  );
+});
+
 it('publishes nothing when a row is unresolved', async () => {
   const priceId = 'guide.incomplete';
 
