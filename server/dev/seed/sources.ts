@@ -85,8 +85,9 @@ async function copySource(
     });
   }
   const externalRef = template.match?.mentions[0]?.candidates[0]?.externalRef;
-  if (isSaved && externalRef)
+  if (isSaved && externalRef) {
     await confirmSource(db, userId, id, [{ id: randomUUID(), externalRef }]);
+  }
 }
 
 /** Gives the user a source in every status. */

@@ -1,5 +1,6 @@
 import { subDays } from 'date-fns';
 import { and, eq, inArray, lt, notExists, sql, type SQL } from 'drizzle-orm';
+import { runWithUserLock } from '../account/users.js';
 import type { Queryable } from '../db/client.js';
 import { files } from '../db/schema/files.js';
 import { sources } from '../db/schema/sources.js';
@@ -13,7 +14,7 @@ const ORPHAN_RETENTION_DAYS = 7;
 
 const FILE_KEY_COLUMNS = [sources.imageKey, sources.thumbnailKey, tripDocuments.fileKey];
 
-function createUnreferencedFilter(db: Queryable): SQL | undefined {
+function buildUnreferencedCondition(db: Queryable): SQL | undefined {
   return and(
     ...FILE_KEY_COLUMNS.map(column =>
       notExists(db.select({ key: column }).from(column.table).where(eq(column, files.key))),
@@ -23,12 +24,13 @@ function createUnreferencedFilter(db: Queryable): SQL | undefined {
 
 /**
  * Deletes those of `keys` that no source or trip document references, and enqueues the purge of
- * their content. Call it after deleting the referencing rows.
+ * their content. Call it after deleting the referencing rows, and under the lock on the user's row:
+ * the deletion would otherwise cascade to a reference that is inserted concurrently.
  */
 export async function deleteFiles(tx: Queryable, userId: string, keys: string[]): Promise<void> {
   const deletedFiles = await tx
     .delete(files)
-    .where(and(eq(files.userId, userId), inArray(files.key, keys), createUnreferencedFilter(tx)))
+    .where(and(eq(files.userId, userId), inArray(files.key, keys), buildUnreferencedCondition(tx)))
     .returning({ key: files.key });
   if (deletedFiles.length > 0) {
     await enqueueJob(tx, 'purge_files', { userId, keys: deletedFiles.map(file => file.key) });
@@ -40,10 +42,10 @@ export async function deleteOrphanedFiles(db: Queryable): Promise<void> {
   const orphansByUser = await db
     .select({ userId: files.userId, keys: sql<string[]>`array_agg(${files.key})` })
     .from(files)
-    .where(and(lt(files.createdAt, createdBefore), createUnreferencedFilter(db)))
+    .where(and(lt(files.createdAt, createdBefore), buildUnreferencedCondition(db)))
     .groupBy(files.userId);
   for (const { userId, keys } of orphansByUser) {
-    await db.transaction(tx => deleteFiles(tx, userId, keys));
+    await runWithUserLock(db, userId, tx => deleteFiles(tx, userId, keys));
   }
 }
 

@@ -1,5 +1,4 @@
-import { subDays } from 'date-fns';
-import { and, eq, gt, inArray, isNull, or, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
 import { lockUser } from '../account/users.js';
 import { requireActivePlan } from '../billing/plans.js';
 import { MediaError } from '../clues/mediaError.js';
@@ -11,18 +10,18 @@ import type { AppDependencies } from '../dependencies.js';
 import { getFile } from '../files/files.js';
 import { ApiError, createNotFoundError } from '../http/errors.js';
 import { admitQueuedSources } from './admission.js';
+import { buildDuplicateCondition } from './duplicates.js';
 import { startSourceJob } from './jobs/sourceQueue.js';
 import { findSourceRow, getSource, UNFINISHED_STATUSES } from './readSources.js';
 import type { NewSource, Source } from './schemas.js';
 import { incrementSourcesVersion } from './sourcesVersion.js';
 
-const DUPLICATE_WINDOW_DAYS = 30;
 /** Bounds the first page of `GET /sources`, which holds every unfinished source. */
 const MAX_UNFINISHED_SOURCE_COUNT = 1_000;
 
 interface SourceDraft {
   values: Omit<typeof sources.$inferInsert, 'id' | 'userId'>;
-  duplicateFilter: SQL | undefined;
+  duplicateCondition: SQL | undefined;
 }
 
 async function resolveLink(
@@ -50,17 +49,10 @@ async function createLinkDraft(videoFetcher: VideoFetcher, text: string): Promis
     );
   }
   const link = await resolveLink(videoFetcher, sharedLink);
-  const isSameVideo = or(
-    and(isNull(sources.videoId), eq(sources.url, sharedLink.url)),
-    link.videoId
-      ? and(eq(sources.platform, link.platform), eq(sources.videoId, link.videoId))
-      : undefined,
-  );
-  const isRecent = gt(sources.createdAt, subDays(new Date(), DUPLICATE_WINDOW_DAYS));
   return {
     // A link is quota-blocked until admitQueuedSources counts it.
     values: { kind: 'video_link', errorCode: 'quota_exceeded', ...link },
-    duplicateFilter: and(isSameVideo, isRecent),
+    duplicateCondition: or(buildDuplicateCondition(sharedLink), buildDuplicateCondition(link)),
   };
 }
 
@@ -78,7 +70,7 @@ async function createScreenshotDraft(
   }
   return {
     values: { kind: 'screenshot', imageKey },
-    duplicateFilter: eq(sources.imageKey, imageKey),
+    duplicateCondition: eq(sources.imageKey, imageKey),
   };
 }
 
@@ -107,7 +99,7 @@ async function insertSource(
   const [duplicate] = await tx
     .select({ id: sources.id })
     .from(sources)
-    .where(and(eq(sources.userId, userId), draft.duplicateFilter));
+    .where(and(eq(sources.userId, userId), draft.duplicateCondition));
   if (duplicate) return duplicate.id;
 
   await requireInboxSpace(tx, userId);

@@ -56,8 +56,9 @@ export const sourceRoutes: RoutePlugin = async (app, dependencies) => {
     async ({ user, query, headers }, reply) => {
       const etag = `W/"${user.id}.${user.sourcesVersion}"`;
       const cacheHeaders = { etag, 'cache-control': 'private, no-cache' };
-      if (headers['if-none-match'] === etag)
+      if (headers['if-none-match'] === etag) {
         return reply.status(304).headers(cacheHeaders).send(undefined);
+      }
 
       const page = await listSources(db, user.id, query.cursor);
       return reply.headers(cacheHeaders).send(page);

@@ -1,12 +1,16 @@
-import { addDays } from 'date-fns';
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
-import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { runWithUserLock } from '../../src/account/users.js';
 import { files } from '../../src/db/schema/files.js';
 import { sources } from '../../src/db/schema/sources.js';
+import { tripDocuments } from '../../src/db/schema/trips.js';
+import { deleteOrphanedFiles } from '../../src/files/fileDeletion.js';
 import { listStoredFiles, readScreenshot, runPeriodicJob } from '../sources/sourceRequests.js';
+import { advanceClock } from '../support/clock.js';
 import { createUser, runDelayedJobs, sendRequest, uploadFile } from '../support/testApp.js';
 import { db } from '../support/testDatabase.js';
+import { attachDocument, createTrip, fetchTrip, storeDocumentFile } from '../trips/tripFixtures.js';
 
 const MAX_FILE_BYTES = 20 * 1024 * 1024;
 const screenshot = await readScreenshot();
@@ -24,8 +28,6 @@ function createImage(width, height) {
 beforeEach(async () => {
   user = await createUser();
 });
-
-afterEach(() => vi.useRealTimers());
 
 describe('POST /files', () => {
   it.each([
@@ -126,8 +128,15 @@ describe('GET /files/:key', () => {
 });
 
 describe('the clean-up of orphaned files', () => {
+  async function hasBlockedStatement() {
+    const { rowCount } = await db.$client.query(
+      "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+    );
+    return rowCount > 0;
+  }
+
   async function runCleanupAfterDays(dayCount) {
-    vi.setSystemTime(addDays(new Date(), dayCount));
+    advanceClock({ days: dayCount });
     await runPeriodicJob('delete_orphaned_files');
     await runDelayedJobs();
   }
@@ -157,20 +166,23 @@ describe('the clean-up of orphaned files', () => {
     expect(await listStoredFiles(user)).toHaveLength(1);
   });
 
-  it('keeps a file that a trip document references', async () => {
-    const fileKey = (await uploadFile(user, createPdf(100))).json().key;
-    const trip = {
-      id: randomUUID(),
-      title: 'Tokyo',
-      startDate: '2031-04-01',
-      endDate: '2031-04-03',
-    };
-    await sendRequest(user, 'POST', '/trips', trip);
-    await sendRequest(user, 'POST', `/trips/${trip.id}/documents`, {
-      id: randomUUID(),
-      fileKey,
-      name: 'Ticket.pdf',
+  it('keeps a file that is being attached to a trip', async () => {
+    const [trip, document] = [await createTrip(user), await storeDocumentFile(user)];
+    advanceClock({ days: 8 });
+
+    let cleanup;
+    await runWithUserLock(db, user.id, async tx => {
+      await tx.insert(tripDocuments).values({ ...document, tripId: trip.id });
+      cleanup = deleteOrphanedFiles(db);
+      await vi.waitUntil(hasBlockedStatement, { timeout: 20_000 });
     });
+    await cleanup;
+
+    expect((await fetchTrip(user, trip)).documents).toMatchObject([document]);
+  });
+
+  it('keeps a file that a trip document references', async () => {
+    await attachDocument(user, await createTrip(user), await storeDocumentFile(user));
 
     await runCleanupAfterDays(8);
 

@@ -1,14 +1,24 @@
-import { addDays } from 'date-fns';
 import { randomUUID } from 'node:crypto';
-import { afterEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { createSampleLink, createSampleShortLink } from '../../dev/samples/posts.js';
 import { MediaError } from '../../src/clues/mediaError.js';
 import { sources } from '../../src/db/schema/sources.js';
-import { app, createUser, dependencies, sendRequest, uploadFile } from '../support/testApp.js';
+import { runSourceJob } from '../../src/sources/jobs/runSourceJob.js';
+import { EXPIRED_PLAN, NO_PLAN } from '../billing/billingFixtures.js';
+import { advanceClock } from '../support/clock.js';
+import {
+  app,
+  createUser,
+  dependencies,
+  sendRequest,
+  uploadFile,
+  workerDependencies,
+} from '../support/testApp.js';
 import { db } from '../support/testDatabase.js';
 import { getQuotaUsed, listSources, submitSample, submitUrl } from './sourceRequests.js';
 
 const VIDEO_URL = createSampleLink('captionOnly');
+const BLOCKED_ERROR = new MediaError('platform_blocked', 'HTTP Error 429');
 
 async function insertSources(user, status, sourceCount) {
   const rows = Array.from({ length: sourceCount }, () => ({
@@ -22,7 +32,6 @@ async function insertSources(user, status, sourceCount) {
 }
 
 afterEach(() => {
-  vi.useRealTimers();
   vi.restoreAllMocks();
 });
 
@@ -40,8 +49,8 @@ describe('POST /sources', () => {
   });
 
   it.each([
-    ['no plan', { planTier: 'none', planExpiresAt: null }],
-    ['an expired plan', { planExpiresAt: new Date('2020-01-01') }],
+    ['no plan', NO_PLAN],
+    ['an expired plan', EXPIRED_PLAN],
   ])('answers 402 with %s', async (_description, plan) => {
     const response = await submitUrl(await createUser(plan), VIDEO_URL);
 
@@ -122,7 +131,7 @@ describe('duplicates', () => {
   ])('holds, after a second share %i days later, %i source(s)', async (dayCount, expectedCount) => {
     const user = await createUser();
     await submitUrl(user, VIDEO_URL);
-    vi.setSystemTime(addDays(new Date(), dayCount));
+    advanceClock({ days: dayCount });
 
     await submitUrl(user, VIDEO_URL);
 
@@ -131,14 +140,33 @@ describe('duplicates', () => {
 
   it('recognizes a short link that could not be resolved the first time', async () => {
     const [user, shortLink] = [await createUser(), createSampleShortLink('captionOnly')];
-    vi.spyOn(dependencies.videoFetcher, 'resolveShortLink').mockRejectedValueOnce(
-      new MediaError('platform_blocked', 'HTTP Error 429'),
-    );
+    vi.spyOn(dependencies.videoFetcher, 'resolveShortLink').mockRejectedValueOnce(BLOCKED_ERROR);
     const existingSource = (await submitUrl(user, shortLink)).json();
 
     const response = await submitUrl(user, shortLink);
 
     expect(response.json().id).toBe(existingSource.id);
+  });
+
+  describe('a short link that only its job resolves, to a video that was shared before', () => {
+    let user, existingSource;
+
+    beforeEach(async () => {
+      user = await createUser();
+      existingSource = (await submitUrl(user, createSampleLink('removed'))).json();
+      vi.spyOn(dependencies.videoFetcher, 'resolveShortLink').mockRejectedValueOnce(BLOCKED_ERROR);
+      const { id } = (await submitUrl(user, createSampleShortLink('removed'))).json();
+
+      await runSourceJob(workerDependencies, 'analyze_caption', id);
+    });
+
+    it('leaves only the existing source', async () => {
+      expect(await listSources(user)).toEqual([existingSource]);
+    });
+
+    it('is not counted', async () => {
+      expect(await getQuotaUsed(user)).toBe(1);
+    });
   });
 
   it('counts concurrent shares of one video once', async () => {

@@ -22,8 +22,9 @@ export async function recoverStalledSources(db: Queryable): Promise<void> {
         .set({ heartbeatAt: new Date() })
         .where(and(eq(sources.id, id), isStale))
         .returning({ jobName: sources.jobName });
-      if (source?.jobName)
+      if (source?.jobName) {
         await enqueueSourceJob(tx, id, source.jobName, { jobKeyMode: 'preserve_run_at' });
+      }
     });
   }
 }

@@ -57,8 +57,9 @@ export async function runSourceJob(
   const attempt = await claimSource(db, sourceId, jobName);
   if (!attempt) return;
   // The last allowed attempt never reported an outcome, so it crashed its worker.
-  if (attempt.attemptCount > MAX_ATTEMPT_COUNT)
+  if (attempt.attemptCount > MAX_ATTEMPT_COUNT) {
     return publishResult(db, attempt, {}, 'processing_failed');
+  }
 
   const heartbeatTimer = setInterval(() => {
     recordHeartbeat(db, attempt).catch(error =>

@@ -9,6 +9,7 @@ import { isDecisive, type Analysis, type AnalysisContext } from '../analysis/ana
 import { analyzeCaption } from '../analysis/analyzeCaption.js';
 import { analyzeImage } from '../analysis/analyzeImage.js';
 import { analyzeVideo } from '../analysis/analyzeVideo.js';
+import { deleteSourceIfDuplicate } from '../duplicates.js';
 import {
   publishResult,
   recordHeartbeat,
@@ -43,7 +44,7 @@ async function resolveVideoLink(
   if (videoId) return { platform, videoId, url };
 
   const link = await videoFetcher.resolveShortLink({ platform, videoId: null, url });
-  await updateSource(db, attempt, link);
+  await updateSource(db, attempt, link, tx => deleteSourceIfDuplicate(tx, attempt, link));
   return link;
 }
 
