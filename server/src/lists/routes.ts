@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { runWithUserLock } from '../account/users.js';
-import type { Queryable } from '../db/client.js';
 import type { RoutePlugin } from '../dependencies.js';
 import { idParamsSchema, noContentSchema } from '../http/schemas.js';
 import { placeIdSchema } from '../places/schemas.js';

@@ -95,7 +95,7 @@ describe('a failing file store', () => {
     expect(await listStoredFiles(user)).toMatchObject([{ path: join(user.id, key) }]);
   });
 
-  it('costs a video only its thumbnail', async () => {
+  it('publishes a video without its thumbnail', async () => {
     const source = await runWithoutFileStore(() => analyzeSample(user));
 
     expect(source).toMatchObject({ status: 'needs_review', thumbnailKey: null });
