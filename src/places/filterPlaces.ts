@@ -1,12 +1,8 @@
 import type { Place, VisitState } from '../api/schema';
-import { place as spanishText } from '../i18n/es/place';
-import { listCuisineTokens } from './cuisines';
+import { getCuisineSearchText } from './cuisines';
 
 const ACCENT_OR_APOSTROPHE_PATTERN = /[\u0300-\u036f'’]/g;
 const TERM_SEPARATOR_PATTERN = /[\s#@,.;:!?¡¿"“”()&/_-]+/;
-
-/** Keyed by the index's English token. */
-const SPANISH_CUISINES: Partial<Record<string, string>> = spanishText.cuisines;
 
 /** A place matches when it meets every criterion that is set. */
 export interface PlaceFilter {
@@ -28,8 +24,8 @@ function getSearchText(place: Place): string {
   let searchText = searchTextsByPlace.get(place);
   if (searchText === undefined) {
     const { name, note, address, neighborhood, city } = place;
-    const cuisines = listCuisineTokens(place).flatMap(token => [token, SPANISH_CUISINES[token]]);
-    searchText = foldText([name, ...cuisines, note, address, neighborhood, city].join(' '));
+    const cuisines = getCuisineSearchText(place);
+    searchText = foldText([name, cuisines, note, address, neighborhood, city].join(' '));
     searchTextsByPlace.set(place, searchText);
   }
   return searchText;
