@@ -1,3 +1,4 @@
+import { failRequests, stallRequests } from '../support/accountSteps';
 import { createUser, expect, test } from '../support/fixtures';
 import {
   getScreenshotPicker,
@@ -27,14 +28,12 @@ test('a full Inbox and the Add sheet', async ({ page, phone, captureScreen }) =>
 });
 
 test('the Inbox while loading, failed and empty', async ({ page, phone, captureScreen }) => {
-  await page.route('**/sources', () => {});
+  await stallRequests(page, '/sources');
   await phone.launchApp(await createUser());
   await page.getByRole('tab', { name: 'Inbox' }).click();
   await captureScreen('inbox-loading');
 
-  await page.route('**/sources', route =>
-    route.fulfill({ status: 500, json: { code: 'internal_error' } }),
-  );
+  await failRequests(page, '/sources');
   await phone.restartApp();
   await page.getByRole('tab', { name: 'Inbox' }).click();
   await expect(page.getByText('That didn’t load')).toBeVisible();

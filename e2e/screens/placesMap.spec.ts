@@ -1,3 +1,4 @@
+import { failRequests, stallRequests } from '../support/accountSteps';
 import { createUser, expect, test } from '../support/fixtures';
 import { getPin, getRow, openTab, pressButton } from '../support/placeSteps';
 
@@ -49,8 +50,7 @@ test('searching the map', async ({ page, phone, captureScreen }) => {
 });
 
 test('the map and the lists without places', async ({ page, phone, captureScreen }) => {
-  // A request that its handler does not resolve stays pending.
-  await page.route('**/places', () => {});
+  await stallRequests(page, '/places');
   const captureTab = async (tab, state) => {
     await openTab(page, tab);
     await captureScreen(`${tab.toLowerCase()}-${state}`);
@@ -60,9 +60,7 @@ test('the map and the lists without places', async ({ page, phone, captureScreen
   await phone.restartApp();
   await captureTab('Lists', 'loading');
 
-  await page.route('**/places', route =>
-    route.fulfill({ status: 500, json: { code: 'internal_error' } }),
-  );
+  await failRequests(page, '/places');
   await phone.restartApp();
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureTab('Lists', 'error');

@@ -13,6 +13,8 @@ test('one confident place', async ({ page, phone, captureScreen }) => {
   await addAnalyzedLink(user, await getSampleLink('ambiguousChain'));
   await addAnalyzedLink(user, await getSampleLink('captionOnly'));
   await phone.launchApp(user);
+  await expect(page.getByText('Review your first place')).toBeVisible();
+  await captureScreen('map-first-review');
   await openInboxRow(page, 'Place found');
   await captureScreen('review');
 

@@ -136,6 +136,19 @@ test('the next waiting source is one tap away after a confirm', async ({ page, p
   await expect(page.getByRole('radio', { name: 'Casa Sol' })).toHaveCount(2);
 });
 
+test('a share scrolls the Inbox to the top', async ({ page, phone }) => {
+  await phone.launchApp(await createUser({ state: 'demo' }));
+  await page.getByRole('tab', { name: 'Inbox' }).click();
+  const quotaText = page.getByText('videos this month');
+  await quotaText.hover();
+  await page.mouse.wheel(0, 400);
+  await expect(quotaText).not.toBeInViewport();
+
+  await phone.shareSampleLink('blocked');
+
+  await expect(quotaText).toBeInViewport();
+});
+
 test('a corrupt video fails with its cause', async ({ page, phone }) => {
   await phone.launchApp(await createUser());
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { buildSource } from '../../../../test/support/buildSource';
 import { createErrorResponse } from '../../../../test/support/fakeApi';
