@@ -24,7 +24,7 @@ export async function createVideoThumbnail(video: VideoFile): Promise<Buffer> {
   const { width, height } = THUMBNAIL_SIZE;
   const filters = `scale=${width}:${height}:force_original_aspect_ratio=increase,thumbnail=${COMPARED_KEYFRAME_COUNT}`;
   const frame = await decodeVideo(video, {
-    inputOptions: ['-skip_frame', 'nokey'],
+    inputOptions: ['-threads', '1', '-skip_frame', 'nokey'],
     outputOptions: ['-vf', filters, '-frames:v', '1', '-q:v', '2', '-f', 'mjpeg'],
   });
   return createThumbnail(frame);
