@@ -2,6 +2,7 @@ import { round } from 'es-toolkit';
 import { getDistanceMeters } from '../venues/geo.js';
 import { doRangesOverlap } from '../venues/names.js';
 import { isNamedBy, type ScoredVenue } from './scoredVenue.js';
+import { isVerifiable } from './verifiability.js';
 import { convertToConfidence, THRESHOLDS } from './weights.js';
 
 const MAX_CANDIDATE_COUNT = 3;
@@ -58,16 +59,6 @@ function areTied(leader: ScoredVenue, rival: ScoredVenue): boolean {
     leader.score - rival.score < THRESHOLDS.tieScoreMargin ||
     (canBeBranch(rival, leader) && locationLead < THRESHOLDS.branchScoreMargin)
   );
-}
-
-/** Speech recognition mishears too often, and an address alone outlives its tenants. */
-function isVerifiable({ spans, features }: ScoredVenue): boolean {
-  const isElsewhere =
-    features.farFromOwnDistrict ||
-    features.handleOfOtherArea ||
-    (features.outsideArea && !features.inArea);
-  const isContradicted = features.differentAddress || (isElsewhere && !features.sameAddress);
-  return !isContradicted && spans.some(span => span.channel !== 'speech');
 }
 
 function createGroup(leader: ScoredVenue, rivals: ScoredVenue[]): VenueGroup {

@@ -19,6 +19,7 @@ const EMPHASES = [
   'handle',
   'hashtag',
   'listItem',
+  'bracketed',
   'wholeLine',
   'introduced',
   'afterPreposition',

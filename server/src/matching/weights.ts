@@ -177,7 +177,7 @@ export const THRESHOLDS = {
   tieScoreMargin: 1,
   branchScoreMargin: 0.25,
   mentionScore: -2.2,
-  confidentScore: 0.3,
+  confidentScore: 1,
 };
 
 /** How much one reference to an area counts, by where it stands. */

@@ -1,5 +1,5 @@
 import { unescape } from 'node:querystring';
-import { sanitizeText } from '../http/schemas.js';
+import { latitudeSchema, longitudeSchema, sanitizeText } from '../http/schemas.js';
 import type { Coordinates } from './geo.js';
 
 const DEGREES = String.raw`(-?\d{1,3}(?:\.\d+)?)`;
@@ -34,10 +34,11 @@ export function parseMapsLinkCoordinates(text: string): MapsLocation | null {
   const decodedText = unescape(spacedText);
   for (const pattern of COORDINATE_PATTERNS) {
     const match = pattern.exec(decodedText);
-    const [lat, lon] = [Number(match?.[1]), Number(match?.[2])];
+    if (!match) continue;
+    const lat = latitudeSchema.safeParse(Number(match[1])).data;
+    const lon = longitudeSchema.safeParse(Number(match[2])).data;
     // `geo:0,0?q=name` is Android's spelling of a link without coordinates.
-    const isValid = Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0);
-    if (!isValid) continue;
+    if (lat === undefined || lon === undefined || (lat === 0 && lon === 0)) continue;
     const name = NAME_PATTERN.test(decodedText) ? NAME_PATTERN.exec(spacedText)?.[1] : undefined;
     return { lat, lon, name: name ? sanitizeText(unescape(name)).trim() : null };
   }

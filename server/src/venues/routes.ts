@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { RoutePlugin } from '../dependencies.js';
 import { ApiError } from '../http/errors.js';
-import { createTextSchema } from '../http/schemas.js';
+import { createTextSchema, latitudeSchema, longitudeSchema } from '../http/schemas.js';
 import { listAttributions } from './attributions.js';
 import { parseMapsLinkCoordinates } from './mapsLinks.js';
 import {
@@ -25,8 +25,8 @@ export const venueRoutes: RoutePlugin = async (app, { db }) => {
         querystring: z.object({
           q: createTextSchema(MAX_QUERY_LENGTH),
           area: createTextSchema(MAX_QUERY_LENGTH).optional(),
-          lat: z.coerce.number().min(-90).max(90).optional(),
-          lon: z.coerce.number().min(-180).max(180).optional(),
+          lat: z.coerce.number().min(-90).max(90).pipe(latitudeSchema).optional(),
+          lon: z.coerce.number().min(-180).max(180).pipe(longitudeSchema).optional(),
         }),
         response: {
           200: z.object({ results: z.array(venueSchema), area: matchedAreaSchema.nullable() }),

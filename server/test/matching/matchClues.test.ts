@@ -78,6 +78,7 @@ describe('needs_correction', () => {
   it.each([
     ['an address without a name', 'the best pizza is at 12 Oak St, Portland', "Luigi's"],
     ['a maps link without a name', 'pizza geo:45.5231,-122.6765', "Luigi's"],
+    ['a name with a further word', '📍 Maison Pluie Annex, Portland', 'Maison Pluie'],
     ['a name at another address', '📍 Maison Pluie, 77 Elm St, Portland', 'Maison Pluie'],
     ['a name in another neighborhood', '📍 Maison Pluie, Sellwood, Portland', 'Maison Pluie'],
     [
