@@ -4,6 +4,8 @@ import type { Glyph, Polarity } from './glyphs.js';
 
 /** How far a glyph on the baseline may deviate from it, as a fraction of the glyph height. */
 const BASELINE_TOLERANCE = 0.11;
+/** In multiples of the glyph height. A taller shape is a letter fused with the background. */
+const MAX_ASCENT = 1.8;
 /** How far descenders reach below the baseline, as a fraction of the height above it. */
 const MAX_DESCENT = 0.4;
 
@@ -48,7 +50,8 @@ export function fitTextLine(glyphs: Glyph[], polarity: Polarity): TextLine {
   const baselineGlyphs = leveledGlyphs.filter(
     glyph => Math.abs(glyph.bottom - baseline) <= tolerancePx,
   );
-  const top = Math.min(baseline - glyphHeight, ...baselineGlyphs.map(glyph => glyph.top));
+  const highestTop = Math.min(baseline - glyphHeight, ...baselineGlyphs.map(glyph => glyph.top));
+  const top = Math.max(baseline - MAX_ASCENT * glyphHeight, highestTop);
   const bottom = Math.min(baseline + MAX_DESCENT * (baseline - top), Math.max(...bottoms));
   const baselineGlyphCount = baselineGlyphs.length;
   return { left, right, top, bottom, baseline, slope, polarity, glyphs, baselineGlyphCount };
