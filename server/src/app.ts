@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { accountRoutes } from './account/routes.js';
@@ -12,6 +11,7 @@ import { guideRoutes } from './guides/routes.js';
 import { sendError } from './http/errorHandler.js';
 import { ApiError } from './http/errors.js';
 import { registerOpenApi } from './http/openApi.js';
+import { addSecurityHeadersHook } from './http/securityHeaders.js';
 import { itineraryRoutes } from './itineraries/routes.js';
 import { listRoutes } from './lists/routes.js';
 import { RequestLogController } from './operations/requestLog.js';
@@ -66,8 +66,7 @@ export async function buildApp(
   app.addHook('preClose', async () => {
     app.server.keepAliveTimeout = 1;
   });
-  // An opener policy would detach the consent page's pop-up from the assistant that opened it.
-  await app.register(helmet, { crossOriginOpenerPolicy: false });
+  addSecurityHeadersHook(app);
   await addHooks?.(app);
   requireAuthentication(app, dependencies.db);
   await registerOpenApi(app);

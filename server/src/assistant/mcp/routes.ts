@@ -5,6 +5,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { RoutePlugin } from '../../dependencies.js';
 import { ApiError } from '../../http/errors.js';
 import { consumeRateLimit } from '../../http/rateLimit.js';
+import { setSecurityHeaders } from '../../http/securityHeaders.js';
 import { recordConnectionUse } from '../connections.js';
 import { ENDPOINT_PATHS, getEndpointUrl, PROTOCOL_ROUTE_OPTIONS } from '../endpoints.js';
 import { sendOAuthError } from '../oauth/errorHandler.js';
@@ -65,6 +66,7 @@ export const mcpRoutes: RoutePlugin = async (app, { db, config }) => {
       });
       reply.raw.on('close', () => server.close());
       await server.connect(transport);
+      setSecurityHeaders(reply);
       reply.hijack();
       return transport.handleRequest(request.raw, reply.raw, request.body);
     },
