@@ -25,12 +25,11 @@ import {
   NEUTRAL_TYPE_WORDS,
 } from './lexicon.js';
 import type { MatchContext } from './matchContext.js';
-import { sumWeights, type Features } from './weights.js';
+import { mergeFeatures, sumWeights, type Features } from './weights.js';
 
 /** Beyond this, a name is as unlikely to occur by chance as it can usefully be. */
 const MAX_NAME_RARITY = 9;
 const MIN_BRANCH_WORD_RARITY = 4.5;
-/** Names without a word's first or last letters in common are not worth aligning. */
 const MIN_SHARED_LENGTH = 3;
 const MAX_SHORT_NAME_LENGTH = 3;
 const MAX_MISHEARD_EDIT_RATE = 0.45;
@@ -106,7 +105,7 @@ function compareByWords(
     words.some(word => !NEUTRAL_TYPE_WORDS.has(word)),
   );
   const sharedSpanWords = difference(alignment.spanWords, alignment.addedWords);
-  return Object.assign(describeSharedWords(sharedSpanWords, sharedWords), {
+  return mergeFeatures(describeSharedWords(sharedSpanWords, sharedWords), {
     areaNameOnly: wordsBesideArea.length === 0,
     areaAndTopicOnly:
       wordsBesideArea.length < sharedWords.length && wordsBesideArea.every(isTopicWord),
@@ -165,6 +164,18 @@ function compareBySpelling(
   };
 }
 
+/** A cheap filter: `spanText` has part of the name's first identifying word, or of half the name. */
+function canResemble(spanText: string, venueWords: string[]): boolean {
+  const identifyingWords = removeGenericWords(venueWords);
+  const words = identifyingWords.length > 0 ? identifyingWords : venueWords;
+  const sharedWords = words.filter(
+    word =>
+      spanText.includes(word.slice(0, MIN_SHARED_LENGTH)) ||
+      spanText.includes(word.slice(-MIN_SHARED_LENGTH)),
+  );
+  return sharedWords[0] === words[0] || sharedWords.join('').length >= words.join('').length / 2;
+}
+
 /** How `span` resembles the closest of a venue's names; undefined when it resembles none. */
 export function compareNames(
   span: Span,
@@ -173,13 +184,7 @@ export function compareNames(
 ): Features | undefined {
   const spanText = span.words.join('');
   const comparisons = variants
-    .filter(({ words }) =>
-      words.some(
-        word =>
-          spanText.includes(word.slice(0, MIN_SHARED_LENGTH)) ||
-          spanText.includes(word.slice(-MIN_SHARED_LENGTH)),
-      ),
-    )
+    .filter(({ words }) => canResemble(spanText, words))
     .flatMap(({ words, isSecondary }) =>
       compact([
         compareByWords(span, words, vocabulary),

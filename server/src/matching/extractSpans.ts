@@ -11,7 +11,7 @@ import { isFunctionWord } from './lexicon.js';
 import { findProperNouns, splitPhrases, type Word } from './phrases.js';
 import { getChannelAt, type Channel, type Post } from './post.js';
 import { segmentTag } from './segmentTag.js';
-import type { Features } from './weights.js';
+import { mergeFeatures, type Features } from './weights.js';
 
 const MIN_CASELESS_NAME_LENGTH = 4;
 const MAX_TAG_COUNT = 100;
@@ -58,11 +58,10 @@ function extractTagSpans(post: Post): Span[] {
       const getFeatures = (): Features =>
         form === 'hashtag'
           ? { hashtag: true, firstHashtag: range.start === post.text.indexOf('#') }
-          : {
-              ...detectCues(post, range),
+          : mergeFeatures(detectCues(post, range), {
               handle: true,
               creatorHandle: words.join('') === post.creatorKey,
-            };
+            });
       return {
         ...range,
         form,
@@ -97,7 +96,7 @@ function describeWords(post: Post, phrase: Word[], words: Word[]): Features {
   const range = getRange(words);
   const channel = getChannelAt(post, range.start);
   const firstIndex = phrase.findIndex(word => word === words[0]);
-  return Object.assign(detectCues(post, range), {
+  return mergeFeatures(detectCues(post, range), {
     locationTag: channel === 'locationTag',
     onScreen: channel === 'ocr',
     subtitles: channel === 'subtitles',
@@ -127,7 +126,7 @@ function createWordSpan(
     channel: getChannelAt(post, start),
     words: words.map(({ word }) => word),
     getFeatures: once(() =>
-      Object.assign(describeWords(post, phrase, words), { delimited: form === 'name' }),
+      mergeFeatures(describeWords(post, phrase, words), { delimited: form === 'name' }),
     ),
   };
 }

@@ -14,6 +14,7 @@ import {
   createPartKeys,
   createPhoneticKeys,
   createTypoKeys,
+  removeGenericWords,
   type VenueKey,
 } from '../venues/venueKeys.js';
 import { removeRuns } from './alignNames.js';
@@ -31,6 +32,8 @@ const SMALL_LIMIT_PER_KEY = 6;
 const MAX_SCOPE_COUNT = 3;
 const MIN_NAME_RARITY = 3;
 const MIN_PART_RARITY = 3;
+/** A commoner word of a longer name finds dozens of venues that differ in their other words. */
+const MIN_LONG_NAME_PART_RARITY = 4.5;
 const MIN_FRAGMENT_PART_RARITY = 5.4;
 const MAX_PART_WORD_COUNT = 3;
 const MISREAD_WORD_PATTERN = /^\w{5,14}$/;
@@ -63,22 +66,31 @@ function listPrefixKeys(span: Span): VenueKey[] {
     ]);
 }
 
-function isIdentifyingPart(key: string, areaKeys: Set<string>): boolean {
-  return getNameRarity([key]) >= MIN_PART_RARITY && !areaKeys.has(key);
+function isIdentifyingPart(
+  key: string,
+  areaKeys: Set<string>,
+  minRarity = MIN_PART_RARITY,
+): boolean {
+  return getNameRarity([key]) >= minRarity && !areaKeys.has(key);
 }
 
 /** Keys that also find a name with other words or another spelling. */
 function listLooseKeys(span: Span, areaKeys: Set<string>): VenueKey[] {
   const words = removeRuns(span.words, areaKeys);
   const tagKey = isTag(span) ? words.join('') : undefined;
+  const identifyingWords = removeGenericWords(words);
+  const isLongName = span.channel === 'caption' && !isTag(span) && identifyingWords.length > 1;
+  const minRarity = isLongName ? MIN_LONG_NAME_PART_RARITY : MIN_PART_RARITY;
   return [
     ...createNameKeys(span.words),
     ...createNameKeys(words),
+    ...(isLongName ? createNameKeys(identifyingWords.slice(0, 1)) : []),
     ...createPartKeys(words),
     ...createPhoneticKeys(words),
     ...(isTag(span) ? listPrefixKeys(span) : []),
   ].filter(
-    ({ kind, key }) => kind !== 'part' || key === tagKey || isIdentifyingPart(key, areaKeys),
+    ({ kind, key }) =>
+      kind !== 'part' || key === tagKey || isIdentifyingPart(key, areaKeys, minRarity),
   );
 }
 
@@ -155,16 +167,17 @@ export async function lookUpVenues(db: Queryable, context: MatchContext): Promis
   ];
   const addressKeys = createAddressKeys(context.post.text);
   const globalKeys = [...spanKeys.filter(key => isWorthGlobalLookUp(context, key)), ...addressKeys];
+  const scopedKeys = [...spanKeys, ...addressKeys];
 
-  const hits = await findVenuesAtMapsLink(db, context.post);
-  hits.push(
-    ...(await findVenuesByKeys(db, { keys: globalKeys, limitPerKey: SMALL_LIMIT_PER_KEY })),
-  );
-  for (const scope of listScopes(context)) {
-    const keys = [...spanKeys, ...addressKeys];
-    hits.push(...(await findVenuesByKeys(db, { keys, scope, limitPerKey: SCOPED_LIMIT_PER_KEY })));
-  }
+  const hitLists = await Promise.all([
+    findVenuesAtMapsLink(db, context.post),
+    findVenuesByKeys(db, { keys: globalKeys, limitPerKey: SMALL_LIMIT_PER_KEY }),
+    ...listScopes(context).map(scope =>
+      findVenuesByKeys(db, { keys: scopedKeys, scope, limitPerKey: SCOPED_LIMIT_PER_KEY }),
+    ),
+  ]);
 
+  const hits = hitLists.flat();
   const foundKeys = new Set(hits.flatMap(hit => hit.keys));
   const foundSpanKeys = spanKeys.filter(({ key }) => foundKeys.has(key));
   const hitsByRef = groupBy(hits, hit => hit.externalRef);

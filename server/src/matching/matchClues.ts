@@ -1,4 +1,4 @@
-import { pick, uniq, uniqWith } from 'es-toolkit';
+import { pick, sumBy, uniq, uniqWith } from 'es-toolkit';
 import type { Clues } from '../clues/clues.js';
 import type { Queryable } from '../db/client.js';
 import type { Coordinates } from '../venues/geo.js';
@@ -12,7 +12,7 @@ import { createMatchContext, type MatchContext } from './matchContext.js';
 import type { MatchResult, Mention } from './matchResult.js';
 import { createPost, type Post } from './post.js';
 import { parseAnnouncedPlaceCount } from './postType.js';
-import { resolveAreas } from './resolveAreas.js';
+import { resolveAreas, type Metro } from './resolveAreas.js';
 import { scoreVenues } from './scoreVenues.js';
 import { formatSuggestedName } from './suggestName.js';
 
@@ -58,6 +58,10 @@ function suggestName(
   return formatSuggestedName(post, likeliestName, areaKeys) || venueName;
 }
 
+function countVotes(metros: Metro[]): number {
+  return sumBy(metros, ({ votes }) => votes.length);
+}
+
 /** Finds the restaurants that `clues` refer to. docs/matching.md explains the steps. */
 export async function matchClues(
   db: Queryable,
@@ -69,10 +73,11 @@ export async function matchClues(
   const metros = await resolveAreas(db, post, spans);
   const initialContext = createMatchContext({ post, spans, metros, savedCities });
   const initialLeads = await lookUpVenues(db, initialContext);
-  const context = createMatchContext({
-    ...initialContext,
-    metros: inferDistricts(initialContext, initialLeads),
-  });
+  const inferredMetros = inferDistricts(initialContext, initialLeads);
+  const context =
+    countVotes(inferredMetros) > countVotes(metros)
+      ? createMatchContext({ ...initialContext, metros: inferredMetros })
+      : initialContext;
   const hasNewArea = context.metros.length > metros.length;
   const leads = hasNewArea ? await lookUpVenues(db, context) : initialLeads;
   const groups = groupMentions(scoreVenues(context, leads));

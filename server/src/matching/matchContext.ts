@@ -2,7 +2,7 @@ import { getShortName } from '../venues/areas.js';
 import type { Coordinates } from '../venues/geo.js';
 import { normalizeName, splitWords } from '../venues/names.js';
 import { listCountryNames } from '../venues/regions.js';
-import type { Span } from './extractSpans.js';
+import { isTag, type Span } from './extractSpans.js';
 import { getNameRarity } from './lexicon.js';
 import type { Post } from './post.js';
 import { sumVotes, type Metro } from './resolveAreas.js';
@@ -20,6 +20,12 @@ export interface MatchContext {
   areaKeys: Set<string>;
   postWords: Set<string>;
   likeliestName: Span | undefined;
+}
+
+function collectWords(spans: Span[]): Set<string> {
+  // A longer run of prose only repeats the one-word spans.
+  const shortestSpans = spans.filter(span => isTag(span) || span.words.length === 1);
+  return new Set(shortestSpans.flatMap(span => span.words));
 }
 
 export function createMatchContext(
@@ -46,6 +52,6 @@ export function createMatchContext(
     ...inputs,
     areaKeys,
     likeliestName: findLikeliestName({ ...inputs, areaKeys }),
-    postWords: new Set(inputs.spans.flatMap(span => span.words)),
+    postWords: collectWords(inputs.spans),
   };
 }

@@ -1,7 +1,7 @@
 import type { VenueSummary } from '../venues/lookup.js';
 import { doRangesOverlap, type TextRange } from '../venues/names.js';
 import type { Span } from './extractSpans.js';
-import { sumWeights, type Features } from './weights.js';
+import { mergeFeatures, sumWeights, type Features } from './weights.js';
 
 export interface Evidence {
   features: Features;
@@ -34,6 +34,6 @@ export function isMarked({ pinned, locationTag }: Features): boolean {
 }
 
 export function addFeatures(scored: ScoredVenue, additions: Features): ScoredVenue {
-  const features = { ...scored.features, ...additions };
+  const features = mergeFeatures(scored.features, additions);
   return { ...scored, features, score: sumWeights(features) };
 }

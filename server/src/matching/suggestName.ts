@@ -21,7 +21,7 @@ import {
 import type { Post } from './post.js';
 import { isAreaName, isBeforeArea, type Metro } from './resolveAreas.js';
 import { isKnownWord } from './segmentTag.js';
-import { sumNameWeights, THRESHOLDS, type NameFeatures } from './weights.js';
+import { mergeFeatures, sumNameWeights, THRESHOLDS, type NameFeatures } from './weights.js';
 
 const MIN_ECHOED_KEY_LENGTH = 4;
 const OPENING_LENGTH = 400;
@@ -51,8 +51,7 @@ function describeName({ post, spans, metros, areaKeys }: NameContext, span: Span
       ? []
       : spans.filter(other => other !== span && startsWithKey(other, key)).map(other => other.form);
   const isProse = !isTag(span);
-  return {
-    ...span.getFeatures(),
+  return mergeFeatures<NameFeatures>(span.getFeatures(), {
     topicWordsOnly,
     beforeArea: isProse && isBeforeArea(post, metros, span),
     nearPostStart: Math.max(0, 1 - span.start / OPENING_LENGTH),
@@ -73,7 +72,7 @@ function describeName({ post, spans, metros, areaKeys }: NameContext, span: Span
     hasTypeWord: words.length > 1 && words.some(word => VENUE_TYPE_WORDS.has(word)),
     endsInFoodWord: FOOD_WORDS.has(lastWord),
     hasLandmarkWord: !isGenericWord(lastWord) && words.some(word => LANDMARK_WORDS.has(word)),
-  };
+  });
 }
 
 /** The span that reads most like a restaurant's name, judged without the index. */

@@ -204,21 +204,37 @@ export function convertToConfidence(score: number): number {
   return 1 / (1 + Math.exp(-getLogOdds(mention) - slope * (score - mentionScore)));
 }
 
-function sumProducts<Name extends string>(
-  weights: Record<Name, number>,
-  values: FeatureValues<Name>,
-): number {
+const weightsByFeature = new Map(Object.entries(WEIGHTS));
+const nameWeightsByFeature = new Map(Object.entries(NAME_WEIGHTS));
+
+function sumProducts(weights: Map<string, number>, values: FeatureValues<string>): number {
   let sum = 0;
   for (const name in values) {
-    if (values[name] && name in weights) sum += weights[name] * Number(values[name]);
+    const value = values[name];
+    if (value) sum += (weights.get(name) ?? 0) * Number(value);
   }
   return sum;
 }
 
+/**
+ * Merges `sources`, of which the later take precedence, and omits the features that are unset.
+ * Most are, and V8 copies and iterates an object with dozens of properties many times slower.
+ */
+export function mergeFeatures<Values extends FeatureValues<string>>(...sources: Values[]): Values {
+  const merged = {} as Values;
+  for (const source of sources) {
+    for (const name in source) {
+      const value = source[name];
+      if (value || merged[name]) merged[name] = value;
+    }
+  }
+  return merged;
+}
+
 export function sumWeights(features: Features): number {
-  return PRIOR_SCORE + sumProducts(WEIGHTS, features);
+  return PRIOR_SCORE + sumProducts(weightsByFeature, features);
 }
 
 export function sumNameWeights(features: NameFeatures): number {
-  return sumProducts(NAME_WEIGHTS, features);
+  return sumProducts(nameWeightsByFeature, features);
 }

@@ -4,6 +4,7 @@ import type { Queryable } from '../db/client.js';
 import { areaKeys, areas, venues, type Area } from '../db/schema/venues.js';
 import { buildBoxCondition, buildDistanceOrder, type Circle, type Coordinates } from './geo.js';
 import { listNgramKeys, normalizeName, splitWords } from './names.js';
+import { memoizePreparedQuery } from './preparedQuery.js';
 import { findRegions, isInRegion } from './regions.js';
 import { createTypoKeys } from './venueKeys.js';
 
@@ -21,14 +22,18 @@ interface AreaHit {
   area: Area;
 }
 
-export async function findAreasByKeys(db: Queryable, keys: string[]): Promise<AreaHit[]> {
-  if (keys.length === 0) return [];
-  // The subselect hides the array's length from the planner, which keeps it on the indexes.
-  return db
+// The subselect hides the array's length from the planner, which keeps it on the indexes.
+const getAreaQuery = memoizePreparedQuery(db =>
+  db
     .select({ key: areaKeys.key, area: areas })
     .from(areaKeys)
     .innerJoin(areas, eq(areas.id, areaKeys.areaId))
-    .where(sql`${areaKeys.key} = any((select ${sql.param(uniq(keys))}::text[])::text[])`);
+    .where(sql`${areaKeys.key} = any((select ${sql.placeholder('keys')}::text[])::text[])`)
+    .prepare('areas_by_keys'),
+);
+
+export async function findAreasByKeys(db: Queryable, keys: string[]): Promise<AreaHit[]> {
+  return keys.length > 0 ? getAreaQuery(db).execute({ keys: uniq(keys) }) : [];
 }
 
 /** How likely `area` is meant among its namesakes, on the scale of a population. */
