@@ -22,4 +22,6 @@ module.exports = {
   transformIgnorePatterns: [`node_modules/(?!(${TRANSPILED_PACKAGES.join('|')})/)`],
   // The first test of a file also pays for transpiling the app when the cache is cold.
   testTimeout: 120_000,
+  // The default leaves one core idle, which on two cores means a single worker.
+  maxWorkers: 2,
 };

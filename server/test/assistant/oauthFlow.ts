@@ -3,7 +3,7 @@ import { hash } from 'node:crypto';
 import { findCode } from '../../dev/smtpSink.js';
 import { app, sentEmails } from '../support/testApp.js';
 
-export const REDIRECT_URI = 'https://assistant.example/callback';
+const REDIRECT_URI = 'https://assistant.example/callback';
 const CODE_VERIFIER = 'v'.repeat(43);
 
 let requestCount = 0;
