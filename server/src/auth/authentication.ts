@@ -1,4 +1,4 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import type { Database } from '../db/client.js';
 import { authTokens } from '../db/schema/auth.js';
@@ -31,12 +31,7 @@ export function requireAuthentication(app: FastifyInstance, db: Database): void 
     .select({ id: users.id, sourcesVersion: users.sourcesVersion, expiresAt: authTokens.expiresAt })
     .from(authTokens)
     .innerJoin(users, eq(users.id, authTokens.userId))
-    .where(
-      and(
-        eq(authTokens.tokenHash, sql.placeholder('tokenHash')),
-        gt(authTokens.expiresAt, sql.placeholder('now')),
-      ),
-    )
+    .where(eq(authTokens.tokenHash, sql.placeholder('tokenHash')))
     .prepare('select_user_by_token');
 
   app.decorateRequest('user');
@@ -47,8 +42,10 @@ export function requireAuthentication(app: FastifyInstance, db: Database): void 
     if (!token) throw new ApiError('unauthorized', 'The Authorization header has no bearer token');
 
     const tokenHash = hashToken(token);
-    const [row] = await selectUserByToken.execute({ tokenHash, now: new Date() });
-    if (!row) throw new ApiError('unauthorized', 'The bearer token is unknown or expired');
+    const [row] = await selectUserByToken.execute({ tokenHash });
+    if (!row || row.expiresAt <= new Date()) {
+      throw new ApiError('unauthorized', 'The bearer token is unknown or expired');
+    }
 
     await renewToken(db, tokenHash, row.expiresAt);
     request.user = { id: row.id, tokenHash, sourcesVersion: row.sourcesVersion };

@@ -24,7 +24,8 @@ async function attachSources(db: Queryable, rows: PlaceRow[]): Promise<Place[]> 
     })
     .from(placeSources)
     .innerJoin(sources, eq(sources.id, placeSources.sourceId))
-    .where(inArray(placeSources.placeId, [...sourcesByPlaceId.keys()]))
+    // One array parameter: inArray() would build and bind one for each place of a page.
+    .where(sql`${placeSources.placeId} = ANY(${sql.param([...sourcesByPlaceId.keys()])})`)
     .orderBy(desc(sources.createdAt));
   for (const { placeId, clues, imageKey, ...source } of links) {
     sourcesByPlaceId.get(placeId)?.push({
