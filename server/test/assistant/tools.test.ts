@@ -74,6 +74,16 @@ it('refuses a JSON-RPC batch', async () => {
   expect(response.json().code).toBe('validation_failed');
 });
 
+it('sends security headers with a response of the MCP transport', async () => {
+  const { accessToken } = await connectAssistant(await createUser());
+  const message = { jsonrpc: '2.0', id: 1, method: 'tools/list' };
+
+  const response = await sendRequest({ token: accessToken }, 'POST', '/mcp', message);
+
+  expect(response.json().jsonrpc).toBe('2.0');
+  expect(response.headers['x-content-type-options']).toBe('nosniff');
+});
+
 describe('list_saved_places', () => {
   it("returns the user's own places in a city", async () => {
     const user = await createUser();
