@@ -2,6 +2,7 @@ import { difference, differenceWith, maxBy } from 'es-toolkit';
 import { distance as getEditDistance } from 'fastest-levenshtein';
 import { hasSyllabicScript, listNgramKeys } from '../venues/names.js';
 import { isGenericWord, isOrdinaryWord } from '../venues/vocabulary.js';
+import { areSynonyms, isTopicWord } from './lexicon.js';
 import { segmentTag } from './segmentTag.js';
 
 const MAX_JOINED_WORD_COUNT = 3;
@@ -36,6 +37,11 @@ export function removeRuns(words: string[], runs: Pick<Set<string>, 'has'>): str
   return words.filter((_, index) => !isRemoved[index]);
 }
 
+/** Also removes the topics of two words, such as "dim sum". */
+export function removeTopicWords(words: string[]): string[] {
+  return removeRuns(words, { has: isTopicWord });
+}
+
 function removeSharedWords(words: string[], otherWords: string[]): string[] {
   if (words.join('') === otherWords.join('')) return [];
   return removeRuns(words, new Set(listNgramKeys(otherWords, MAX_JOINED_WORD_COUNT)));
@@ -60,8 +66,9 @@ export function getEditRate(first: string, second: string): number {
   return getEditDistance(first, second) / Math.max(1, first.length, second.length);
 }
 
-/** "Luigi" and "Luigi's", or "deli" and "delicatessen". */
+/** "Luigi" and "Luigi's", "deli" and "delicatessen", or "pizza" and "pizzeria". */
 function isInflection(first: string, second: string): boolean {
+  if (areSynonyms(first, second)) return true;
   const [shorter = '', longer = ''] =
     first.length < second.length ? [first, second] : [second, first];
   if (shorter.length < MIN_ABBREVIATION_LENGTH - 1 || !longer.startsWith(shorter)) return false;

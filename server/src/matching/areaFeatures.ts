@@ -1,5 +1,6 @@
 import { minBy, orderBy, sumBy, uniqBy } from 'es-toolkit';
 import { getMetroScope } from '../venues/areas.js';
+import { listCityAbbreviations } from '../venues/cityAbbreviations.js';
 import { getDistanceMeters, isInCircle } from '../venues/geo.js';
 import type { VenueSummary } from '../venues/lookup.js';
 import { doRangesOverlap, normalizeName } from '../venues/names.js';
@@ -11,6 +12,8 @@ import { AREA_VOTES, type Features } from './weights.js';
 
 /** A district that starts this many characters after a name, or fewer, belongs to that name. */
 const MAX_DISTRICT_OFFSET = 40;
+/** A district among the post's first characters applies to every item of a list. */
+const TITLE_LENGTH = 40;
 const MAX_CITY_OFFSET = 4;
 const FAR_DISTANCE_METERS = 2500;
 
@@ -46,15 +49,28 @@ function compareDistricts(metro: Metro, venue: VenueSummary, nameSpans: Span[]):
   const relevantVotes = adjacentVotes.length > 0 ? adjacentVotes : votes;
   const districts = uniqBy(orderBy(relevantVotes, ['vote'], ['desc']), ({ key }) => key);
   const proximity = sumBy(districts, vote => getProximity(venue, vote));
+  const titleVotes =
+    districts.length === 1 ? votes.filter(({ span }) => span.start < TITLE_LENGTH) : [];
   const names = [venue.name, ...venue.aliases];
   return {
     nearDistrict: proximity / Math.sqrt(Math.max(1, districts.length)),
     farFromDistrict: proximity === 0 && districts.some(({ span }) => span.form !== 'hashtag'),
-    farFromOwnDistrict: proximity === 0 && adjacentVotes.some(vote => isFarFrom(venue, vote)),
+    farFromOwnDistrict:
+      proximity === 0 && [...adjacentVotes, ...titleVotes].some(vote => isFarFrom(venue, vote)),
     districtInName: districts.some(({ key }) =>
       names.some(name => normalizeName(name).includes(key)),
     ),
   };
+}
+
+/** The "ny" of `@zelmony` casts no vote, but it confirms a Zelmo in New York. */
+export function isNameWithCity({ form, words }: Span, { name, city }: VenueSummary): boolean {
+  return (
+    form === 'handle' &&
+    listCityAbbreviations(city ?? '').some(
+      suffix => words.join('') === normalizeName(name) + suffix,
+    )
+  );
 }
 
 /** Compares the venue's position with the areas that the post names. */
@@ -87,7 +103,8 @@ export function compareAreas(
   if (!ownMetro) {
     const inSavedCity =
       otherTotal === 0 && savedCities.some(city => isInCircle(venue, getMetroScope(city)));
-    return { features: { outsideArea, inSavedCity }, ranges: [] };
+    const cityInHandle = nameSpans.some(span => isNameWithCity(span, venue));
+    return { features: { outsideArea, inSavedCity, cityInHandle }, ranges: [] };
   }
 
   const agreeingVotes = ownMetro.votes.filter(

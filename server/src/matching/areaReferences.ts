@@ -4,15 +4,16 @@ import type { Area } from '../db/schema/venues.js';
 import { findAreasByKeys, getProminence, MAX_AREA_WORD_COUNT } from '../venues/areas.js';
 import { doRangesOverlap, hasSyllabicScript, listNgrams, normalizeName } from '../venues/names.js';
 import { findRegions, isInRegion, type Region } from '../venues/regions.js';
-import { isOrdinaryWord } from '../venues/vocabulary.js';
+import { FOOD_WORDS, isOrdinaryWord } from '../venues/vocabulary.js';
 import { getTextAfter, getTextBefore, PINNED_LINE_PATTERN } from './cues.js';
 import { isTag, type Span } from './extractSpans.js';
-import { AREA_ABBREVIATIONS, isTopicWord } from './lexicon.js';
+import { AREA_ABBREVIATIONS, DISTRICT_KEYS_BY_ABBREVIATION, isTopicWord } from './lexicon.js';
 import type { Post } from './post.js';
 import { isKnownWord } from './segmentTag.js';
 import { AREA_VOTES } from './weights.js';
 
 const MIN_LARGE_CITY_POPULATION = 250_000;
+const MIN_POSSESSIVE_POPULATION = 500_000;
 const MIN_KEY_LENGTH = 4;
 const MAX_ADDRESS_TAIL_LENGTH = 25;
 const SYLLABIC_PREFIX_LENGTHS = [2, 3];
@@ -33,11 +34,15 @@ export interface AreaReference {
   votes: { area: Area; vote: number }[];
 }
 
+function isUpperCase({ text }: Post, { start }: Span, key: string): boolean {
+  return text.startsWith(key.toUpperCase(), start);
+}
+
 function isAbbreviation(post: Post, span: Span, key: string): boolean {
   if (!AREA_ABBREVIATIONS.has(key)) return false;
   if (!PRONOUNCEABLE_PATTERN.test(key)) return true;
+  if (!isTag(span)) return isUpperCase(post, span, key);
   const text = post.text.slice(span.start, span.end);
-  if (!isTag(span)) return text === key.toUpperCase();
   const isSeparated = text.toLowerCase().split(/[_.]/).at(-1) === key;
   return (
     isSeparated ||
@@ -48,21 +53,28 @@ function isAbbreviation(post: Post, span: Span, key: string): boolean {
   );
 }
 
+function isPossessive({ text }: Post, { end }: Span): boolean {
+  return /['’]s/i.test(text.slice(end - 2, end));
+}
+
 function listAreaKeys(post: Post, span: Span): string[] {
   const ngrams = isTag(span) ? listNgrams(span.words, MAX_AREA_WORD_COUNT) : [span.words];
   return ngrams.flatMap(words => {
-    const key = words.join('');
+    const key = isPossessive(post, span) ? words.join('').slice(0, -1) : words.join('');
     if (words.length > MAX_AREA_WORD_COUNT || words.every(isTopicWord)) return [];
-    // Korean attaches particles and compounds to a name without a space.
+    // Korean attaches particles and compounds to a name without a space. A compound with a
+    // dish states its origin.
     if (/^\p{sc=Hangul}+$/u.test(key) && words.length === 1) {
       return [
         key,
-        ...SYLLABIC_PREFIX_LENGTHS.filter(length => length < key.length).map(length =>
-          key.slice(0, length),
-        ),
+        ...SYLLABIC_PREFIX_LENGTHS.filter(
+          length => length < key.length && !FOOD_WORDS.has(key.slice(length)),
+        ).map(length => key.slice(0, length)),
       ];
     }
     const isLongEnough = key.length >= (hasSyllabicScript(key) ? 2 : MIN_KEY_LENGTH);
+    const districtKey = DISTRICT_KEYS_BY_ABBREVIATION.get(key);
+    if (districtKey && (isLongEnough || isUpperCase(post, span, key))) return [districtKey];
     return isLongEnough || isAbbreviation(post, span, key) ? [key] : [];
   });
 }
@@ -105,8 +117,12 @@ function castVotes(post: Post, span: Span, key: string, namesakes: Area[]): Area
   if (qualifiers.length > 0)
     return qualifiedAreas.map(area => ({ area, vote: AREA_VOTES.locationLine }));
 
+  // A possessive is a person's name more often than a small town's.
+  const candidates = isPossessive(post, span)
+    ? namesakes.filter(({ population }) => population >= MIN_POSSESSIVE_POPULATION)
+    : namesakes;
   const maxProminence = Math.max(...namesakes.map(getProminence));
-  return namesakes
+  return candidates
     .map(area => {
       const namesakeFactor =
         getProminence(area) === maxProminence ? 1 : AREA_VOTES.lesserNamesakeFactor;

@@ -1,6 +1,7 @@
 import { compact, difference, maxBy, partition } from 'es-toolkit';
 import { distance as getEditDistance } from 'fastest-levenshtein';
 import { hasSyllabicScript } from '../venues/names.js';
+import { normalizeKoreanConsonants, shortenLongVowels } from '../venues/romanization.js';
 import {
   encodePhonetically,
   removeGenericWords,
@@ -14,6 +15,7 @@ import {
   MAX_EDIT_RATE,
   MIN_MISSPELLED_LENGTH,
   removeRuns,
+  removeTopicWords,
 } from './alignNames.js';
 import { isHeard, isTag, type Span } from './extractSpans.js';
 import {
@@ -21,7 +23,7 @@ import {
   CONNECTING_WORDS,
   getNameRarity,
   HANDLE_AFFIXES,
-  isTopicWord,
+  isKoreanBranchLabel,
   NEUTRAL_TYPE_WORDS,
 } from './lexicon.js';
 import type { MatchContext } from './matchContext.js';
@@ -49,9 +51,10 @@ function describeSharedWords(spanWords: string[], venueWords: string[]): Feature
   const text = venueWords.join('');
   return {
     nameRarity: Math.min(scaleRarity(spanWords), scaleRarity(venueWords)),
-    topicWordsOnly: spanWords.every(isTopicWord) || venueWords.every(isTopicWord),
+    topicWordsOnly: [spanWords, venueWords].some(words => removeTopicWords(words).length === 0),
     severalWords: venueWords.length > 1 && !hasSyllabicScript(text),
-    shortName: text.length <= MAX_SHORT_NAME_LENGTH,
+    // NFD splits a Korean syllable into its letters.
+    shortName: text.normalize('NFD').length <= MAX_SHORT_NAME_LENGTH,
   };
 }
 
@@ -95,7 +98,7 @@ function compareByWords(
   const addedNameWords = listIdentifyingWords(addedWords);
   const omittedNameWords = listIdentifyingWords(omittedWords).filter(
     // Words in another script are usually the same name again.
-    word => hasSyllabicScript(word) === isSyllabic,
+    word => hasSyllabicScript(word) === isSyllabic && !isKoreanBranchLabel(word),
   );
   const wordsBesideArea = removeRuns(sharedWords, areaKeys).filter(
     word => !AREA_ABBREVIATIONS.has(word),
@@ -108,14 +111,14 @@ function compareByWords(
   return mergeFeatures(describeSharedWords(sharedSpanWords, sharedWords), {
     areaNameOnly: wordsBesideArea.length === 0,
     areaAndTopicOnly:
-      wordsBesideArea.length < sharedWords.length && wordsBesideArea.every(isTopicWord),
+      wordsBesideArea.length < sharedWords.length && removeTopicWords(wordsBesideArea).length === 0,
     exactName: addedWords.length === 0 && omittedWords.length === 0 && !alignment.isMisspelled,
     sameCoreName:
       addedNameWords.length === 0 &&
       omittedNameWords.length === 0 &&
       !isConflicting &&
       !alignment.isMisspelled,
-    leftoverSyllable: isTag(span) && removeRuns(alignment.addedWords, areaKeys).some(isSyllable),
+    unmatchedSyllable: isTag(span) && removeRuns(alignment.addedWords, areaKeys).some(isSyllable),
     inflected: alignment.isInflected,
     misspelled: alignment.isMisspelled,
     addedFoodWord: addedWords.some(word => FOOD_WORDS.has(word)),
@@ -130,11 +133,16 @@ function compareByWords(
   });
 }
 
-/** Compares the letters as one string, which survives errors that move the spaces. */
+function normalizeRomanization(text: string): string {
+  return normalizeKoreanConsonants(shortenLongVowels(text));
+}
+
+/** Compares the letters as one string, which tolerates errors that move the spaces. */
 function compareBySpelling(
   span: Span,
   venueWords: string[],
   { areaKeys }: PostVocabulary,
+  isRomanized: boolean,
 ): Features | undefined {
   const requiredWords = removeOptionalWords(venueWords);
   const venueText = requiredWords.join('');
@@ -160,6 +168,8 @@ function compareBySpelling(
     misspelled: true,
     editRate: identifyingEditRate,
     misheard: isHeard(span) && soundsAlike,
+    otherRomanization:
+      isRomanized && normalizeRomanization(spanText) === normalizeRomanization(venueText),
     misread: span.channel === 'ocr',
   };
 }
@@ -183,12 +193,13 @@ export function compareNames(
   vocabulary: PostVocabulary,
 ): Features | undefined {
   const spanText = span.words.join('');
+  const isRomanized = variants[0]?.words.some(hasSyllabicScript) ?? false;
   const comparisons = variants
     .filter(({ words }) => canResemble(spanText, words))
     .flatMap(({ words, isSecondary }) =>
       compact([
         compareByWords(span, words, vocabulary),
-        compareBySpelling(span, words, vocabulary),
+        compareBySpelling(span, words, vocabulary, isRomanized),
       ]).map(comparison => Object.assign(comparison, { secondaryName: isSecondary })),
     );
   return maxBy(comparisons, sumWeights);

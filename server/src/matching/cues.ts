@@ -1,5 +1,5 @@
 // How the text around a span marks it as a restaurant's name, or as something else.
-import { doRangesOverlap, type TextRange } from '../venues/names.js';
+import { doRangesOverlap, hasSyllabicScript, type TextRange } from '../venues/names.js';
 import type { Post } from './post.js';
 import type { Features } from './weights.js';
 
@@ -13,19 +13,21 @@ const PUNCTUATION = String.raw`[^\p{L}\d\n]`;
 const CLAUSE_CONTEXTS = [
   '(?:team|people|folks|minds?|chefs?|owners?|creators?|founders?|group) (?:behind|of|from)',
   String.raw`(?:sister|sibling)(?: \w+)? (?:of|to)`,
-  String.raw`formerly|previously|alum\w* of|worked at`,
-  'inspired by|copycat|better than|similar to|reminds me of',
+  String.raw`formerly|previously|alum\w* of|worked at|used to (?:be|run|own|work)`,
+  String.raw`inspired by|copycat|(?!oth|rath)\w{2,8}er than|similar to|reminds me of|compared? (?:to|with)`,
 ];
 /** The next name is a neighbor, a predecessor or a credit. */
 const NAME_CONTEXTS = [
-  String.raw`\b(?:near|next to|next door to|opposite|across from|walk from|steps from|past)`,
+  String.raw`\b(?:near|next to|next door to|opposite|across from|walk from|steps from|right by|past)`,
   String.raw`\b(?:ex|former|credits?(?: to)?|follow|photo by|video by)`,
+  String.raw`\b(?:the old|move over|forget|alternatives|instead of|(?:just|tastes?) like|if you (?:love|like)d?)`,
   '📸|📷|🎥|🎧|♫',
 ];
 
 /** Patterns of the text that precedes a span. */
 const BEFORE = {
   pin: new RegExp(`${PIN}${PUNCTUATION}{0,8}$|店舗?名[^\n]{0,14}】\\s*$`, 'iu'),
+  pinnedName: new RegExp(`${PIN} ?(\\p{L}[\\p{L}\\d '’&-]{1,30})[(（/|]? ?$`, 'iu'),
   lineStart: new RegExp(`\n${PUNCTUATION}{0,12}$`, 'u'),
   itemNumber: new RegExp(
     String.raw`(?:(?<![\d$£€.:/])\d{1,2}(?:[.)]|\uFE0F?\u20E3)|[①-⑳])${PUNCTUATION}{0,4}$`,
@@ -51,6 +53,8 @@ const AFTER = {
   closingBracket: /^\s?[】」』》\])）]/u,
   predicate:
     /^(?:['’]s)?,? (?:is|has|serves|offers|opened|just|located|in|on|brings|specializes)\b/i,
+  // Japanese and Korean put "at" and "to" after the noun.
+  postposition: /^(?:さん|[にへ]行|にて|で(?![すしきも])|에서|에? 다녀)/,
   enumeration: /^(?:[,、.!\n]| and | & | \(| #)/,
   price: /^[ (/:–-]{1,4}[$£€¥]\d/,
   addressGap: /^[^\p{L}\d]{0,8}(?:address|adresse|at)?[^\p{L}\d]{0,4}$/iu,
@@ -76,6 +80,15 @@ function isBesideAddress(post: Post, range: TextRange, address: TextRange): bool
   return AFTER.addressGap.test(gap);
 }
 
+/** Whether `range` repeats a pinned name in another script: "📍 Haneul Guksu 하늘국수". */
+function isPinnedTranslation(post: Post, range: TextRange, before: string): boolean {
+  const pinnedName = BEFORE.pinnedName.exec(before)?.[1];
+  return (
+    !!pinnedName &&
+    hasSyllabicScript(pinnedName) !== hasSyllabicScript(post.text.charAt(range.start))
+  );
+}
+
 export function isIntroduced(post: Post, range: TextRange): boolean {
   const before = getTextBefore(post, range);
   return BEFORE.introduction.test(before) || BEFORE.preposition.test(before);
@@ -88,14 +101,16 @@ export function detectCues(post: Post, range: TextRange): Features {
   const isAtLineStart = BEFORE.lineStart.test(before);
   return {
     pinned:
-      BEFORE.pin.test(before) || addresses.some(address => isBesideAddress(post, range, address)),
+      BEFORE.pin.test(before) ||
+      isPinnedTranslation(post, range, before) ||
+      addresses.some(address => isBesideAddress(post, range, address)),
     listItem: BEFORE.itemNumber.test(before) || BEFORE.bullet.test(before),
     numbered: BEFORE.itemNumber.test(before),
     bracketed: BEFORE.openingBracket.test(before) && AFTER.closingBracket.test(after),
     atLineStart: isAtLineStart,
     wholeLine: isAtLineStart && AFTER.lineEnd.test(after),
     introduced: BEFORE.introduction.test(before),
-    afterPreposition: BEFORE.preposition.test(before),
+    afterPreposition: BEFORE.preposition.test(before) || AFTER.postposition.test(after),
     enumerated: BEFORE.enumeration.test(before) && AFTER.enumeration.test(after),
     afterColon: before.endsWith(': '),
     afterLocative: BEFORE.locative.test(before),

@@ -173,7 +173,7 @@ export function extractSpans(post: Post): Span[] {
   const [names, fragments] = partition(wordSpans, span => span.form === 'name');
   return [
     ...limitRepetitions(extractTagSpans(post)),
-    // The location tags come last, and must survive the limit.
+    // The location tags come last, and must not be truncated.
     ...limitRepetitions(names).slice(-MAX_NAME_COUNT),
     ...limitRepetitions(fragments),
   ];

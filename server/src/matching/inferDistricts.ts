@@ -7,7 +7,7 @@ import { doRangesOverlap, hasSyllabicScript, normalizeName } from '../venues/nam
 import { removeOptionalWords } from '../venues/venueKeys.js';
 import { isTag, type Span } from './extractSpans.js';
 import { getNameRarity, isTopicWord } from './lexicon.js';
-import type { Lead } from './lookUpVenues.js';
+import type { LookupResult } from './lookUpVenues.js';
 import type { MatchContext } from './matchContext.js';
 import { isAreaName, type AreaVote, type Metro } from './resolveAreas.js';
 import { AREA_VOTES } from './weights.js';
@@ -19,7 +19,7 @@ const MIN_CLUSTERED_SHARE = 0.65;
 const DISTRICT_RADIUS_METERS = 800;
 const BUSINESS_PREFIX_LENGTH = 4;
 
-/** The branches of a chain start with its name, so a leading `key` takes more names to convince. */
+/** The branches of a chain start with its name, so a leading `key` requires more names. */
 function areSeveralBusinesses(venues: VenueSummary[], key: string): boolean {
   const names = venues.flatMap(
     ({ name, aliases }) =>
@@ -41,9 +41,13 @@ function canBeDistrict({ metros }: MatchContext, span: Span): boolean {
   return getNameRarity(words) >= MIN_NAME_RARITY || words.some(hasSyllabicScript);
 }
 
-function inferDistrict({ post }: MatchContext, span: Span, leads: Lead[]): AreaVote | undefined {
+function inferDistrict(
+  { post }: MatchContext,
+  span: Span,
+  results: LookupResult[],
+): AreaVote | undefined {
   const key = removeOptionalWords(span.words).join('');
-  const venues = leads.filter(lead => lead.keys.includes(key)).map(({ venue }) => venue);
+  const venues = results.filter(result => result.keys.includes(key)).map(({ venue }) => venue);
   if (venues.length < MIN_BUSINESS_COUNT) return undefined;
 
   const circle = {
@@ -73,13 +77,13 @@ function inferDistrict({ post }: MatchContext, span: Span, leads: Lead[]): AreaV
  * Step 4: adds the districts, markets and malls that the gazetteer lacks. Words are one of those
  * when several businesses close to each other have them in their names.
  */
-export function inferDistricts(context: MatchContext, leads: Lead[]): Metro[] {
-  const spans = uniq(leads.flatMap(lead => lead.spans)).filter(span =>
+export function inferDistricts(context: MatchContext, results: LookupResult[]): Metro[] {
+  const spans = uniq(results.flatMap(result => result.spans)).filter(span =>
     canBeDistrict(context, span),
   );
   const longestFirst = spans.sort((first, second) => second.words.length - first.words.length);
   const votes = uniqWith(
-    longestFirst.flatMap(span => inferDistrict(context, span, leads) ?? []),
+    longestFirst.flatMap(span => inferDistrict(context, span, results) ?? []),
     (first, second) => doRangesOverlap(first.span, second.span),
   );
 

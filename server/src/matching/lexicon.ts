@@ -15,6 +15,18 @@ const MIN_FUNCTION_WORD_COUNT = 8000;
 
 export const AREA_ABBREVIATIONS = createWordSet(Object.values(CITY_ABBREVIATIONS).join(' '));
 
+/** The gazetteer keys of the neighborhoods that posts abbreviate. */
+export const DISTRICT_KEYS_BY_ABBREVIATION = new Map([
+  ['bedstuy', 'stuyvesantheights'],
+  ['fidi', 'financialdistrict'],
+  ['ktown', 'koreatown'],
+  ['les', 'lowereastside'],
+  ['lic', 'longislandcity'],
+  ['ues', 'uppereastside'],
+  ['uws', 'upperwestside'],
+  ['wburg', 'williamsburg'],
+]);
+
 /** What a restaurant adds to its name to get a free handle. */
 export const HANDLE_AFFIXES = createWordSet(`
   eat eats eatat at in dine dineat drink visit try get go love hello weare we are its this is my official original real
@@ -27,6 +39,17 @@ export const CONNECTING_WORDS = createWordSet(
 );
 
 export const NEUTRAL_TYPE_WORDS = createWordSet('restaurant restaurants restaurante ristorante');
+
+/** Words that a restaurant's permit and its public name use interchangeably. */
+const SYNONYM_SETS = [
+  'pizza pizzeria',
+  'taco tacos taqueria',
+  'cafe caffe coffee coffeehouse espresso',
+  'bakery bakehouse bakeshop boulangerie patisserie',
+  'bbq barbecue barbeque',
+  'gelato gelateria',
+  'kebab kebap kabob',
+].map(createWordSet);
 
 const SIGHT_WORDS = createWordSet(`
   museum gallery temple shrine church cathedral castle palace tower bridge park gardens beach lake
@@ -78,6 +101,10 @@ const MENU_WORDS = createWordSet(`
 const GENERAL_BUSINESS_WORDS = createWordSet('shop store house market express lounge truck 店 屋');
 const TOPIC_WORDS = new Set([...SOCIAL_MEDIA_WORDS, ...MENU_WORDS]);
 
+export function areSynonyms(first: string, second: string): boolean {
+  return SYNONYM_SETS.some(synonyms => synonyms.has(first) && synonyms.has(second));
+}
+
 export function isSightseeingWord(word: string): boolean {
   return ACTIVITY_WORDS.has(word) || SIGHT_WORDS.has(word);
 }
@@ -92,6 +119,11 @@ export function isFoodWord(word: string): boolean {
 /** Whether `word` is so frequent that a capital letter marks a sentence, not a name. */
 export function isFunctionWord(word: string): boolean {
   return getWordCount(word) >= MIN_FUNCTION_WORD_COUNT;
+}
+
+/** Korean permits end a branch's name with its district and 점: "하늘국수 강남점". */
+export function isKoreanBranchLabel(word: string): boolean {
+  return /[가-힣]{2}점$/.test(word);
 }
 
 export function isTopicWord(word: string): boolean {

@@ -24,7 +24,9 @@ import { CONNECTING_WORDS, getNameRarity, HANDLE_AFFIXES, isTopicWord } from './
 import { MAPS_LINK_RADIUS_METERS } from './addressFeatures.js';
 import type { MatchContext } from './matchContext.js';
 import type { Post } from './post.js';
+import { sumVotes } from './resolveAreas.js';
 import { isKnownWord } from './segmentTag.js';
+import { AREA_VOTES } from './weights.js';
 
 /** Enough for the branches of a local chain. */
 const SCOPED_LIMIT_PER_KEY = 25;
@@ -41,7 +43,7 @@ const MAX_MISREAD_WORD_COUNT = 3;
 const MIN_PREFIX_LENGTH = 3;
 
 /** A venue and the spans whose keys led to it. */
-export interface Lead {
+export interface LookupResult {
   venue: VenueSummary;
   spans: Span[];
   keys: string[];
@@ -146,10 +148,18 @@ async function findVenuesAtMapsLink(db: Queryable, { mapsLocation }: Post): Prom
   return venues.map(venue => ({ ...venue, keys: [] }));
 }
 
+/** A passing reference to an uncovered area, as in "buffalo wings", does not restrict the look-up. */
+function hasArea({ metros }: MatchContext): boolean {
+  return metros.some(
+    ({ area, votes }) => area.isCovered || sumVotes(votes) >= AREA_VOTES.decisiveTotal,
+  );
+}
+
 /** Without an area, any span may name a venue anywhere; with one, only a whole name may. */
-function isWorthGlobalLookUp({ metros }: MatchContext, { kind, span }: SpanKey): boolean {
-  if (metros.length > 0) return kind === 'name' && isNameOrHandle(span);
-  return kind === 'name' || span.form !== 'hashtag';
+function selectGlobalKeys(context: MatchContext, spanKeys: SpanKey[]): SpanKey[] {
+  return hasArea(context)
+    ? spanKeys.filter(({ kind, span }) => kind === 'name' && isNameOrHandle(span))
+    : spanKeys.filter(({ kind, span }) => kind === 'name' || span.form !== 'hashtag');
 }
 
 function listScopes({ post, metros, savedCities }: MatchContext): Circle[] {
@@ -159,14 +169,14 @@ function listScopes({ post, metros, savedCities }: MatchContext): Circle[] {
 }
 
 /** Step 3: the venues that share a key with a span or an address of the post. */
-export async function lookUpVenues(db: Queryable, context: MatchContext): Promise<Lead[]> {
+export async function lookUpVenues(db: Queryable, context: MatchContext): Promise<LookupResult[]> {
   const [names, otherSpans] = partition(context.spans, isNameOrHandle);
   const spanKeys = [
     ...[...names, ...otherSpans].flatMap(span => listSpanKeys(context, span)),
     ...listMisreadingKeys(names),
   ];
   const addressKeys = createAddressKeys(context.post.text);
-  const globalKeys = [...spanKeys.filter(key => isWorthGlobalLookUp(context, key)), ...addressKeys];
+  const globalKeys = [...selectGlobalKeys(context, spanKeys), ...addressKeys];
   const scopedKeys = [...spanKeys, ...addressKeys];
 
   const hitLists = await Promise.all([

@@ -3,8 +3,8 @@ import type { Clues } from '../clues/clues.js';
 import type { Queryable } from '../db/client.js';
 import type { Coordinates } from '../venues/geo.js';
 import { getVenuesByExternalRefs } from '../venues/lookup.js';
-import { doRangesOverlap } from '../venues/names.js';
-import { extractSpans } from './extractSpans.js';
+import { doRangesOverlap, hasSyllabicScript } from '../venues/names.js';
+import { extractSpans, isTag } from './extractSpans.js';
 import { groupMentions, type VenueGroup } from './groupMentions.js';
 import { inferDistricts } from './inferDistricts.js';
 import { lookUpVenues } from './lookUpVenues.js';
@@ -13,6 +13,7 @@ import type { MatchResult, Mention } from './matchResult.js';
 import { createPost, type Post } from './post.js';
 import { parseAnnouncedPlaceCount } from './postType.js';
 import { resolveAreas, type Metro } from './resolveAreas.js';
+import type { ScoredVenue } from './scoredVenue.js';
 import { scoreVenues } from './scoreVenues.js';
 import { formatSuggestedName } from './suggestName.js';
 
@@ -41,10 +42,10 @@ function getStatus(groups: VenueGroup[]): MatchResult['status'] {
 }
 
 function listMatchedTexts(post: Post, groups: VenueGroup[]): string[] {
-  const ranges = groups.flatMap(({ leader }) => [
-    ...uniqWith(leader.spans, doRangesOverlap),
-    ...leader.addressRanges,
-    ...leader.areaRanges,
+  const ranges = groups.flatMap(({ best }) => [
+    ...uniqWith(best.spans, doRangesOverlap),
+    ...best.addressRanges,
+    ...best.areaRanges,
   ]);
   return uniq(ranges.map(({ start, end }) => post.text.slice(start, end)));
 }
@@ -52,9 +53,14 @@ function listMatchedTexts(post: Post, groups: VenueGroup[]): string[] {
 function suggestName(
   { post, likeliestName, areaKeys }: MatchContext,
   mentions: Mention[],
+  best: ScoredVenue | undefined,
 ): string | null {
   const venueName = mentions[0]?.candidates[0]?.name ?? null;
   if (!likeliestName || mentions[0]?.isConfident) return venueName;
+  // The indexed name has the spaces that a tag lacks.
+  const isKnownTag =
+    isTag(likeliestName) && best?.features.exactName && best.spans[0] === likeliestName;
+  if (isKnownTag && !hasSyllabicScript(best.venue.name)) return venueName;
   return formatSuggestedName(post, likeliestName, areaKeys) || venueName;
 }
 
@@ -72,21 +78,21 @@ export async function matchClues(
   const spans = extractSpans(post);
   const metros = await resolveAreas(db, post, spans);
   const initialContext = createMatchContext({ post, spans, metros, savedCities });
-  const initialLeads = await lookUpVenues(db, initialContext);
-  const inferredMetros = inferDistricts(initialContext, initialLeads);
+  const initialResults = await lookUpVenues(db, initialContext);
+  const inferredMetros = inferDistricts(initialContext, initialResults);
   const context =
     countVotes(inferredMetros) > countVotes(metros)
       ? createMatchContext({ ...initialContext, metros: inferredMetros })
       : initialContext;
   const hasNewArea = context.metros.length > metros.length;
-  const leads = hasNewArea ? await lookUpVenues(db, context) : initialLeads;
-  const groups = groupMentions(scoreVenues(context, leads));
+  const results = hasNewArea ? await lookUpVenues(db, context) : initialResults;
+  const groups = groupMentions(scoreVenues(context, results));
   const mentions = await loadMentions(db, groups);
   return {
     status: getStatus(groups),
     mentions,
     matchedTexts: listMatchedTexts(post, groups),
-    suggestedName: suggestName(context, mentions),
+    suggestedName: suggestName(context, mentions, groups[0]?.best),
     area: metros[0] ? pick(metros[0].area, ['name', 'lat', 'lon', 'isCovered']) : null,
     announcedPlaceCount: parseAnnouncedPlaceCount(post.text),
   };

@@ -6,16 +6,16 @@ import { removeRuns } from './alignNames.js';
 import type { Span } from './extractSpans.js';
 import type { MatchContext } from './matchContext.js';
 import { describePostType } from './postType.js';
-import { addFeatures, isMarked, isNamedBy, type ScoredVenue } from './scoredVenue.js';
+import { addFeatures, isMarked, isNamedBy, isVerbatim, type ScoredVenue } from './scoredVenue.js';
 import { THRESHOLDS, type Features } from './weights.js';
 
 const MIN_VENUE_LIST_LENGTH = 3;
-const DECISIVE_PROXIMITY_LEAD = 0.4;
+const DECISIVE_PROXIMITY_MARGIN = 0.4;
 /** With this many different names around one word, the word identifies none of them. */
-const CROWDED_NAME_COUNT = 5;
+const AMBIGUOUS_NAME_COUNT = 5;
 /** Names that start alike count once, because they are usually branches of one chain. */
 const CHAIN_PREFIX_LENGTH = 6;
-const EMPHASES = [
+const EMPHASIS_CUES = [
   'handle',
   'hashtag',
   'listItem',
@@ -30,7 +30,7 @@ const EMPHASES = [
   'enumerated',
   'atLineStart',
 ] as const;
-const LAYOUTS = [
+const LAYOUT_CUES = [
   'pinned',
   'listItem',
   'handle',
@@ -50,17 +50,13 @@ function haveSameLayout(
   const areHeadings = [first, second].every(
     ({ atLineStart, delimited, listItem }) => atLineStart && delimited && !listItem,
   );
-  return areHeadings || LAYOUTS.some(name => first[name] && second[name]);
+  return areHeadings || LAYOUT_CUES.some(name => first[name] && second[name]);
 }
 
 /** A list item has few cues of its own, so a matching name in the area suffices. */
 function canBeListItem({ score, features }: ScoredVenue): boolean {
   const isWholeName = features.sameCoreName && !features.topicWordsOnly && !features.addedFoodWord;
   return score > THRESHOLDS.likelyScore || (!!isWholeName && score > THRESHOLDS.listItemScore);
-}
-
-function isVerbatim({ features }: ScoredVenue): boolean {
-  return !!features.exactName && !features.inflected;
 }
 
 /** The names that the post presents as its location, whether or not the index has them. */
@@ -77,24 +73,24 @@ function listMarkedSpans({ spans, areaKeys }: MatchContext): Span[] {
   });
 }
 
-/** `rivals` are the venues that the same span may name, `scored` among them. */
-function compareWithRivals(scored: ScoredVenue, rivals: ScoredVenue[]): Features {
-  const betterRivals = rivals.filter(rival => rival.score > scored.score);
+/** `alternatives` are the venues that the same span may name, `scored` among them. */
+function compareWithAlternatives(scored: ScoredVenue, alternatives: ScoredVenue[]): Features {
+  const betterAlternatives = alternatives.filter(alternative => alternative.score > scored.score);
   const getProximity = ({ features }: ScoredVenue): number => Number(features.nearDistrict ?? 0);
-  const proximityDeficit =
-    Math.max(...[scored, ...betterRivals].map(getProximity)) - getProximity(scored);
+  const proximityDifference =
+    Math.max(...[scored, ...betterAlternatives].map(getProximity)) - getProximity(scored);
   const isPartial =
     (!scored.features.exactName || scored.features.secondaryName) && !scored.features.sameAddress;
-  const equalRivals = rivals.filter(
-    ({ features }) => Number(features.nameRarity) >= Number(scored.features.nameRarity),
+  const equalAlternatives = alternatives.filter(
+    ({ features }) => Number(features.nameRarity) >= Number(scored.features.nameRarity ?? 0),
   );
   const nameCount = isPartial
-    ? uniq(equalRivals.map(({ coreName }) => coreName.slice(0, CHAIN_PREFIX_LENGTH))).length
+    ? uniq(equalAlternatives.map(({ coreName }) => coreName.slice(0, CHAIN_PREFIX_LENGTH))).length
     : 0;
   return {
-    nearerRival: Math.min(1, proximityDeficit / DECISIVE_PROXIMITY_LEAD),
-    closerNamedRival: !isVerbatim(scored) && betterRivals.some(isVerbatim),
-    crowdedName: Math.min(1, Math.max(0, nameCount - 1) / CROWDED_NAME_COUNT),
+    nearerAlternative: Math.min(1, proximityDifference / DECISIVE_PROXIMITY_MARGIN),
+    verbatimAlternative: !isVerbatim(scored) && betterAlternatives.some(isVerbatim),
+    ambiguousName: Math.min(1, Math.max(0, nameCount - 1) / AMBIGUOUS_NAME_COUNT),
   };
 }
 
@@ -111,27 +107,28 @@ function compareWithOthers(
     doRangesOverlap,
   );
   const inVenueList = peerNames.length + 1 >= MIN_VENUE_LIST_LENGTH;
-  const leader = maxBy(
+  const best = maxBy(
     likelyOthers.filter(({ features }) => !features.hashtag),
     ({ score }) => score,
   );
   const isWeak = scored.features.hashtag || scored.features.unnamed;
-  const isOutranked = !!leader && (leader.score > scored.score || !!isWeak);
+  const isOutranked = !!best && (best.score > scored.score || !!isWeak);
   const addressedCount = likelyOthers.filter(other => other.features.sameAddress).length;
-  const areAddressesTaken = addressedCount >= Math.max(1, post.addresses.length);
+  const areAddressesMatched = addressedCount >= Math.max(1, post.addresses.length);
   return {
-    differentAddress: scored.features.differentAddress && !(areAddressesTaken && peers.length > 0),
-    nearbyAddress: scored.features.nearbyAddress && !areAddressesTaken,
+    differentAddress:
+      scored.features.differentAddress && !(areAddressesMatched && peers.length > 0),
+    nearbyAddress: scored.features.nearbyAddress && !areAddressesMatched,
     inVenueList,
     nearOtherMention:
       metros.length === 0 &&
       peers.some(peer => isInCircle(scored.venue, getMetroScope(peer.venue))),
     outranked: isOutranked,
-    unlikeLeader: isOutranked && !haveSameLayout(leader, scored),
+    differentLayout: isOutranked && !haveSameLayout(best, scored),
   };
 }
 
-/** Whether the post puts this venue forward, or another name instead. */
+/** Whether the post emphasizes this venue or another name. */
 function describeProminence(
   { likeliestName, metros }: MatchContext,
   scored: ScoredVenue,
@@ -148,13 +145,18 @@ function describeProminence(
   if (isExplicit) return { likeliestName: isLikeliest, recipe: false };
 
   const isOtherNameLikelier =
-    isNamed && markedSpans.length === 0 && !!likeliestName && !isNamedBy(scored, likeliestName);
+    isNamed &&
+    markedSpans.length === 0 &&
+    !features.inVenueList &&
+    !features.handle &&
+    !!likeliestName &&
+    !isNamedBy(scored, likeliestName);
   return {
     likeliestName: isLikeliest,
     otherNameMarked: markedSpans.length > 0,
-    otherNameLikelier: isOtherNameLikelier && !features.inVenueList && !features.handle,
-    passingMention: isNamed && !isLikeliest && !EMPHASES.some(name => features[name]),
-    unmarkedWithoutArea: metros.length === 0 && !features.onScreen,
+    otherNameLikelier: isOtherNameLikelier,
+    lacksCues: isNamed && !isLikeliest && !EMPHASIS_CUES.some(name => features[name]),
+    unmarkedWithoutArea: metros.length === 0 && !features.onScreen && !features.cityInHandle,
   };
 }
 
@@ -168,12 +170,19 @@ export function addPostFeatures(context: MatchContext, scoredVenues: ScoredVenue
     .filter(({ score }) => score > THRESHOLDS.possibleScore)
     .map(scored => {
       const [span] = scored.spans;
-      const [rivals, others] = partition(namedVenues, other => !!span && isNamedBy(other, span));
+      const [alternatives, others] = partition(
+        namedVenues,
+        other => !!span && isNamedBy(other, span),
+      );
       const compared = addFeatures(scored, {
         ...postType,
-        ...compareWithRivals(scored, rivals),
+        ...compareWithAlternatives(scored, alternatives),
         ...compareWithOthers(context, scored, others),
-        partialWithoutFood: postType.noFoodWords && !!span && !scored.features.sameCoreName,
+        partialWithoutFood:
+          postType.noFoodWords &&
+          !!span &&
+          !scored.features.sameCoreName &&
+          !scored.features.otherRomanization,
       });
       return addFeatures(compared, describeProminence(context, compared, markedSpans));
     });

@@ -10,6 +10,9 @@ const DECISIVE_RECIPE_CUE_COUNT = 2;
 const RECIPE_PATTERN =
   /(?<!(?:family|secret|traditional|original|old|authentic|their|our|['’]s) )recipe|ingredients ?:|\b(?:tbsp|tsp|tablespoons?|teaspoons?|\d cups?|\d cloves|preheat|simmer for|bake (?:at|for)|whisk\b|homebak|how to make|let['’]s make|at home|homecook|recette|rezept|receta)|レシピ|레시피/gi;
 
+const BRANCH_PATTERN =
+  /\b(?:(?:new|newest|latest|second|third|2nd|3rd)(?: \w+){0,2} (?:location|outpost|branch)|locations|branches)\b/i;
+
 /** Emoji of food and drink, and the characters for "eat" and "taste". */
 const FOOD_SYMBOL_PATTERN =
   /[\u{1F32D}-\u{1F330}\u{1F345}-\u{1F37F}\u{1F942}-\u{1F944}\u{1F950}-\u{1F96F}\u{1F9C0}-\u{1F9CB}☕食味맛]/gu;
@@ -44,6 +47,7 @@ export function describePostType({ post, spans, postWords }: MatchContext): Feat
     hashtags.filter(isAboutFood).length >= hashtags.length * MIN_FOOD_HASHTAG_SHARE;
   return {
     recipe: Math.min(1, recipeCueCount / DECISIVE_RECIPE_CUE_COUNT),
+    announcesBranches: BRANCH_PATTERN.test(post.text),
     noFoodWords: !hasFoodInProse,
     otherTopic: !hasFoodInProse && !hasFoodHashtags,
     sightseeing: sightWordCount > Math.max(1, foodWordCount + foodSymbolCount),

@@ -3,31 +3,37 @@ import { getDistanceMeters } from '../venues/geo.js';
 import { doRangesOverlap, splitWords } from '../venues/names.js';
 import { removeGenericWords } from '../venues/venueKeys.js';
 import { compareAddresses } from './addressFeatures.js';
-import { compareAreas } from './areaFeatures.js';
+import { compareAreas, isNameWithCity } from './areaFeatures.js';
 import { isTag } from './extractSpans.js';
-import type { Lead } from './lookUpVenues.js';
+import { isKoreanBranchLabel } from './lexicon.js';
+import type { LookupResult } from './lookUpVenues.js';
 import type { MatchContext } from './matchContext.js';
 import { createSpanMatcher, type SpanMatch } from './matchSpans.js';
 import { addPostFeatures } from './postFeatures.js';
 import type { ScoredVenue } from './scoredVenue.js';
 import { mergeFeatures, sumWeights, THRESHOLDS } from './weights.js';
 
-function scoreLead(
+function scoreVenue(
   context: MatchContext,
-  lead: Lead,
+  result: LookupResult,
   matches: SpanMatch[],
 ): ScoredVenue | undefined {
-  const { venue } = lead;
+  const { venue } = result;
   const [bestMatch] = matches;
   const isNamed = bestMatch && bestMatch.score > THRESHOLDS.possibleNameScore;
-  if (!isNamed && !lead.isFoundByPosition) return undefined;
+  if (!isNamed && !result.isFoundByPosition) return undefined;
 
   const spans = matches.map(({ span }) => span);
   const sourceCount = uniq(spans.map(span => (isTag(span) ? span.form : span.channel))).length;
   const address = compareAddresses(context, venue);
   const area = compareAreas(context, venue, spans);
-  const locationFeatures = mergeFeatures(address.features, area.features);
+  // A name and its address do not recur in another city, so they override the post's areas.
+  const isIdentified = isNamed && address.features.sameAddress;
+  const locationFeatures = mergeFeatures(address.features, area.features, {
+    outsideArea: !isIdentified && area.features.outsideArea,
+  });
   const features = mergeFeatures(bestMatch?.features ?? { unnamed: true }, locationFeatures, {
+    areaNameOnly: bestMatch?.features.areaNameOnly && !isNameWithCity(bestMatch.span, venue),
     namedAsContext:
       matches.some(match => match.features.namedAsContext) && !bestMatch?.features.pinned,
     repeated: !!bestMatch && spans.some(span => !doRangesOverlap(span, bestMatch.span)),
@@ -36,7 +42,9 @@ function scoreLead(
   });
   return {
     venue,
-    coreName: removeGenericWords(splitWords(venue.name)).join(''),
+    coreName: removeGenericWords(splitWords(venue.name))
+      .filter((word, index) => index === 0 || !isKoreanBranchLabel(word))
+      .join(''),
     features,
     score: sumWeights(features),
     locationScore: sumWeights(locationFeatures),
@@ -47,11 +55,11 @@ function scoreLead(
 }
 
 /** Step 5: scores each venue on its own evidence, then against the rest of the post. Best first. */
-export function scoreVenues(context: MatchContext, leads: Lead[]): ScoredVenue[] {
+export function scoreVenues(context: MatchContext, results: LookupResult[]): ScoredVenue[] {
   const matchSpans = createSpanMatcher(context);
   const scoredVenues = addPostFeatures(
     context,
-    leads.flatMap(lead => scoreLead(context, lead, matchSpans(lead)) ?? []),
+    results.flatMap(result => scoreVenue(context, result, matchSpans(result)) ?? []),
   );
   // Among equally likely branches, the one nearest to the center is the best guess.
   const center = context.metros[0]?.area ?? context.savedCities[0];

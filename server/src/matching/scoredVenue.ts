@@ -28,6 +28,10 @@ export function isNamedBy({ spans }: ScoredVenue, range: TextRange): boolean {
   return spans.some(span => doRangesOverlap(span, range));
 }
 
+export function isVerbatim({ features }: ScoredVenue): boolean {
+  return !!features.exactName && !features.inflected;
+}
+
 /** Whether the post presents a span as its location. */
 export function isMarked({ pinned, locationTag }: Features): boolean {
   return Boolean(pinned || locationTag);

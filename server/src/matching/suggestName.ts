@@ -8,7 +8,7 @@ import {
   isOrdinaryWord,
   VENUE_TYPE_WORDS,
 } from '../venues/vocabulary.js';
-import { removeRuns } from './alignNames.js';
+import { removeRuns, removeTopicWords } from './alignNames.js';
 import { isTag, type Span } from './extractSpans.js';
 import {
   AREA_ABBREVIATIONS,
@@ -23,7 +23,7 @@ import { isAreaName, isBeforeArea, type Metro } from './resolveAreas.js';
 import { isKnownWord } from './segmentTag.js';
 import { mergeFeatures, sumNameWeights, THRESHOLDS, type NameFeatures } from './weights.js';
 
-const MIN_ECHOED_KEY_LENGTH = 4;
+const MIN_REPEATED_KEY_LENGTH = 4;
 const OPENING_LENGTH = 400;
 const MAX_TYPICAL_WORD_COUNT = 4;
 /** A lower-case word that is too long to be a connecting word. */
@@ -45,9 +45,9 @@ function describeName({ post, spans, metros, areaKeys }: NameContext, span: Span
   const words = removeOptionalWords(removeRuns(span.words, areaKeys));
   const key = words.join('');
   const lastWord = words.at(-1) ?? '';
-  const topicWordsOnly = words.every(word => isTopicWord(word) || /^\d+$/.test(word));
-  const echoForms =
-    topicWordsOnly || key.length < MIN_ECHOED_KEY_LENGTH
+  const topicWordsOnly = removeTopicWords(words).every(word => /^\d+$/.test(word));
+  const repetitionForms =
+    topicWordsOnly || key.length < MIN_REPEATED_KEY_LENGTH
       ? []
       : spans.filter(other => other !== span && startsWithKey(other, key)).map(other => other.form);
   const isProse = !isTag(span);
@@ -55,9 +55,9 @@ function describeName({ post, spans, metros, areaKeys }: NameContext, span: Span
     topicWordsOnly,
     beforeArea: isProse && isBeforeArea(post, metros, span),
     nearPostStart: Math.max(0, 1 - span.start / OPENING_LENGTH),
-    echoedInProse: isProse && echoForms.includes('name'),
-    echoedInHandle: isProse && echoForms.includes('handle'),
-    echoedInHashtag: echoForms.includes('hashtag'),
+    repeatedInProse: isProse && repetitionForms.includes('name'),
+    repeatedInHandle: isProse && repetitionForms.includes('handle'),
+    repeatedInHashtag: repetitionForms.includes('hashtag'),
     severalWords: isProse && words.length > 1,
     manyWords: words.length > MAX_TYPICAL_WORD_COUNT,
     sentenceCase: SENTENCE_CASE_PATTERN.test(post.text.slice(span.start, span.end)),

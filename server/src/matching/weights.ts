@@ -3,7 +3,8 @@ const PRIOR_SCORE = -8.1;
 
 /**
  * What each feature adds to the log-odds that a post is about a venue. Most features are flags; the
- * others range from 0 to about 1. docs/matching.md says how the weights were set.
+ * others range from 0 to about 1. A feature of weight 0 only serves a rule, such as those of
+ * verifiability.ts. docs/matching.md says how the weights were set.
  */
 const WEIGHTS = {
   // The span's form and channel (extractSpans.ts)
@@ -56,10 +57,13 @@ const WEIGHTS = {
   editRate: -4,
   misheard: 1.5,
   misread: 1,
+  otherRomanization: 2.5,
   shortName: -0.9,
   areaNameOnly: -3.9,
   areaAndTopicOnly: -1.5,
   explicitCommonName: 1.7,
+  distinctiveName: 0,
+  distinctiveLowerCaseName: 1.6,
   omittedWordElsewhere: 0,
   addedWords: -0.8,
   addedFirstWord: -1.3,
@@ -69,9 +73,10 @@ const WEIGHTS = {
   conflictingWords: -1.5,
   secondaryName: -1.3,
   hasLandmarkWord: -0.8,
+  endsInLandmarkWord: 0,
   partialLandmark: -1.5,
   partialHashtag: -0.8,
-  leftoverSyllable: -1.2,
+  unmatchedSyllable: -1.2,
   unnamed: -1.1,
 
   // The venue's address (addressFeatures.ts)
@@ -87,6 +92,7 @@ const WEIGHTS = {
   inNamedCity: 1.7,
   outsideArea: -5.6,
   handleOfOtherArea: -2,
+  cityInHandle: 2.5,
   inSavedCity: 1.2,
   nearDistrict: 1,
   farFromDistrict: -0.9,
@@ -103,17 +109,18 @@ const WEIGHTS = {
   severalChannels: 0.7,
   severalSources: 0.3,
   likeliestName: 0.5,
-  passingMention: -1.4,
+  lacksCues: -1.4,
   unmarkedWithoutArea: -0.6,
   otherNameLikelier: -0.7,
   outranked: -0.7,
-  crowdedName: -2.2,
+  ambiguousName: -2.2,
   inVenueList: 2.7,
   otherNameMarked: -1.7,
-  nearerRival: -1.3,
-  closerNamedRival: -1.2,
-  unlikeLeader: -1.5,
+  nearerAlternative: -1.3,
+  verbatimAlternative: -1.2,
+  differentLayout: -1.5,
   recipe: -6,
+  announcesBranches: 0,
 };
 
 /** What makes a span read like a restaurant's name when no venue confirms it. */
@@ -141,9 +148,9 @@ const NAME_WEIGHTS = {
   namedAsContext: -3.1,
   insideAddress: -5.6,
   nearPostStart: 1.2,
-  echoedInProse: 0.6,
-  echoedInHandle: 4.2,
-  echoedInHashtag: 1.3,
+  repeatedInProse: 0.6,
+  repeatedInHandle: 4.2,
+  repeatedInHashtag: 1.3,
   severalWords: 1,
   manyWords: -1,
   sentenceCase: -2.5,
@@ -175,9 +182,13 @@ export const THRESHOLDS = {
   likelyScore: -1.5,
   suggestionScore: 1,
   tieScoreMargin: 1,
-  branchScoreMargin: 0.25,
+  locatedBranchScoreMargin: 0.25,
+  branchScoreMargin: 1.5,
   mentionScore: -2.2,
   confidentScore: 1,
+  // Values of `nameRarity` and `nearDistrict`
+  distinctiveRarity: 0.7,
+  branchProximity: 0.3,
 };
 
 /** How much one reference to an area counts, by where it stands. */

@@ -1,5 +1,6 @@
 import transliterate from 'any-ascii';
 import { doRangesOverlap, getMatchRange, splitWords, type TextRange } from './names.js';
+import { normalizeKoreanConsonants } from './romanization.js';
 import { createWordSet } from './vocabulary.js';
 
 /** House numbers this close are taken for one building, which can have several entrances. */
@@ -59,8 +60,6 @@ const STREET_MODIFIERS = createWordSet(`
   st saint de du des la del della of the
 `);
 const KOREAN_STREET_PATTERN = /(?:[로길]|-(?:gil|daero|ro))$/i;
-/** Romanization spells these consonants in two ways, depending on their position. */
-const KOREAN_CONSONANT_VARIANTS: Record<string, string> = { r: 'l', k: 'g', t: 'd', p: 'b' };
 const ORDINAL_WORDS = 'first second third fourth fifth sixth seventh eighth ninth tenth'.split(' ');
 
 export interface StreetAddress extends TextRange {
@@ -78,8 +77,7 @@ export interface Postcode extends TextRange {
 function normalizeStreet(streetName: string): string {
   const words = splitWords(streetName);
   if (KOREAN_STREET_PATTERN.test(streetName)) {
-    const romanization = transliterate(words.join('')).toLowerCase();
-    return romanization.replace(/[rktp]/g, letter => KOREAN_CONSONANT_VARIANTS[letter] ?? letter);
+    return normalizeKoreanConsonants(transliterate(words.join('')).toLowerCase());
   }
   const word = words.find(candidate => !STREET_MODIFIERS.has(candidate)) ?? words.join('');
   if (ORDINAL_WORDS.includes(word)) return String(ORDINAL_WORDS.indexOf(word) + 1);

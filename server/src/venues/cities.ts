@@ -7,11 +7,11 @@ import { buildBoxCondition, getDistanceMeters, type Coordinates } from './geo.js
 const CITY_SEARCH_RADIUS_METERS = 50_000;
 
 export function findCitiesAround(db: Queryable, { lat, lon }: Coordinates): Promise<Area[]> {
-  const surroundings = { lat, lon, radiusMeters: CITY_SEARCH_RADIUS_METERS };
+  const searchCircle = { lat, lon, radiusMeters: CITY_SEARCH_RADIUS_METERS };
   return db
     .select()
     .from(areas)
-    .where(and(eq(areas.kind, 'city'), buildBoxCondition(areas, surroundings)));
+    .where(and(eq(areas.kind, 'city'), buildBoxCondition(areas, searchCircle)));
 }
 
 /**

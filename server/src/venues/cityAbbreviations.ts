@@ -34,3 +34,14 @@ export const CITY_ABBREVIATIONS: Record<string, string> = {
   'US Washington, D.C.': 'dc washington',
   'VN Ho Chi Minh City': 'hcmc saigon',
 };
+
+const abbreviationsByCity = new Map(
+  Object.entries(CITY_ABBREVIATIONS).map(([key, abbreviations]) => [
+    key.slice(key.indexOf(' ') + 1),
+    abbreviations.split(' '),
+  ]),
+);
+
+export function listCityAbbreviations(cityName: string): string[] {
+  return abbreviationsByCity.get(cityName) ?? [];
+}

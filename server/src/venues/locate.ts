@@ -6,13 +6,8 @@ import { isInCircle, type Coordinates } from './geo.js';
 import { findVenuesByKeys, getVenuesByExternalRefs, type VenueSummary } from './lookup.js';
 import { splitWords } from './names.js';
 import type { Venue } from './schemas.js';
-import {
-  createNameKeys,
-  createPartKeys,
-  listNameVariants,
-  removeOptionalWords,
-} from './venueKeys.js';
-import { isGenericWord, VENUE_TYPE_WORDS } from './vocabulary.js';
+import { createWordKeys, listNameVariants, removeOptionalWords } from './venueKeys.js';
+import { VENUE_TYPE_WORDS } from './vocabulary.js';
 
 const MAX_BRANCH_COUNT = 200;
 
@@ -57,10 +52,7 @@ export async function locateVenue(
 
   const words = splitWords(description.name);
   const hits = await findVenuesByKeys(db, {
-    keys: [
-      ...createNameKeys(words),
-      ...createPartKeys(words).filter(({ key }) => !isGenericWord(key)),
-    ],
+    keys: createWordKeys(words),
     scope: center ? getMetroScope(center) : undefined,
     limitPerKey: MAX_BRANCH_COUNT,
   });

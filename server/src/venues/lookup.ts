@@ -122,7 +122,7 @@ export function findVenuesNear(
 }
 
 const getVenueQuery = memoizePreparedQuery(db => {
-  const surroundings = {
+  const searchCircle = {
     lat: venues.lat,
     lon: venues.lon,
     radiusMeters: NEIGHBORHOOD_RANGE_METERS,
@@ -130,7 +130,7 @@ const getVenueQuery = memoizePreparedQuery(db => {
   const neighborhood = db
     .select({ name: areas.name })
     .from(areas)
-    .where(and(eq(areas.kind, 'neighborhood'), buildBoxCondition(areas, surroundings)))
+    .where(and(eq(areas.kind, 'neighborhood'), buildBoxCondition(areas, searchCircle)))
     .orderBy(buildDistanceOrder(areas, venues))
     .limit(1)
     .as('neighborhood');

@@ -16,13 +16,13 @@ import { SCORES, scoreSearchResult } from './searchScore.js';
 import {
   createAddressKeys,
   createNameKeys,
-  createPartKeys,
   createPhoneticKeys,
   createTypoKeys,
+  createWordKeys,
   removeOptionalWords,
   type VenueKey,
 } from './venueKeys.js';
-import { getWordRarity, isGenericWord } from './vocabulary.js';
+import { getWordRarity } from './vocabulary.js';
 
 const MAX_QUERY_WORD_COUNT = 10;
 /** A shorter prefix would scan a large part of the index to find the venues of one area. */
@@ -47,13 +47,6 @@ function listPrefixKeys(words: string[]): VenueKey[] {
   return createNameKeys(words)
     .filter(({ key }) => key.length >= MIN_PREFIX_LENGTH || hasSyllabicScript(key))
     .flatMap((nameKey): VenueKey[] => [nameKey, { ...nameKey, kind: 'part' }]);
-}
-
-function listWordKeys(words: string[]): VenueKey[] {
-  return [
-    ...createNameKeys(words),
-    ...createPartKeys(words).filter(({ key }) => !isGenericWord(key)),
-  ];
 }
 
 /** A typo can be in the whole name, or in the rarest word of a name that has further words. */
@@ -92,7 +85,7 @@ async function findMatches(
   }
 
   for (const scope of areaScope ? [areaScope, undefined] : [undefined]) {
-    const keys = [...listWordKeys(words), ...createAddressKeys(query)];
+    const keys = [...createWordKeys(words), ...createAddressKeys(query)];
     if (bestScore < SCORES.typo) await addMatches({ keys, scope, limitPerKey: limit });
     await addMatches({ keys: listPrefixKeys(words), scope, limitPerKey: limit, isPrefix: true });
     if (bestScore < SCORES.typo) {

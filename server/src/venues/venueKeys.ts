@@ -75,6 +75,14 @@ export function createPartKeys(words: string[]): VenueKey[] {
   );
 }
 
+/** The whole name and its identifying parts. */
+export function createWordKeys(words: string[]): VenueKey[] {
+  return [
+    ...createNameKeys(words),
+    ...createPartKeys(words).filter(({ key }) => !isGenericWord(key)),
+  ];
+}
+
 export function createPhoneticKeys(words: string[]): VenueKey[] {
   const codes = [removeOptionalWords(words), removeGenericWords(words)].map(encodePhonetically);
   return createKeys(

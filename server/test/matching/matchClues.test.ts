@@ -37,6 +37,7 @@ describe('a confident Mention', () => {
     ['a hashtag', 'best tacos #birriadonbeto #portland', 'birria-don-beto'],
     ['styled letters', '𝑴𝒂𝒊𝒔𝒐𝒏 𝑷𝒍𝒖𝒊𝒆 is my favorite Portland bakery', 'maison-pluie'],
     ['a name without its accents', 'lunch at Creperie Brume, Portland', 'creperie-brume'],
+    ["a city's possessive", "Maison Pluie is Portland's best bakery", 'maison-pluie'],
     ['a misspelled name', '📍 Trattoria Nebia, Portland', 'trattoria-nebbia'],
     ['a caption without capitals', 'dinner at zaytoun table in portland', 'zaytoun-table'],
     ['Japanese without spaces', '東京の「鮨はやて」でランチを食べました', 'sushi-hayate'],
@@ -80,6 +81,7 @@ describe('needs_correction', () => {
     ['a maps link without a name', 'pizza geo:45.5231,-122.6765', "Luigi's"],
     ['a name with a further word', '📍 Maison Pluie Annex, Portland', 'Maison Pluie'],
     ['a name at another address', '📍 Maison Pluie, 77 Elm St, Portland', 'Maison Pluie'],
+    ['a new branch', 'croissants at the second location 📍 Maison Pluie, Portland', 'Maison Pluie'],
     ['a name in another neighborhood', '📍 Maison Pluie, Sellwood, Portland', 'Maison Pluie'],
     [
       'recognized speech alone',
@@ -116,6 +118,8 @@ it.each([
     "the creator's own handle",
     { caption: 'more pizza soon @luigis #portland', creatorHandle: 'luigis' },
   ],
+  ['a former tenant', 'New Portland bar in the old Copper Heron space'],
+  ['a comparison', 'My Portland brunch is cheaper than Copper Heron'],
   ['a namesake in another city', '📍 Little Fold, Seattle'],
   ['a namesake in another city of the same name', 'dinner at Little Fold in Portland, Maine'],
 ])('ends as no_place for %s', async (_, clues) => {
@@ -134,6 +138,14 @@ it.each([
     'Casa Sol',
     'Birria Don Beto',
   ]);
+});
+
+it('is confident of each unique name in a list of headings', async () => {
+  const refs = await listConfidentRefs(
+    'Maison Pluie - croissants\nCopper Heron - brunch\nZaytoun Table - dinner\n#portland',
+  );
+
+  expect(refs).toEqual(['sample:maison-pluie', 'sample:copper-heron', 'sample:zaytoun-table']);
 });
 
 it('makes a Mention of each branch whose address is given', async () => {
@@ -174,9 +186,9 @@ describe('lookUpVenues', () => {
     ['its sound', '📍 Koomo Rahmen', 'Kumo Ramen'],
     ['its address', '12 Oak Street', "Luigi's"],
   ])('finds a venue by %s', async (_, caption, name) => {
-    const leads = await lookUpVenues(db, createContext(caption));
+    const results = await lookUpVenues(db, createContext(caption));
 
-    expect(leads.map(({ venue }) => venue.name)).toContain(name);
+    expect(results.map(({ venue }) => venue.name)).toContain(name);
   });
 
   it('does not look up an everyday word of prose', async () => {
@@ -213,6 +225,12 @@ it.each([
   ['a post without a name', 'wait for the cheese pull #fyp', null],
 ])('suggests the name of an unindexed restaurant from %s', async (_, clues, expected) => {
   expect((await match(clues)).suggestedName).toBe(expected);
+});
+
+it("suggests the indexed name for a chain's handle", async () => {
+  const { status, suggestedName } = await match('burritos at @casasol #portland');
+
+  expect([status, suggestedName]).toEqual(['needs_correction', 'Casa Sol']);
 });
 
 describe('ill-formed input', () => {

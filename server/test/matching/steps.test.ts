@@ -11,12 +11,12 @@ import { createContext, findSpan } from './builders.js';
 /** Scores `venues`, which stand 1 km apart unless they say otherwise, against every span. */
 function scoreCaption(caption, venues) {
   const context = createContext(caption);
-  const leads = venues.map((fields, index) => ({
+  const results = venues.map((fields, index) => ({
     venue: { externalRef: `ref:${index}`, aliases: [], lat: 45 + index / 100, lon: 0, ...fields },
     spans: context.spans,
     isFoundByPosition: true,
   }));
-  return scoreVenues(context, leads);
+  return scoreVenues(context, results);
 }
 
 describe('extractSpans', () => {
@@ -43,6 +43,8 @@ describe('extractSpans', () => {
   it.each([
     ['📍 Location: Baan Mali', 'pinned'],
     ['Baan Mali\n12 Oak St', 'pinned'],
+    ['📍 반말리 (Baan Mali)', 'pinned'],
+    ['Baan Maliでランチ', 'afterPreposition'],
     ['2. Baan Mali', 'numbered'],
     ['【Baan Mali】', 'bracketed'],
     ['a spot called Baan Mali', 'introduced'],
@@ -63,9 +65,9 @@ it.each([
 });
 
 describe('compareNames', () => {
-  const compare = (text, name) => {
+  const compare = (text, name, aliases = []) => {
     const context = createContext(text);
-    return compareNames(findSpan(context, text), listNameVariants({ name, aliases: [] }), context);
+    return compareNames(findSpan(context, text), listNameVariants({ name, aliases }), context);
   };
 
   it.each([
@@ -74,12 +76,19 @@ describe('compareNames', () => {
     ['Baan Mali', 'Zelmo Inc dba Baan Mali', 'secondaryName'],
     ['Baan Mali', 'Baan Mali Thai Restaurant', 'sameCoreName'],
     ['Zelmo Deli', "Zelmo's Delicatessen", 'inflected'],
+    ['Zelmo Pizza', 'Zelmo Pizzeria', 'inflected'],
+    ['하늘국수', '하늘국수 강남점', 'sameCoreName'],
+    ['Dim Sum', 'Dim Sum', 'topicWordsOnly'],
     ['Zaytoun', 'Zaytoon', 'misspelled'],
     ['@zelmouptown', 'Zelmo', 'addedWords'],
     ['Zelmo', 'Royal Zelmo', 'omittedFirstWord'],
     ['Kumo Ramen', 'Kumo Sushi', 'conflictingWords'],
   ])('finds between "%s" and "%s" the relation %s', (text, name, feature) => {
     expect(compare(text, name)[feature]).toBe(true);
+  });
+
+  it('recognizes a romanization with a long vowel', () => {
+    expect(compare('Kuumoji', '空文字', ['kumoji']).otherRomanization).toBe(true);
   });
 
   it('does not take another word for a misspelling', () => {
@@ -111,12 +120,12 @@ describe('scoreVenues', () => {
 describe('inferDistricts', () => {
   function inferAreaNames(venues) {
     const context = createContext('📍 Zelmo Wharf');
-    const leads = venues.map(fields => ({
+    const results = venues.map(fields => ({
       venue: { aliases: [], lat: 45, lon: 0, ...fields },
       keys: ['zelmowharf'],
       spans: context.spans,
     }));
-    return inferDistricts(context, leads).map(({ area }) => area.name);
+    return inferDistricts(context, results).map(({ area }) => area.name);
   }
   const names = ['Kumo Zelmo Wharf', 'Casa Sol (Zelmo Wharf)', 'Baan Mali Zelmo Wharf'];
 
@@ -148,6 +157,12 @@ describe('groupMentions', () => {
     const groups = group('📍 Baan Mali', [{ name: 'Baan Mali' }, { name: 'Baan Mali Uptown' }]);
 
     expect(groups).toMatchObject([{ isConfident: false }]);
+  });
+
+  it("takes a handle's suffix as a confirmation of the venue's city", () => {
+    const groups = group('pizza @zelmony', [{ name: 'Zelmo', city: 'New York City' }]);
+
+    expect(groups).toMatchObject([{ isConfident: true }]);
   });
 
   it('counts two permits of one venue once', () => {

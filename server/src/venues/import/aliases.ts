@@ -5,14 +5,13 @@ import transliterate from 'any-ascii';
 import { once, uniqBy } from 'es-toolkit';
 import { toRomaji } from 'wanakana';
 import { normalizeName } from '../names.js';
+import { shortenLongVowels } from '../romanization.js';
 import type { VenueRecord } from './records.js';
 
 const MAX_ALIAS_COUNT = 12;
 const MAX_ROMANIZED_NAME_LENGTH = 60;
 const JAPANESE_PATTERN = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]/u;
 const HANGUL_PATTERN = /\p{sc=Hangul}/u;
-/** Captions write "Tōkyō" and "rāmen" without their long vowels. */
-const LONG_VOWEL_PATTERN = /(?<=o)[ou]|(?<=u)u|(?<=a)a|(?<=e)e/g;
 const INSTAGRAM_HANDLE_PATTERN = /^(?:.*instagram\.com\/|@)?([\w.]{3,30})\/?(?:\?.*)?$/;
 /** The label of a home page's domain. A subdomain or a path is often a directory's listing. */
 const HOME_PAGE_PATTERN =
@@ -34,9 +33,7 @@ async function romanizeName(name: string): Promise<string | undefined> {
   return tokenizer
     .tokenize(name.normalize('NFKC'))
     .map(({ surface_form: text, reading }) =>
-      JAPANESE_PATTERN.test(text)
-        ? toRomaji(reading ?? text).replace(LONG_VOWEL_PATTERN, '')
-        : text,
+      JAPANESE_PATTERN.test(text) ? shortenLongVowels(toRomaji(reading ?? text)) : text,
     )
     .filter(word => word.trim())
     .join(' ');

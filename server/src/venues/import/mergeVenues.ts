@@ -48,7 +48,7 @@ export async function findDuplicates(
     lat,
     lon,
   }));
-  const surroundings = {
+  const searchCircle = {
     lat: sql`probe.lat`,
     lon: sql`probe.lon`,
     radiusMeters: MERGE_RADIUS_METERS,
@@ -58,7 +58,7 @@ export async function findDuplicates(
     from json_to_recordset(${JSON.stringify(probes)}) as probe(index int, key text, lat float8, lon float8)
     cross join lateral (
       select distinct venue_id from ${venueKeys}
-      where kind = 'name' and key = probe.key and ${buildBoxCondition(venueKeys, surroundings)}
+      where kind = 'name' and key = probe.key and ${buildBoxCondition(venueKeys, searchCircle)}
     ) entry
   ) hit`;
   const rows = await db

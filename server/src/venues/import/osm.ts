@@ -22,7 +22,7 @@ type OsmWay = { type: 'way'; id: number; tags?: Tags; refs: number[] };
 type OsmElement = OsmNode | OsmWay | { type?: 'relation' };
 
 /**
- * Feeds the parser by hand, because it throws synchronously on a corrupt file: behind a pipe, that
+ * Writes to the parser without a pipe, because it throws synchronously on a corrupt file: behind a pipe, that
  * is an uncaught exception.
  */
 async function* readBlocks(path: string): AsyncGenerator<OsmElement[]> {
