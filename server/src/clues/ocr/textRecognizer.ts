@@ -1,4 +1,6 @@
-import { pick } from 'es-toolkit';
+import { Mutex, pick } from 'es-toolkit';
+import assert from 'node:assert';
+import pTimeout from 'p-timeout';
 import { Tinypool } from 'tinypool';
 import type { RecognitionRequest } from './recognizeText.js';
 import type { OcrSettings } from './tesseract.js';
@@ -32,16 +34,37 @@ function startPool(): Tinypool {
  */
 export function createTextRecognizer(config: OcrSettings): TextRecognizer {
   const settings = pick(config, ['OCR_LANGUAGES', 'OCR_DATA_DIRECTORY']);
+  // Requests wait here and not in the pool, so that a timeout excludes the time in the queue.
+  const mutex = new Mutex();
   let pool: Tinypool | undefined;
+  let isClosed = false;
+
+  async function stopPool(): Promise<void> {
+    const runningPool = pool;
+    pool = undefined;
+    await runningPool?.destroy();
+  }
 
   return {
-    recognizeText(request) {
-      pool ??= startPool();
-      return pool.run(
-        { settings, request },
-        { signal: AbortSignal.timeout(RECOGNITION_TIMEOUT_MS) },
-      );
+    async recognizeText(request) {
+      await mutex.acquire();
+      try {
+        assert(!isClosed, 'The text recognizer is closed');
+        pool ??= startPool();
+        return await pTimeout(pool.run({ settings, request }), {
+          milliseconds: RECOGNITION_TIMEOUT_MS,
+        });
+      } catch (error) {
+        // The process may be hung, or hold a WebAssembly module that failed to load or aborted.
+        await stopPool();
+        throw error;
+      } finally {
+        mutex.release();
+      }
     },
-    close: async () => pool?.destroy(),
+    close() {
+      isClosed = true;
+      return stopPool();
+    },
   };
 }
