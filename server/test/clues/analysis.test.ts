@@ -98,6 +98,20 @@ describe('analyzeImage', () => {
     expect([analysis.match.status, getTopNames(analysis)]).toEqual([status, expectedNames]);
   });
 
+  it('records a failure of the whole-frame pass', async () => {
+    const recognizeText = vi
+      .fn(failingRecognizer.recognizeText)
+      .mockResolvedValueOnce(['so fluffy']);
+    const imageFile = await readFile(getSampleScreenshotPath('noVenue'));
+
+    const analysis = await analyzeImage(
+      { ...context, textRecognizer: { recognizeText } },
+      imageFile,
+    );
+
+    expect(analysis.failedChannels).toEqual(['ocr']);
+  });
+
   it('rejects a truncated file as unreadable', async () => {
     const truncatedFile = (await readFile(getSampleScreenshotPath('noVenue'))).subarray(0, 2000);
 

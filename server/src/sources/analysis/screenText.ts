@@ -37,11 +37,12 @@ export async function addSignText(
   previous: MatchedClues,
   media: Media,
 ): Promise<MatchedClues> {
-  if (previous.match.mentions.length > 0 || previous.failedChannels.includes('ocr'))
+  if (previous.match.mentions.length > 0 || previous.failedChannels.includes('ocr')) {
     return previous;
+  }
 
   const result = await addRecognizedText(context, previous, { media, method: 'whole_frame' });
   // Most of what this pass adds to existing text is misread fragments of it.
   const isUseful = result.match.mentions.length > 0 || !previous.clues.ocrText;
-  return isUseful ? result : previous;
+  return isUseful ? result : { ...previous, failedChannels: result.failedChannels };
 }
