@@ -67,6 +67,14 @@ describe('readMetadata', () => {
     expect((await readFixture('tiktok_like', {}, files)).subtitles).toBe('Kumo Ramen');
   });
 
+  it('keeps the caption when the JSON of a saved page is malformed', async () => {
+    const files = { 'page.dump': '<script id="__UNIVERSAL_DATA_FOR_REHYDRATION__">{</script>' };
+
+    const metadata = await readFixture('tiktok_like', { description: 'tacos' }, files);
+
+    expect(metadata).toMatchObject({ caption: 'tacos', locationHints: [] });
+  });
+
   it('keeps the caption when the subtitles are malformed', async () => {
     const metadata = await readFixture(
       'tiktok_like',

@@ -41,6 +41,12 @@ describe('with the real yt-dlp', () => {
     expect(metadata).toMatchObject({ caption: 'richest broth in Portland 🍜', subtitles: '' });
   });
 
+  it.each([0, 2])('fetches the caption of a carousel with %i videos', async videoCount => {
+    const metadata = await fetcher.fetchMetadata(platform.publishCarousel(videoCount));
+
+    expect(metadata.caption).toBe('tacos in Portland');
+  });
+
   it("downloads a post's video", async () => {
     expect(await downloadPost({})).toEqual(VIDEO_FILE);
   });
@@ -77,7 +83,13 @@ it('reports a hung yt-dlp as transient', async () => {
   });
 });
 
-it('does not blame the platform for a missing yt-dlp', async () => {
+it('reports an outdated yt-dlp as a subprocess error', async () => {
+  const metadata = createFetcher('outdated-yt-dlp').fetchMetadata(platform.publishPost());
+
+  await expect(metadata).rejects.toMatchObject({ name: 'SubprocessError', reason: 'exit_code' });
+});
+
+it('reports a missing yt-dlp as a subprocess error', async () => {
   const metadata = createFetcher('missing').fetchMetadata(platform.publishPost());
 
   await expect(metadata).rejects.toMatchObject({ name: 'SubprocessError', reason: 'not_started' });

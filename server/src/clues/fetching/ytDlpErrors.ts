@@ -32,7 +32,7 @@ const UNAVAILABLE_MESSAGES = [
 const AMBIGUOUS_TIKTOK_MESSAGES = ['IP address is blocked', 'Video not available, status code'];
 
 /** TikTok's oEmbed endpoint answers 400 for a deleted, private or unknown post. */
-async function isTikTokPostGone(link: VideoLink): Promise<boolean> {
+async function isTikTokPostUnavailable(link: VideoLink): Promise<boolean> {
   const oEmbedUrl = `https://www.tiktok.com/oembed?${new URLSearchParams({ url: link.url })}`;
   try {
     const signal = AbortSignal.timeout(OEMBED_TIMEOUT_MS);
@@ -55,5 +55,7 @@ export async function classifyYtDlpError(stderr: string, link: VideoLink): Promi
   if (includesAny(UNAVAILABLE_MESSAGES)) return 'video_unavailable';
 
   const isAmbiguous = link.platform === 'tiktok_like' && includesAny(AMBIGUOUS_TIKTOK_MESSAGES);
-  return isAmbiguous && (await isTikTokPostGone(link)) ? 'video_unavailable' : 'platform_blocked';
+  return isAmbiguous && (await isTikTokPostUnavailable(link))
+    ? 'video_unavailable'
+    : 'platform_blocked';
 }

@@ -1,3 +1,4 @@
+import { attempt } from 'es-toolkit';
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { z } from 'zod';
@@ -6,6 +7,7 @@ import type { Platform } from '../videoLinks.js';
 import { parseSubtitles } from './subtitles.js';
 
 const INFO_FILE = /\.info\.json$/;
+const PLAYLIST_INFO_FILE = /^playlist\.info\.json$/;
 const SUBTITLE_FILE = /\.(vtt|srt)$/;
 const ORIGINAL_LANGUAGE_SUBTITLE_FILE = /-orig\.vtt$/;
 const COVER_FILE = /\.(jpe?g|png|webp|image)$/;
@@ -44,7 +46,8 @@ const tikTokPageSchema = z.object({
 
 /** yt-dlp discards TikTok's location tag, so it is read from the page that yt-dlp saved. */
 function parseTikTokLocation(html: string): string {
-  const page = tikTokPageSchema.safeParse(JSON.parse(TIKTOK_PAGE_DATA.exec(html)?.[1] ?? '{}'));
+  const [, pageData] = attempt(() => JSON.parse(TIKTOK_PAGE_DATA.exec(html)?.[1] ?? '{}'));
+  const page = tikTokPageSchema.safeParse(pageData);
   if (!page.success) return '';
 
   const { poi } = page.data.__DEFAULT_SCOPE__['webapp.video-detail'].itemInfo.itemStruct;
@@ -59,7 +62,7 @@ export async function readMetadata(directory: string, platform: Platform): Promi
       fileNames.filter(name => pattern.test(name)).map(name => readFile(join(directory, name))),
     );
 
-  const [infoFile] = await readFiles(INFO_FILE);
+  const [infoFile] = [...(await readFiles(PLAYLIST_INFO_FILE)), ...(await readFiles(INFO_FILE))];
   if (!infoFile) throw new Error(`yt-dlp wrote no info JSON, only [${fileNames.join(', ')}]`);
   const info = infoSchema.parse(JSON.parse(infoFile.toString()));
   const [cover = null] = await readFiles(COVER_FILE);

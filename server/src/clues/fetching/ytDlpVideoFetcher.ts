@@ -19,9 +19,17 @@ const MAX_METADATA_SIZE_BYTES = 32 * 1024 * 1024;
 /** While yt-dlp merges separate video and audio streams, the directory holds both twice. */
 const MAX_DOWNLOAD_SIZE_BYTES = 2 * MAX_VIDEO_SIZE_BYTES;
 const PHOTO_POST_MESSAGE = /no video in this post|No video formats found/;
+/** Printed by a yt-dlp that is older than one of the options below. */
+const UNKNOWN_OPTION_MESSAGE = 'error: no such option';
 
 const COMMON_ARGUMENTS = [
-  ['--ignore-config', '--no-plugin-dirs', '--no-cache-dir', '--no-update'],
+  [
+    '--ignore-config',
+    '--no-plugin-dirs',
+    '--no-remote-components',
+    '--no-cache-dir',
+    '--no-update',
+  ],
   ['--use-extractors', 'tiktok,instagram,youtube'],
   ['--no-playlist', '--playlist-items', '1'],
   ['--socket-timeout', '10', '--retries', '1', '--fragment-retries', '1'],
@@ -30,7 +38,7 @@ const COMMON_ARGUMENTS = [
 ].flat();
 
 const METADATA_ARGUMENTS = [
-  ['--skip-download', '--write-info-json', '--no-write-playlist-metafiles', '--write-thumbnail'],
+  ['--skip-download', '--write-info-json', '--write-thumbnail'],
   ['--write-subs', '--write-auto-subs', '--sub-format', 'vtt/srt'],
   ['--sub-langs', 'en,en-US,en-GB,eng-US,(?!en-).*-orig'],
   // Keeps the caption when only the subtitle request fails. An extraction error still exits with 1.
@@ -40,8 +48,8 @@ const METADATA_ARGUMENTS = [
 const PLATFORM_METADATA_ARGUMENTS: Record<Platform, string[]> = {
   // The page holds the location tag.
   tiktok_like: ['--write-pages'],
-  // A photo post has a caption and no formats.
-  reels_like: ['--ignore-no-formats-error'],
+  // A photo post has a caption and no formats. A carousel is a playlist, which holds the caption.
+  reels_like: ['--ignore-no-formats-error', '--output', 'pl_infojson:playlist.%(ext)s'],
   tube_like: [],
 };
 
@@ -55,6 +63,7 @@ const DOWNLOAD_ARGUMENTS = [
 
 async function convertYtDlpError(error: unknown, link: VideoLink): Promise<unknown> {
   if (!(error instanceof SubprocessError) || error.reason === 'not_started') return error;
+  if (error.stderr.includes(UNKNOWN_OPTION_MESSAGE)) return error;
   const code = await classifyYtDlpError(error.stderr, link);
   return new MediaError(code, `yt-dlp cannot fetch ${link.url}`, { cause: error });
 }

@@ -58,6 +58,10 @@ export async function startLoopbackPlatform() {
       const videoId = String(posts.push(post) - 1);
       return { platform: 'tiktok_like', videoId, url: `${origin}/@chef/video/${videoId}` };
     },
+    publishCarousel(videoCount) {
+      const url = `${origin}/carousel?videoCount=${videoCount}`;
+      return { platform: 'reels_like', videoId: 'carousel', url };
+    },
     close: () => server.close(),
   };
 }
