@@ -92,12 +92,12 @@ await writeFile(getSampleVideoPath('corrupt'), 'This file is not a video.\n');
 await writeCover('corrupt', await renderArtwork('pizza', VIDEO_SIZE));
 
 for (const { name, food, overlay, caption } of SCREENSHOTS) {
-  const picture = await addOverlay(await renderArtwork(food, SCREENSHOT_SIZE), {
+  const image = await addOverlay(await renderArtwork(food, SCREENSHOT_SIZE), {
     lines: overlay,
     top: 0.26,
   });
   await writeFile(
     getSampleScreenshotPath(name),
-    await renderScreenshot(picture, [SAMPLE_CREATOR_HANDLE, caption]),
+    await renderScreenshot(image, [SAMPLE_CREATOR_HANDLE, caption]),
   );
 }

@@ -19,7 +19,7 @@ const createBackground = (background, size = SIZE) =>
 const recognizeImage = (imageFile, method = 'lines') =>
   recognizer.recognizeText({ media: { imageFile }, method });
 
-describe('on a busy picture', () => {
+describe('on a textured background', () => {
   it.each([
     ['outlined', { effect: 'outline', color: 'white', effectColor: 'black' }],
     ['yellow', { effect: 'outline', color: '#FFE14D', effectColor: 'black' }],

@@ -52,7 +52,7 @@ export async function renderArtwork(food: Food, size: Size): Promise<Buffer> {
     .toBuffer();
 }
 
-/** Renders overlapping dishes with grain: a picture as busy as a food photo. `seed` varies it. */
+/** Renders overlapping dishes with grain: a food photo's edge density. `seed` varies it. */
 export async function renderCollage(size: Size, seed: number): Promise<Buffer> {
   const foods = Object.keys(FOODS) as Food[];
   const dishes = await Promise.all(foods.map(food => renderFoodArt(food, COLLAGE_DISH_WIDTH_PX)));

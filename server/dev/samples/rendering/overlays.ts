@@ -7,7 +7,7 @@ export const DEFAULT_FONT_FAMILY = 'Inter, sans-serif';
 const FONT_SIZE_FRACTION = 0.06;
 const LINE_HEIGHT = 1.55;
 
-/** Text over a picture, in the styles of the video apps' editors. */
+/** Text over an image, in the styles of the video apps' editors. */
 export interface Overlay {
   lines: string[];
   effect?: 'box' | 'outline' | 'shadow';
@@ -17,7 +17,7 @@ export interface Overlay {
   fontWeight?: number;
   fontSize?: number;
   rotationDegrees?: number;
-  /** The first baseline, as a fraction of the picture's height. */
+  /** The first baseline, as a fraction of the image's height. */
   top?: number;
 }
 
@@ -60,9 +60,9 @@ async function drawLine(
   }
 }
 
-/** Returns `picture` with `overlay` on it, as a PNG. */
-export async function addOverlay(picture: Buffer, overlay: Overlay): Promise<Buffer> {
-  const size = await sharp(picture).metadata();
+/** Returns `image` with `overlay` on it, as a PNG. */
+export async function addOverlay(image: Buffer, overlay: Overlay): Promise<Buffer> {
+  const size = await sharp(image).metadata();
   const { fontSize = size.width * FONT_SIZE_FRACTION, rotationDegrees = 0, top = 0.21 } = overlay;
   const lines = await Promise.all(
     overlay.lines.map(async (line, index) => {
@@ -72,5 +72,5 @@ export async function addOverlay(picture: Buffer, overlay: Overlay): Promise<Buf
   );
   const transform = `translate(${size.width / 2} ${size.height * top}) rotate(${rotationDegrees})`;
   const input = createSvg(size, `<g transform="${transform}">${lines.join('')}</g>`);
-  return sharp(picture).composite([{ input }]).png({ compressionLevel: 1 }).toBuffer();
+  return sharp(image).composite([{ input }]).png({ compressionLevel: 1 }).toBuffer();
 }

@@ -8,8 +8,8 @@ export const SCREENSHOT_SIZE = { width: 1080, height: 2340 };
 const TAB_LABELS = ['Home', 'Friends', '+', 'Inbox', 'Profile'];
 const COUNTERS = ['12.4K', '208', '1,930'];
 
-/** Draws a video app's labels, counters and `captionLines` over a picture of SCREENSHOT_SIZE. */
-export function renderScreenshot(picture: Buffer, captionLines: string[]): Promise<Buffer> {
+/** Draws a video app's labels, counters and `captionLines` over an image of SCREENSHOT_SIZE. */
+export function renderScreenshot(image: Buffer, captionLines: string[]): Promise<Buffer> {
   const caption = captionLines.map(
     (line, index) => `<text x="40" y="${2030 + index * 58}">${encodeXML(line)}</text>`,
   );
@@ -35,5 +35,5 @@ export function renderScreenshot(picture: Buffer, captionLines: string[]): Promi
        <g font-size="30" text-anchor="middle">${counters.join('')}${tabs.join('')}</g>
      </g>`,
   );
-  return sharp(picture).composite([{ input }]).jpeg({ quality: 80 }).toBuffer();
+  return sharp(image).composite([{ input }]).jpeg({ quality: 80 }).toBuffer();
 }

@@ -29,7 +29,7 @@ function measureEdgeContrast({ pixels, width }: Frame, outline: number[]): numbe
 }
 
 function createGlyph(frame: Frame, contour: Mat): Glyph | null {
-  // Most contours are specks, and their point count is cheaper to read than their bounds.
+  // Most contours are noise, and their point count is cheaper to read than their bounds.
   if (contour.rows < 2 * (MIN_GLYPH_HEIGHT_PX - 1)) return null;
   const { x, y, width, height } = cv.boundingRect(contour);
   if (height < MIN_GLYPH_HEIGHT_PX || height > MAX_GLYPH_HEIGHT_PX) return null;

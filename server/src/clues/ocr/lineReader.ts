@@ -92,10 +92,10 @@ export function createLineReader(
   let previous: RecognizedFrame | undefined;
 
   async function readLine(frame: Frame, line: TextLine): Promise<RecognizedLine> {
-    const known = previous && findUnchangedLine(line, frame, previous);
-    if (known && isFinal(known)) return known;
+    const cached = previous && findUnchangedLine(line, frame, previous);
+    if (cached && isFinal(cached)) return cached;
     const reading = await recognizeLine(recognizeWords, frame, line);
-    return { line, reading, readCount: (known?.readCount ?? 0) + 1 };
+    return { line, reading, readCount: (cached?.readCount ?? 0) + 1 };
   }
 
   return async frame => {

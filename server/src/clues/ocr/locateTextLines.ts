@@ -35,7 +35,7 @@ const MAX_SLOPE = Math.tan((15 * Math.PI) / 180);
 const MIN_LINE_ASPECT_RATIO = 1.3;
 const MIN_BASELINE_GLYPH_FRACTION = 0.5;
 const MIN_OUTLINE_LENGTH_PER_WIDTH = 2.2;
-/** Glyphs on the baseline times their edge contrast: two crisp glyphs, or seven faint ones. */
+/** Glyphs on the baseline times their edge contrast: 2 glyphs at high contrast, or 7 at low. */
 const MIN_TOTAL_CONTRAST = 300;
 
 function canFollow(previous: Glyph, glyph: Glyph): boolean {
@@ -52,7 +52,7 @@ function canFollow(previous: Glyph, glyph: Glyph): boolean {
 function chainGlyphs(glyphs: Glyph[]): Glyph[][] {
   const chains: Glyph[][] = [];
   for (const glyph of glyphs.toSorted((a, b) => a.left - b.left)) {
-    // A chain's last shape may be a speck, so the one before it counts too.
+    // A chain's last shape may be noise, so the one before it counts too.
     const continued = chains.filter(chain => chain.slice(-2).some(last => canFollow(last, glyph)));
     const longestChain = maxBy(continued, chain => chain.length);
     if (longestChain) longestChain.push(glyph);

@@ -6,8 +6,8 @@ const NON_ALPHANUMERIC = /[^\p{L}\p{N}]/gu;
 const SPACE_BETWEEN_IDEOGRAPHS =
   /(?<=[\p{scx=Han}\p{scx=Hira}\p{scx=Kana}]) (?=[\p{scx=Han}\p{scx=Hira}\p{scx=Kana}])/gu;
 const LEADING_SYMBOLS = /^[^\p{L}\p{N}\p{Sc}@#]+/u;
-const MAX_SPECK_LENGTH = 2;
-/** What Tesseract gives to a reading of mere texture. */
+const MAX_NOISE_WORD_LENGTH = 2;
+/** Tesseract's confidence in a reading of background texture. */
 const NOISE_CONFIDENCE = 60;
 
 /** Recognized text, with a confidence from 0 to 100. */
@@ -17,10 +17,10 @@ function getComparisonKey(text: string): string {
   return text.toLowerCase().replace(NON_ALPHANUMERIC, '');
 }
 
-/** Whether `word` is what Tesseract makes of an emoji, an icon or a piece of background. */
-function isSpeck({ text, confidence }: Word): boolean {
+/** Whether `word` is a misread emoji, icon or background region. */
+function isNoiseWord({ text, confidence }: Word): boolean {
   const { length } = getComparisonKey(text);
-  return length === 0 || (length <= MAX_SPECK_LENGTH && confidence < NOISE_CONFIDENCE);
+  return length === 0 || (length <= MAX_NOISE_WORD_LENGTH && confidence < NOISE_CONFIDENCE);
 }
 
 export function joinReadings(readings: Reading[]): Reading {
@@ -34,9 +34,11 @@ export function joinReadings(readings: Reading[]): Reading {
   };
 }
 
-/** Joins the words of a line, without the specks at its ends. */
+/** Joins the words of a line, without the noise words at its ends. */
 export function joinWords(words: Word[]): Reading {
-  const { text, confidence } = joinReadings(dropRightWhile(dropWhile(words, isSpeck), isSpeck));
+  const { text, confidence } = joinReadings(
+    dropRightWhile(dropWhile(words, isNoiseWord), isNoiseWord),
+  );
   return { text: text.replace(LEADING_SYMBOLS, ''), confidence };
 }
 

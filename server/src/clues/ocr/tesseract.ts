@@ -25,7 +25,7 @@ export interface Word {
 /** Returns the words of each line of text in `image`. */
 export type RecognizeWords = (image: Frame, layout: PSM) => Promise<Word[][]>;
 
-/** Tesseract's own word confidence is that of the worst symbol, so one speck reduces it to 0. */
+/** Tesseract's own word confidence is that of the worst symbol, so noise reduces it to 0. */
 function getMeanConfidence({ symbols }: TesseractWord): number {
   const uncertainty = meanBy(symbols, symbol => 100 - symbol.confidence);
   return Math.max(0, 100 - WORD_UNCERTAINTY_SCALE * uncertainty);

@@ -28,7 +28,7 @@ export interface ExpectedNames {
   venueNames: string[];
 }
 
-/** One or more words that the recognizer hears as a whole or not at all. */
+/** One or more words that form a single token of the language model. */
 export interface Phrase {
   text: string;
   probability: number;
@@ -53,7 +53,7 @@ function getSpokenName(name: string): string {
   return (text.match(SPOKEN_WORD) ?? []).map(capitalize).join(' ');
 }
 
-/** Yields the recognizer's vocabulary: the names, and common words to absorb the other speech. */
+/** Yields the recognizer's vocabulary: the names, and common words for the remaining speech. */
 export function* generatePhrases({ cityNames, venueNames }: ExpectedNames): Generator<Phrase> {
   yield* listCommonWords();
   for (const text of INTRODUCTIONS) yield { text, probability: INTRODUCTION_PROBABILITY };

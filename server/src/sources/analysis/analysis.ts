@@ -62,7 +62,7 @@ export async function matchInitialClues(
 
 /**
  * Adds the clues that `readClues` returns to `previous` and matches again. When `readClues` fails,
- * `previous` stands and `channel` is recorded as failed.
+ * returns `previous` with `channel` added to `failedChannels`.
  */
 export async function addChannelClues(
   context: AnalysisContext,

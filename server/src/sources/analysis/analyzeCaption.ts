@@ -16,7 +16,7 @@ function createCoverThumbnail(context: AnalysisContext, cover: Buffer): Promise<
   });
 }
 
-/** Matches what a platform tells about a post, without the video itself. */
+/** Matches a post's `metadata`, without downloading its video. */
 export async function analyzeCaption(
   context: AnalysisContext,
   metadata: VideoMetadata,
