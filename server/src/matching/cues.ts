@@ -80,13 +80,12 @@ function isBesideAddress(post: Post, range: TextRange, address: TextRange): bool
   return AFTER.addressGap.test(gap);
 }
 
-/** Whether `range` repeats a pinned name in another script: "📍 Haneul Guksu 하늘국수". */
-function isPinnedTranslation(post: Post, range: TextRange, before: string): boolean {
-  const pinnedName = BEFORE.pinnedName.exec(before)?.[1];
-  return (
-    !!pinnedName &&
-    hasSyllabicScript(pinnedName) !== hasSyllabicScript(post.text.charAt(range.start))
-  );
+/** The pinned name that `range` repeats in another script, as in "📍 Haneul Guksu 하늘국수". */
+export function findTranslatedName(post: Post, range: TextRange): string | undefined {
+  const pinnedName = BEFORE.pinnedName.exec(getTextBefore(post, range))?.[1];
+  if (!pinnedName) return undefined;
+  const isSyllabic = hasSyllabicScript(post.text.charAt(range.start));
+  return hasSyllabicScript(pinnedName) === isSyllabic ? undefined : pinnedName.trim();
 }
 
 export function isIntroduced(post: Post, range: TextRange): boolean {
@@ -102,7 +101,7 @@ export function detectCues(post: Post, range: TextRange): Features {
   return {
     pinned:
       BEFORE.pin.test(before) ||
-      isPinnedTranslation(post, range, before) ||
+      !!findTranslatedName(post, range) ||
       addresses.some(address => isBesideAddress(post, range, address)),
     listItem: BEFORE.itemNumber.test(before) || BEFORE.bullet.test(before),
     numbered: BEFORE.itemNumber.test(before),

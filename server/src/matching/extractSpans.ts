@@ -131,16 +131,21 @@ function createWordSpan(
   };
 }
 
+/** Whether the layout marks the whole of `phrase` as a name. */
+function isSetApart(post: Post, phrase: Word[]): boolean {
+  if (phrase.length > MAX_NAME_WORD_COUNT) return false;
+  const range = getRange(phrase);
+  if (getChannelAt(post, range.start) === 'locationTag') return true;
+  const { pinned, listItem, bracketed, wholeLine } = detectCues(post, range);
+  return Boolean(pinned || listItem || bracketed || wholeLine);
+}
+
 function extractPhraseSpans(post: Post, phrase: Word[]): Span[] {
-  const { pinned, listItem, bracketed, wholeLine, locationTag } = describeWords(
-    post,
-    phrase,
-    phrase,
-  );
-  const isSetApart = pinned || listItem || bracketed || wholeLine || locationTag;
   const properNouns = findProperNouns(phrase);
   const names = (
-    isSetApart && properNouns[0]?.length !== phrase.length ? [phrase, ...properNouns] : properNouns
+    properNouns[0]?.length !== phrase.length && isSetApart(post, phrase)
+      ? [phrase, ...properNouns]
+      : properNouns
   ).filter(words => words.length <= MAX_NAME_WORD_COUNT);
   const fragments = listNgrams(phrase, MAX_FRAGMENT_WORD_COUNT).filter(
     words => !names.some(name => name[0] === words[0] && name.length === words.length),

@@ -99,10 +99,10 @@ function listLooseKeys(span: Span, areaKeys: Set<string>): VenueKey[] {
 /** Keys that find only a name that contains the whole span. */
 function listStrictKeys({ post, areaKeys }: MatchContext, span: Span): VenueKey[] {
   const words = isTag(span) ? removeRuns(span.words, areaKeys) : span.words;
-  const rarity = getNameRarity(words);
   const isOpenEnded = CONNECTING_WORDS.has(words.at(-1) ?? '') && !isTag(span);
-  if (isOpenEnded || words.every(isTopicWord) || (rarity < MIN_NAME_RARITY && words.length === 1))
-    return [];
+  if (isOpenEnded || words.every(isTopicWord)) return [];
+  const rarity = getNameRarity(words);
+  if (rarity < MIN_NAME_RARITY && words.length === 1) return [];
   const keys = isTag(span) ? [span.words, words].flatMap(createNameKeys) : createNameKeys(words);
   const key = words.join('');
   const isRare = rarity >= MIN_FRAGMENT_PART_RARITY && words.length <= MAX_PART_WORD_COUNT;

@@ -163,27 +163,27 @@ function describeProminence(
 /** Adds the features that depend on the type of post and on the other venues that it may name. */
 export function addPostFeatures(context: MatchContext, scoredVenues: ScoredVenue[]): ScoredVenue[] {
   const namedVenues = scoredVenues.filter(({ spans }) => spans.length > 0);
+  const possibleVenues = scoredVenues.filter(({ score }) => score > THRESHOLDS.possibleScore);
+  if (possibleVenues.length === 0) return [];
   const markedSpans = listMarkedSpans(context);
   const postType = describePostType(context);
 
-  return scoredVenues
-    .filter(({ score }) => score > THRESHOLDS.possibleScore)
-    .map(scored => {
-      const [span] = scored.spans;
-      const [alternatives, others] = partition(
-        namedVenues,
-        other => !!span && isNamedBy(other, span),
-      );
-      const compared = addFeatures(scored, {
-        ...postType,
-        ...compareWithAlternatives(scored, alternatives),
-        ...compareWithOthers(context, scored, others),
-        partialWithoutFood:
-          postType.noFoodWords &&
-          !!span &&
-          !scored.features.sameCoreName &&
-          !scored.features.otherRomanization,
-      });
-      return addFeatures(compared, describeProminence(context, compared, markedSpans));
+  return possibleVenues.map(scored => {
+    const [span] = scored.spans;
+    const [alternatives, others] = partition(
+      namedVenues,
+      other => !!span && isNamedBy(other, span),
+    );
+    const compared = addFeatures(scored, {
+      ...postType,
+      ...compareWithAlternatives(scored, alternatives),
+      ...compareWithOthers(context, scored, others),
+      partialWithoutFood:
+        postType.noFoodWords &&
+        !!span &&
+        !scored.features.sameCoreName &&
+        !scored.features.otherRomanization,
     });
+    return addFeatures(compared, describeProminence(context, compared, markedSpans));
+  });
 }

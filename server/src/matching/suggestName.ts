@@ -9,6 +9,7 @@ import {
   VENUE_TYPE_WORDS,
 } from '../venues/vocabulary.js';
 import { removeRuns, removeTopicWords } from './alignNames.js';
+import { findTranslatedName } from './cues.js';
 import { isTag, type Span } from './extractSpans.js';
 import {
   AREA_ABBREVIATIONS,
@@ -105,6 +106,8 @@ function formatHandleWords(words: string[]): string {
 export function formatSuggestedName(post: Post, span: Span, areaKeys: Set<string>): string {
   const text = post.text.slice(span.start, span.end);
   if (span.channel === 'locationTag') return formatNameCase(text);
+  const translatedName = findTranslatedName(post, span);
+  if (translatedName) return formatNameCase(translatedName);
 
   const otherWords = removeRuns(span.words, areaKeys);
   const nameWords = otherWords.every(isGenericWord) ? span.words : otherWords;
