@@ -3,6 +3,7 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { test } from '../support/assistant';
 import { captureColorSchemes } from '../support/captureScreen';
+import { openTab } from '../support/controls';
 import { createUser, expect } from '../support/fixtures';
 
 function readAnswer(name: string): string {
@@ -13,7 +14,7 @@ function readAnswer(name: string): string {
 }
 
 async function openFromTrips(page: Page, buttonName: string): Promise<void> {
-  await page.getByRole('tab', { name: 'Trips' }).click();
+  await openTab(page, 'Trips');
   await page.getByRole('button', { name: buttonName }).click();
 }
 
@@ -45,7 +46,7 @@ test('the preview of a JSON answer', async ({ page, phone, captureScreen }) => {
   await expect(page.getByText('Check your trip')).toBeVisible();
   await captureScreen('import-preview');
 
-  await page.getByText('Check out').scrollIntoViewIfNeeded();
+  await page.getByText('Check-out').scrollIntoViewIfNeeded();
   await captureScreen('import-preview-bookings');
 });
 
@@ -79,7 +80,7 @@ test('connecting and disconnecting', async ({ page, phone, assistant, captureScr
 
 test('no connection yet', async ({ page, phone, captureScreen }) => {
   await phone.launchApp(await createUser());
-  await page.getByRole('tab', { name: 'Trips' }).click();
+  await openTab(page, 'Trips');
   await expect(page.getByRole('button', { name: 'Connect an assistant' })).toBeVisible();
   await phone.setOffline(true);
   await openFromTrips(page, 'Connect an assistant');
@@ -89,6 +90,16 @@ test('no connection yet', async ({ page, phone, captureScreen }) => {
   await phone.setOffline(false);
   await expect(page.getByText('How to connect')).toBeVisible();
   await captureScreen('assistant-empty');
+});
+
+test('while the server has not answered', async ({ page, phone, captureScreen }) => {
+  await page.route(/assistant\/connections|itineraries\/preview/, () => {});
+  await phone.launchApp(await createUser());
+  await openFromTrips(page, 'Connect an assistant');
+  await captureScreen('assistant-loading');
+
+  await phone.shareText(readAnswer('fenced-json'));
+  await captureScreen('import-loading');
 });
 
 test('the consent pages', async ({ assistant: { consentPage, requestAccess } }) => {

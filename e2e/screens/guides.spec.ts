@@ -1,10 +1,5 @@
-import {
-  failRequests,
-  getApiGlob,
-  openGuideCatalog,
-  pressButton,
-  stallRequests,
-} from '../support/accountSteps';
+import { failRequests, getApiGlob, openGuideCatalog, stallRequests } from '../support/accountSteps';
+import { pressButton } from '../support/controls';
 import { createUser, expect, test } from '../support/fixtures';
 
 const LONG_NAMES = {
@@ -15,24 +10,24 @@ const LONG_NAMES = {
 test('locked and unlocked guide', async ({ page, phone, captureScreen }) => {
   await phone.launchApp(await createUser({ state: 'demo' }), { billingFailure: 'refused' });
   await openGuideCatalog(page);
-  await pressButton(page, 'Portland after dark');
+  await pressButton(page, /^Portland after dark/);
   await expect(page.getByText('and 7 more')).toBeVisible();
   await captureScreen('guide-locked');
 
-  await pressButton(page, 'Unlock for');
+  await pressButton(page, /^Unlock for/);
   await expect(page.getByText('Payment declined')).toBeVisible();
   await captureScreen('guide-refused');
 
   await phone.setState({ billingFailure: null });
-  await pressButton(page, 'Unlock for');
+  await pressButton(page, /^Unlock for/);
   await expect(page.getByText('Pork and chive')).toBeVisible();
   await captureScreen('guide-unlocked');
 
-  await pressButton(page, 'Save all');
+  await pressButton(page, /^Save all/);
   await expect(page.getByRole('button', { name: 'New list' })).toBeVisible();
   await captureScreen('guide-copy');
 
-  await pressButton(page, 'Save as');
+  await pressButton(page, /^Save as/);
   await expect(page.getByText('Saved to')).toBeVisible();
   await captureScreen('guide-copied');
 
@@ -51,11 +46,11 @@ test('guide with long names', async ({ page, phone, captureScreen }) => {
   await expect(page.getByText(LONG_NAMES.title)).toBeVisible();
   await captureScreen('guides-long-names');
 
-  await pressButton(page, LONG_NAMES.title);
+  await pressButton(page, new RegExp(LONG_NAMES.title));
   await expect(page.getByText('and 7 more')).toBeVisible();
   await captureScreen('guide-locked-long-names');
 
-  await pressButton(page, 'Unlock for');
+  await pressButton(page, /^Unlock for/);
   await pressButton(page, 'Save Dumpling Comet');
   await expect(page.getByRole('button', { name: 'New list' })).toBeVisible();
   await captureScreen('guide-copy-long-names');
@@ -83,8 +78,8 @@ test('unlocked guide without data', async ({ page, phone, captureScreen }) => {
   await failRequests(page, '/guides/*/places');
   await phone.launchApp(await createUser());
   await openGuideCatalog(page);
-  await pressButton(page, 'Portland after dark');
-  await pressButton(page, 'Unlock for');
+  await pressButton(page, /^Portland after dark/);
+  await pressButton(page, /^Unlock for/);
   await expect(page.getByText('That didn’t load')).toBeVisible();
   await captureScreen('guide-error');
 

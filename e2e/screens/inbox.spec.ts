@@ -1,4 +1,5 @@
 import { failRequests, stallRequests } from '../support/accountSteps';
+import { openTab } from '../support/controls';
 import { createUser, expect, test } from '../support/fixtures';
 import {
   getScreenshotPicker,
@@ -22,7 +23,7 @@ test('a full Inbox and the Add sheet', async ({ page, phone, captureScreen }) =>
   await captureScreen('add-errors');
 
   await page.keyboard.press('Escape');
-  await page.getByRole('tab', { name: 'Inbox' }).click();
+  await openTab(page, 'Inbox');
   await expect(page.getByText('Waiting for you')).toBeVisible();
   await captureScreen('inbox');
 });
@@ -30,18 +31,18 @@ test('a full Inbox and the Add sheet', async ({ page, phone, captureScreen }) =>
 test('the Inbox while loading, failed and empty', async ({ page, phone, captureScreen }) => {
   await stallRequests(page, '/sources');
   await phone.launchApp(await createUser());
-  await page.getByRole('tab', { name: 'Inbox' }).click();
+  await openTab(page, 'Inbox');
   await captureScreen('inbox-loading');
 
   await failRequests(page, '/sources');
   await phone.restartApp();
-  await page.getByRole('tab', { name: 'Inbox' }).click();
+  await openTab(page, 'Inbox');
   await expect(page.getByText('That didn’t load')).toBeVisible();
   await captureScreen('inbox-error');
 
   await page.unrouteAll();
   await phone.restartApp();
-  await page.getByRole('tab', { name: 'Inbox' }).click();
+  await openTab(page, 'Inbox');
   await expect(page.getByText('Nothing here yet')).toBeVisible();
   await captureScreen('inbox-empty');
 });

@@ -1,6 +1,7 @@
 import { BILLING_FAILURES } from '../../src/billing/billing';
 import { paywall } from '../../src/i18n/en/paywall';
-import { EXPIRED_PLAN, failRequests, pressButton, stallRequests } from '../support/accountSteps';
+import { EXPIRED_PLAN, failRequests, stallRequests } from '../support/accountSteps';
+import { pressButton } from '../support/controls';
 import { createUser, expect, test } from '../support/fixtures';
 import { openAddSheet } from '../support/sourceSteps';
 
@@ -27,7 +28,7 @@ test('Paywall and its failures', async ({ page, phone, captureScreen }) => {
 test('Paywall for a change of plan', async ({ page, phone, captureScreen }) => {
   await phone.launchApp(await createUser());
   await pressButton(page, 'Settings');
-  await pressButton(page, 'Monthly plan');
+  await pressButton(page, /^Monthly plan/);
   await expect(page.getByRole('radio', { name: 'Current' })).toBeVisible();
   await captureScreen('paywall-change');
 });
@@ -47,7 +48,7 @@ test('Paywall without data', async ({ page, phone, captureScreen }) => {
   await failRequests(page, '/billing/plans');
   await phone.launchApp(await createUser({ state: 'new' }), { usesReleaseBilling: true });
   await pressButton(page, 'Settings');
-  await pressButton(page, 'No plan yet');
+  await pressButton(page, /^No plan yet/);
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen('paywall-error');
 

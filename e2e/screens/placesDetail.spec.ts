@@ -1,15 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { closeSheet, openTab, pressButton } from '../support/controls';
 import { addAnalyzedLink, createUser, expect, getSampleLink, test } from '../support/fixtures';
-import {
-  addList,
-  addSamplePlace,
-  closeSheet,
-  getPin,
-  getRow,
-  openList,
-  openTab,
-  pressButton,
-} from '../support/placeSteps';
+import { addList, addSamplePlace, getPin, getRow, openList } from '../support/placeSteps';
 import { openAddSheet } from '../support/sourceSteps';
 
 const LONG_PLACE_NAME = 'The Extraordinarily Patient Noodle House & Late Night Bakery';

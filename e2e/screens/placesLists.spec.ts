@@ -1,5 +1,6 @@
+import { closeSheet, openTab, pressButton } from '../support/controls';
 import { createUser, expect, test } from '../support/fixtures';
-import { closeSheet, getRow, openTab, pressButton, submitListName } from '../support/placeSteps';
+import { getRow, submitListName } from '../support/placeSteps';
 
 test.beforeEach(async ({ page, phone }) => {
   await phone.launchApp(await createUser({ state: 'demo' }));

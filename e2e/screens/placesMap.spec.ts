@@ -1,6 +1,7 @@
 import { failRequests, stallRequests } from '../support/accountSteps';
+import { openTab, pressButton } from '../support/controls';
 import { createUser, expect, test } from '../support/fixtures';
-import { getPin, getRow, openTab, pressButton } from '../support/placeSteps';
+import { getPin, getRow } from '../support/placeSteps';
 
 test('the map with places', async ({ page, phone, captureScreen }) => {
   await phone.launchApp(await createUser({ state: 'demo' }));

@@ -1,10 +1,5 @@
-import {
-  createEmail,
-  EXPIRED_PLAN,
-  failRequests,
-  pressButton,
-  stallRequests,
-} from '../support/accountSteps';
+import { createEmail, EXPIRED_PLAN, failRequests, stallRequests } from '../support/accountSteps';
+import { openTab, pressButton } from '../support/controls';
 import { createUser, expect, test } from '../support/fixtures';
 
 const USER_OPTIONS_BY_SCREEN = {
@@ -29,12 +24,12 @@ for (const [screenName, userOptions] of Object.entries(USER_OPTIONS_BY_SCREEN)) 
 test("Settings' screens", async ({ page, phone, captureScreen }) => {
   await phone.launchApp(await createUser());
   await pressButton(page, 'Settings');
-  await pressButton(page, 'Language');
+  await pressButton(page, /^Language/);
   await expect(page.getByRole('radio', { name: 'Español' })).toBeVisible();
   await captureScreen('settings-language');
 
   await pressButton(page, 'Back');
-  await pressButton(page, 'Data and credits');
+  await pressButton(page, /^Data and credits/);
   await expect(page.getByText('GeoNames')).toBeVisible();
   await captureScreen('settings-attributions');
 
@@ -52,7 +47,7 @@ test('credits without data', async ({ page, phone, captureScreen }) => {
   await failRequests(page, '/places/attributions');
   await phone.launchApp(await createUser());
   await pressButton(page, 'Settings');
-  await pressButton(page, 'Data and credits');
+  await pressButton(page, /^Data and credits/);
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen('settings-attributions-error');
 
@@ -81,7 +76,7 @@ test('sign-out and account deletion', async ({ page, phone, captureScreen }) => 
 
   await pressButton(page, 'Cancel');
   await phone.shareSampleLink('captionOnly');
-  await page.getByRole('tab', { name: 'Map' }).click();
+  await openTab(page, 'Map');
   await pressButton(page, 'Settings');
   await pressButton(page, 'Sign out');
   await expect(page.getByRole('button', { name: 'Sign out anyway' })).toBeVisible();

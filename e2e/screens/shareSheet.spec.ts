@@ -1,8 +1,9 @@
+import { openTab } from '../support/controls';
 import { createUser, expect, test } from '../support/fixtures';
 
 test('a share made offline', async ({ page, phone, captureScreen }) => {
   await phone.launchApp(await createUser({ state: 'demo' }));
-  await page.getByRole('tab', { name: 'Inbox' }).click();
+  await openTab(page, 'Inbox');
   await expect(page.getByText('Waiting for you')).toBeVisible();
   await phone.setOffline(true);
 

@@ -2,12 +2,12 @@ import {
   createEmail,
   failSignIns,
   getApiGlob,
-  pressButton,
   requestSignInCode,
   stallRequests,
   submitPassword,
 } from '../support/accountSteps';
 import { captureColorSchemes } from '../support/captureScreen';
+import { pressButton } from '../support/controls';
 import { createServerClient, expect, getLastEmail, test } from '../support/fixtures';
 
 const MAX_CODE_REQUEST_COUNT = 5;

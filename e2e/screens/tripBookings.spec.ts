@@ -1,11 +1,6 @@
+import { getButton, pressButton } from '../support/controls';
 import { createUser, expect, getScreenshotPath, test } from '../support/fixtures';
-import {
-  fillFields,
-  getButton,
-  openBookings,
-  openTrip,
-  pressCalendarDay,
-} from '../support/tripSteps';
+import { fillFields, openBookings, openTrip, pressCalendarDay } from '../support/tripSteps';
 
 const DOWNLOAD_URL = '**/files/*';
 const UPLOAD_URL = /\/files\?/;
@@ -17,7 +12,7 @@ async function openDemoBookings({ page, phone }) {
 }
 
 async function pickPdf({ page, phone }, name, buffer) {
-  await getButton(page, 'Add a document').click();
+  await pressButton(page, 'Add a document');
   await phone.pickFiles(getButton(page, 'Choose a PDF'), {
     name,
     mimeType: 'application/pdf',
@@ -30,15 +25,15 @@ test('flights and hotels', async ({ page, phone, captureScreen }) => {
   await expect(page.getByText('On this phone')).toHaveCount(2);
   await captureScreen('trip-bookings');
 
-  await getButton(page, /^Hotel Kawabe/).click();
+  await pressButton(page, /^Hotel Kawabe/);
   await captureScreen('trip-hotel-editor');
 
-  await getButton(page, 'Back').click();
-  await getButton(page, /^Pacific Air/).click();
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Pacific Air/);
   await expect(page.getByText('Flight time: 10 h 55 min')).toBeVisible();
   await captureScreen('trip-flight-editor');
 
-  await getButton(page, /^Arrival date/).click();
+  await pressButton(page, /^Arrival date/);
   await captureScreen('trip-date-sheet');
 
   await pressCalendarDay(page, 3);
@@ -46,19 +41,19 @@ test('flights and hotels', async ({ page, phone, captureScreen }) => {
   await captureScreen('trip-flight-arrival-error');
 
   await fillFields(page, { To: 'Tokyo', 'Arrival time': 'late' });
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
   await captureScreen('trip-flight-field-errors');
 
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   await captureScreen('trip-discard-changes');
 });
 
 test('a flight that was saved offline and then refused', async ({ page, phone, captureScreen }) => {
   await openDemoBookings({ page, phone });
   await phone.setOffline(true);
-  await getButton(page, 'Add a flight').click();
+  await pressButton(page, 'Add a flight');
   await fillFields(page, { From: 'PDX', To: 'HND', 'Departure time': '9', 'Arrival time': '13' });
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
   await expect(getButton(page, /^Flight, PDX/)).toBeVisible();
   await phone.setOffline(false);
   await expect(page.getByText('The flight from PDX to HND wasn’t saved.')).toBeVisible();
@@ -67,36 +62,36 @@ test('a flight that was saved offline and then refused', async ({ page, phone, c
 
 test('viewing documents', async ({ page, phone, captureScreen }) => {
   await openDemoBookings({ page, phone });
-  await getButton(page, /^Museum tickets/).click();
+  await pressButton(page, /^Museum tickets/);
   await expect(page.getByRole('img', { name: 'Museum tickets.png' })).toBeAttached();
   await captureScreen('trip-document-image');
 
-  await getButton(page, 'Back').click();
-  await getButton(page, /^Boarding pass/).click();
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Boarding pass/);
   await expect(page.getByTestId('pdf-page')).toBeVisible();
   await captureScreen('trip-document-pdf');
 
-  await getButton(page, 'More actions').click();
+  await pressButton(page, 'More actions');
   await captureScreen('trip-document-menu');
 
-  await getButton(page, 'Rename').click();
+  await pressButton(page, 'Rename');
   await captureScreen('trip-document-rename');
 
-  await getButton(page, 'Save').click();
-  await getButton(page, 'More actions').click();
-  await getButton(page, 'Delete document').click();
+  await pressButton(page, 'Save');
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Delete document');
   await captureScreen('trip-document-delete');
 });
 
 test('attaching documents', async ({ page, phone, captureScreen }) => {
   await openDemoBookings({ page, phone });
   await pickPdf({ page, phone }, 'Damaged.pdf', Buffer.from('%PDF-1.7 truncated'));
-  await getButton(page, /^Damaged.pdf.*On this phone/).click();
+  await pressButton(page, /^Damaged.pdf.*On this phone/);
   await expect(page.getByText('Can’t show this file')).toBeVisible();
   await captureScreen('trip-document-unreadable');
 
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Add a document').click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Add a document');
   await captureScreen('trip-document-add');
 
   await page.route(UPLOAD_URL, () => undefined);
@@ -115,12 +110,12 @@ test('documents that are not on the phone', async ({ page, phone, captureScreen 
   await expect(page.getByText('Download failed')).toHaveCount(2);
   await captureScreen('trip-bookings-download-failed');
 
-  await getButton(page, /^Boarding pass/).click();
+  await pressButton(page, /^Boarding pass/);
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen('trip-document-download-failed');
 
   await page.route(DOWNLOAD_URL, () => undefined);
-  await getButton(page, 'Retry').click();
+  await pressButton(page, 'Retry');
   await captureScreen('trip-document-downloading');
 
   await phone.setOffline(true);

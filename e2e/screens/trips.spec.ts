@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { addCalendarDays, getToday } from '../../src/dates/calendarDates';
 import { failRequests, stallRequests } from '../support/accountSteps';
+import { getButton, openTab, pressButton } from '../support/controls';
 import { createUser, expect, test } from '../support/fixtures';
 import {
   fillFields,
-  getButton,
   openBookings,
   openTrip,
-  openTripsTab,
   pressCalendarDay,
   selectDay,
 } from '../support/tripSteps';
@@ -16,50 +15,50 @@ const LONG_NAME = 'La Muy Antigua Taberna de los Hermanos Fernández del Mercado
 
 test('the trips list', async ({ page, phone, captureScreen }) => {
   await phone.launchApp(await createUser({ state: 'demo' }));
-  await openTripsTab(page);
+  await openTab(page, 'Trips');
   await expect(page.getByText('Ready offline')).toBeVisible();
   await captureScreen('trips');
 
-  await getButton(page, 'Add a trip').click();
+  await pressButton(page, 'Add a trip');
   await captureScreen('trips-add-sheet');
 });
 
 test('the trips list without data', async ({ page, phone, captureScreen }) => {
   await stallRequests(page, '/trips');
   await phone.launchApp(await createUser());
-  await openTripsTab(page);
+  await openTab(page, 'Trips');
   await captureScreen('trips-loading');
 
   await failRequests(page, '/trips');
   await phone.restartApp();
-  await openTripsTab(page);
+  await openTab(page, 'Trips');
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen('trips-error');
 });
 
 test('a new trip', async ({ page, phone, captureScreen }) => {
   await phone.launchApp(await createUser());
-  await openTripsTab(page);
+  await openTab(page, 'Trips');
   await expect(page.getByText('Where to next?')).toBeVisible();
   await captureScreen('trips-empty');
 
-  await getButton(page, 'New trip').click();
-  await getButton(page, 'Create trip').click();
+  await pressButton(page, 'New trip');
+  await pressButton(page, 'Create trip');
   await captureScreen('trip-editor-errors');
 
   await fillFields(page, { 'Trip name': 'Lisbon with Ana', City: 'Lisbon' });
-  await getButton(page, 'Next month').click();
+  await pressButton(page, 'Next month');
   await pressCalendarDay(page, 11);
   await pressCalendarDay(page, 19);
   await captureScreen('trip-editor');
 
-  await getButton(page, 'Create trip').click();
+  await pressButton(page, 'Create trip');
   await captureScreen('trip-day-empty');
 
-  await getButton(page, 'Add stops').click();
+  await pressButton(page, 'Add stops');
   await captureScreen('trip-add-stops-empty');
 
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   await openBookings(page);
   await captureScreen('trip-bookings-empty');
 });
@@ -70,19 +69,19 @@ test("a trip's days", async ({ page, phone, captureScreen }) => {
   await selectDay(page, 3);
   await captureScreen('trip-days');
 
-  await getButton(page, 'Open the day’s map').click();
+  await pressButton(page, 'Open the day’s map');
   await captureScreen('trip-day-map');
 
   await phone.setOffline(true);
   await expect(page.getByTestId('offline-day-map').last()).toBeVisible();
   await captureScreen('trip-day-map-offline');
 
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   await captureScreen('trip-days-offline');
 
   await phone.setOffline(false);
-  await getButton(page, 'Reorder').click();
-  await getButton(page, 'Move Sushi Hayate earlier').click();
+  await pressButton(page, 'Reorder');
+  await pressButton(page, 'Move Sushi Hayate earlier');
   await getButton(page, 'Sort by time').scrollIntoViewIfNeeded();
   await captureScreen('trip-reorder');
 });
@@ -91,20 +90,20 @@ test('adding and editing stops', async ({ page, phone, captureScreen }) => {
   await phone.launchApp(await createUser({ state: 'demo' }));
   await openTrip(page, 'Tokyo in spring');
   await selectDay(page, 2);
-  await getButton(page, /^1\. Pick up transit cards/).click();
+  await pressButton(page, /^1\. Pick up transit cards/);
   await captureScreen('trip-stop-editor');
 
-  await getButton(page, 'Back').click();
-  await getButton(page, /^2\. Udon Shirakumo/).click();
-  await getButton(page, /^Change location/).click();
+  await pressButton(page, 'Back');
+  await pressButton(page, /^2\. Udon Shirakumo/);
+  await pressButton(page, /^Change location/);
   await expect(getButton(page, /^Udon Shirakumo/)).toBeVisible();
   await captureScreen('trip-stop-location');
 
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Remove stop').click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Remove stop');
   await captureScreen('trip-stop-removed');
 
-  await getButton(page, 'Add stops').click();
+  await pressButton(page, 'Add stops');
   await page.getByRole('checkbox', { name: 'Kissa Aoi' }).click();
   await captureScreen('trip-add-stops');
 
@@ -121,18 +120,18 @@ test('adding and editing stops', async ({ page, phone, captureScreen }) => {
 test('shortening and deleting a trip', async ({ page, phone, captureScreen }) => {
   await phone.launchApp(await createUser({ state: 'demo' }));
   await openTrip(page, 'Tokyo in spring');
-  await getButton(page, 'More actions').click();
+  await pressButton(page, 'More actions');
   await captureScreen('trip-menu');
 
-  await getButton(page, 'Edit trip').click();
+  await pressButton(page, 'Edit trip');
   await pressCalendarDay(page, 3);
   await pressCalendarDay(page, 6);
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
   await captureScreen('trip-shorten');
 
-  await getButton(page, 'Shorten and move stops').click();
-  await getButton(page, 'More actions').click();
-  await getButton(page, 'Delete trip').click();
+  await pressButton(page, 'Shorten and move stops');
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Delete trip');
   await captureScreen('trip-delete');
 });
 
@@ -178,7 +177,7 @@ test('a trip in progress, with long names', async ({ page, phone, captureScreen 
     arrive: { date: addCalendarDays(startDate, 1), time: '16:20', airportCode: 'MAD' },
   });
   await phone.launchApp(user);
-  await openTripsTab(page);
+  await openTab(page, 'Trips');
   await expect(page.getByText('Happening now')).toBeVisible();
   await captureScreen('trips-long-names');
 

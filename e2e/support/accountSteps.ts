@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { API_PATH_PREFIX } from '../../dev/preview/apiProxy.mts';
+import { openTab, pressButton } from './controls';
 import { createServerClient, getLastEmail } from './users';
 
 export const EXPIRED_PLAN = { planExpiresAt: '2026-03-15T12:00:00.000Z' };
@@ -8,10 +9,6 @@ export const EXPIRED_PLAN = { planExpiresAt: '2026-03-15T12:00:00.000Z' };
 /** An address without an account. */
 export function createEmail(): string {
   return `ana-${randomUUID().slice(0, 8)}@example.com`;
-}
-
-export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name }).click();
 }
 
 export async function requestSignInCode(page: Page, email: string): Promise<void> {
@@ -41,7 +38,7 @@ export async function failSignIns(email: string, failureCount: number): Promise<
 }
 
 export async function openGuideCatalog(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Lists', exact: true }).click();
+  await openTab(page, 'Lists');
   await page.getByText('Guides', { exact: true }).click();
 }
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Locator, Page } from '@playwright/test';
 import type { List, Place } from '../../src/api/schema';
+import { openTab } from './controls';
 import type { TestUser } from './users';
 
 export async function addSamplePlace({ api }: TestUser, slug: string): Promise<Place> {
@@ -23,14 +24,6 @@ export function getRow(page: Page, name: string): Locator {
   return page.getByRole('button', { name: new RegExp(`^${name} ·`) });
 }
 
-export async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
-export async function openTab(page: Page, name: string): Promise<void> {
-  await page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
-}
-
 export async function openList(page: Page, name: string): Promise<void> {
   await openTab(page, 'Lists');
   await getRow(page, name).click();
@@ -41,9 +34,4 @@ export async function submitListName(page: Page, name: string): Promise<void> {
   const nameField = page.getByRole('textbox', { name: 'Name' });
   await nameField.fill(name);
   await nameField.press('Enter');
-}
-
-export async function closeSheet(page: Page): Promise<void> {
-  await page.keyboard.press('Escape');
-  await page.getByRole('dialog').waitFor({ state: 'detached' });
 }

@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { openTab } from './controls';
 
 export async function openAddSheet(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Add a place' }).click();
@@ -15,6 +16,6 @@ export function getScreenshotPicker(page: Page): Locator {
 
 /** Opens the first Inbox row whose title or badge contains `text`. */
 export async function openInboxRow(page: Page, text: string): Promise<void> {
-  await page.getByRole('tab', { name: 'Inbox' }).click();
+  await openTab(page, 'Inbox');
   await page.getByRole('button', { name: text }).first().click();
 }

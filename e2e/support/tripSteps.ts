@@ -1,15 +1,8 @@
-import type { Locator, Page } from '@playwright/test';
-
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function openTripsTab(page: Page): Promise<void> {
-  return page.getByRole('tab', { name: 'Trips' }).click();
-}
+import type { Page } from '@playwright/test';
+import { openTab } from './controls';
 
 export async function openTrip(page: Page, title: string): Promise<void> {
-  await openTripsTab(page);
+  await openTab(page, 'Trips');
   await page.getByRole('button', { name: title }).click();
 }
 

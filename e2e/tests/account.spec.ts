@@ -2,10 +2,10 @@ import {
   createEmail,
   enterEmailedCode,
   failSignIns,
-  pressButton,
   requestSignInCode,
   submitPassword,
 } from '../support/accountSteps';
+import { pressButton } from '../support/controls';
 import { createUser, expect, test } from '../support/fixtures';
 
 test('a new user signs in by emailed code and arrives at the Paywall', async ({ page, phone }) => {
@@ -22,7 +22,7 @@ test('a password that is set in Settings signs in after a sign-out', async ({ pa
   const user = await createUser({ hasPassword: false });
   await phone.launchApp(user);
   await pressButton(page, 'Settings');
-  await pressButton(page, 'Set a password');
+  await pressButton(page, /^Set a password/);
   await page.getByRole('textbox', { name: 'New password' }).fill('spicy miso ramen');
   await pressButton(page, 'Email me a code');
   await enterEmailedCode(page, user.email);

@@ -1,5 +1,6 @@
 import { UnauthorizedError } from '@modelcontextprotocol/sdk/client/auth.js';
 import { test } from '../support/assistant';
+import { openTab } from '../support/controls';
 import { createUser, expect } from '../support/fixtures';
 
 const MARKDOWN_ANSWER = `Here you go!
@@ -23,7 +24,7 @@ test('a pasted Markdown answer becomes a trip on the date that the user chooses'
 }) => {
   const user = await createUser();
   await phone.launchApp(user);
-  await page.getByRole('tab', { name: 'Trips' }).click();
+  await openTab(page, 'Trips');
   await page.getByRole('button', { name: 'Plan with an AI assistant' }).click();
   await phone.writeClipboard(MARKDOWN_ANSWER);
 
@@ -59,7 +60,7 @@ test('a trip that a connected assistant saves shows in the app', async ({
 }) => {
   const user = await createUser();
   await phone.launchApp(user);
-  await page.getByRole('tab', { name: 'Trips' }).click();
+  await openTab(page, 'Trips');
   const client = await assistant.connect(user);
 
   await client.callTool({ name: 'save_trip', arguments: ITINERARY });
@@ -79,7 +80,7 @@ test('Disconnect in the app ends the access of an assistant', async ({
   const user = await createUser();
   const client = await assistant.connect(user);
   await phone.launchApp(user);
-  await page.getByRole('tab', { name: 'Trips' }).click();
+  await openTab(page, 'Trips');
   await page.getByRole('button', { name: 'Connect an assistant' }).click();
 
   await page.getByRole('button', { name: 'Disconnect Trip Bot' }).click();

@@ -1,9 +1,10 @@
-import { openGuideCatalog, pressButton } from '../support/accountSteps';
+import { openGuideCatalog } from '../support/accountSteps';
+import { pressButton } from '../support/controls';
 import { createUser, expect, test } from '../support/fixtures';
 
 async function openGuide(page) {
   await openGuideCatalog(page);
-  await pressButton(page, 'Portland after dark');
+  await pressButton(page, /^Portland after dark/);
 }
 
 test("acceptance 11: an unlock makes a guide's places visible and copyable", async ({
@@ -18,7 +19,7 @@ test("acceptance 11: an unlock makes a guide's places visible and copyable", asy
   await pressButton(page, 'Unlock for $4.99');
   await expect(page.getByText('Pork and chive, pan-fried.')).toBeVisible();
   await pressButton(page, 'Save all 10 places');
-  await pressButton(page, 'Save as “Portland after dark”');
+  await pressButton(page, /^Save as “Portland after dark”/);
   await pressButton(page, /^View$/);
 
   await expect(page.getByRole('button', { name: /^Dumpling Comet/ })).toBeVisible();

@@ -1,4 +1,5 @@
-import { EXPIRED_PLAN, failRequests, pressButton } from '../support/accountSteps';
+import { EXPIRED_PLAN, failRequests } from '../support/accountSteps';
+import { openTab, pressButton } from '../support/controls';
 import { createUser, expect, test } from '../support/fixtures';
 import { openAddSheet } from '../support/sourceSteps';
 
@@ -44,7 +45,7 @@ test('an upgrade starts the link that the limit blocked', async ({ page, phone }
   await phone.shareSampleLink('captionOnly');
   await expect(page.getByRole('button', { name: 'Monthly limit reached' })).toBeVisible();
 
-  await pressButton(page, 'Upgrade');
+  await pressButton(page, /^Upgrade/);
   await pressButton(page, 'Continue with Yearly');
 
   await expect(page.getByRole('button', { name: 'Place found' })).toBeVisible();
@@ -96,7 +97,7 @@ test('an expired plan keeps saved data readable and leads Add to the Paywall', a
 }) => {
   await phone.launchApp(await createUser({ state: 'demo', ...EXPIRED_PLAN }));
 
-  await page.getByRole('tab', { name: 'Lists' }).click();
+  await openTab(page, 'Lists');
   await expect(page.getByRole('button', { name: 'Date night' })).toBeVisible();
   await openAddSheet(page);
 

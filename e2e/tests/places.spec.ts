@@ -1,13 +1,6 @@
+import { openTab, pressButton } from '../support/controls';
 import { createUser, expect, test } from '../support/fixtures';
-import {
-  addList,
-  addSamplePlace,
-  getPin,
-  getRow,
-  openList,
-  openTab,
-  pressButton,
-} from '../support/placeSteps';
+import { addList, addSamplePlace, getPin, getRow, openList } from '../support/placeSteps';
 import { openAddSheet } from '../support/sourceSteps';
 
 let user, list;

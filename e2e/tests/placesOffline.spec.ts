@@ -1,3 +1,4 @@
+import { openTab, pressButton } from '../support/controls';
 import {
   addAnalyzedLink,
   createUser,
@@ -12,8 +13,6 @@ import {
   getPin,
   getRow,
   openList,
-  openTab,
-  pressButton,
   submitListName,
 } from '../support/placeSteps';
 

@@ -1,3 +1,4 @@
+import { openTab } from '../support/controls';
 import {
   addAnalyzedLink,
   createUser,
@@ -24,7 +25,7 @@ test('acceptance 2: a shared link is queued, then waits for review with candidat
   phone,
 }) => {
   await phone.launchApp(await createUser());
-  await page.getByRole('tab', { name: 'Inbox' }).click();
+  await openTab(page, 'Inbox');
   await expect(page.getByText('Nothing here yet')).toBeVisible();
   // A caption is matched within milliseconds, so polls are held back until Queued has been seen.
   let releasePolls = () => {};
@@ -54,7 +55,7 @@ test('acceptance 3: a confirm adds a pin whose place links to the original', asy
   await page.getByRole('button', { name: /Watch the original, / }).click();
   expect((await phone.getState()).openedUrls).toEqual([await getSampleLink('captionOnly')]);
   await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('tab', { name: 'Map' }).click();
+  await openTab(page, 'Map');
   await expect(page.getByRole('button', { name: 'Kumo Ramen, Want to visit' })).toBeInViewport();
 });
 
@@ -138,7 +139,7 @@ test('the next waiting source is one tap away after a confirm', async ({ page, p
 
 test('a share scrolls the Inbox to the top', async ({ page, phone }) => {
   await phone.launchApp(await createUser({ state: 'demo' }));
-  await page.getByRole('tab', { name: 'Inbox' }).click();
+  await openTab(page, 'Inbox');
   const quotaText = page.getByText('videos this month');
   await quotaText.hover();
   await page.mouse.wheel(0, 400);

@@ -1,3 +1,4 @@
+import { openTab } from '../support/controls';
 import { createUser, expect, getScreenshotPath, test } from '../support/fixtures';
 
 test('a shared screenshot reaches the Inbox', async ({ page, phone }) => {
@@ -11,7 +12,7 @@ test('a shared screenshot reaches the Inbox', async ({ page, phone }) => {
 test('five shares made offline all arrive after a restart', async ({ page, phone }) => {
   const user = await createUser();
   await phone.launchApp(user);
-  await page.getByRole('tab', { name: 'Inbox' }).click();
+  await openTab(page, 'Inbox');
   await expect(page.getByText('0 / 50 videos')).toBeVisible();
   await phone.setOffline(true);
   for (const name of ['captionOnly', 'topList', 'ambiguousChain', 'recipe', 'removed']) {

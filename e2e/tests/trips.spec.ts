@@ -1,10 +1,9 @@
+import { getButton, openTab, pressButton } from '../support/controls';
 import { createServerClient, createUser, expect, test } from '../support/fixtures';
 import {
   fillFields,
-  getButton,
   openBookings,
   openTrip,
-  openTripsTab,
   pressCalendarDay,
   selectDay,
 } from '../support/tripSteps';
@@ -30,11 +29,11 @@ const ITINERARY = {
 };
 
 async function importItinerary(page) {
-  await openTripsTab(page);
-  await getButton(page, /^Plan with an AI assistant/).click();
+  await openTab(page, 'Trips');
+  await pressButton(page, /^Plan with an AI assistant/);
   await fillFields(page, { 'Your assistant’s answer': JSON.stringify(ITINERARY) });
-  await getButton(page, 'Preview the trip').click();
-  await getButton(page, 'Save trip').click();
+  await pressButton(page, 'Preview the trip');
+  await pressButton(page, 'Save trip');
 }
 
 /** Attaches a PDF whose page is filled with `TICKET_COLOR`. */
@@ -46,7 +45,7 @@ async function attachTicket({ page, phone }) {
   const buffer = await ticketPage.pdf({ printBackground: true });
   await ticketPage.close();
   await openBookings(page);
-  await getButton(page, 'Add a document').click();
+  await pressButton(page, 'Add a document');
   await phone.pickFiles(getButton(page, 'Choose a PDF'), {
     name: 'Ticket.pdf',
     mimeType: 'application/pdf',
@@ -82,7 +81,7 @@ test.describe('an imported trip with a ticket', () => {
   }) => {
     // A new installation has to download the ticket by itself.
     await phone.launchApp(user);
-    await openTripsTab(page);
+    await openTab(page, 'Trips');
     await expect(page.getByText('Ready offline', { exact: true })).toBeVisible();
 
     await phone.setOffline(true);
@@ -98,7 +97,7 @@ test.describe('an imported trip with a ticket', () => {
       getButton(page, /NRT, 7:53\sPM, \w+, Apr 5, EWR, 6:59\sPM, \w+, Apr 5/),
     ).toBeVisible();
     await expect(getButton(page, /^Hotel Kawabe/)).toBeVisible();
-    await getButton(page, /^Ticket\.pdf/).click();
+    await pressButton(page, /^Ticket\.pdf/);
     await expectRenderedTicket(page);
   });
 
@@ -108,7 +107,7 @@ test.describe('an imported trip with a ticket', () => {
 
     await openTrip(page, ITINERARY.title);
     await openBookings(page);
-    await getButton(page, /^Ticket\.pdf/).click();
+    await pressButton(page, /^Ticket\.pdf/);
 
     await expectRenderedTicket(page);
   });
@@ -117,26 +116,26 @@ test.describe('an imported trip with a ticket', () => {
 test('a trip planned offline reaches the server after a restart', async ({ page, phone }) => {
   const user = await createUser();
   await phone.launchApp(user);
-  await openTripsTab(page);
-  await getButton(page, 'New trip').click();
+  await openTab(page, 'Trips');
+  await pressButton(page, 'New trip');
   await phone.setOffline(true);
 
   await fillFields(page, { 'Trip name': 'Lisbon' });
   await pressCalendarDay(page, 15);
-  await getButton(page, 'Create trip').click();
-  await getButton(page, 'Add stops').click();
+  await pressButton(page, 'Create trip');
+  await pressButton(page, 'Add stops');
   await fillFields(page, { 'Search or type any stop': 'Ride tram 28' });
   await page.getByRole('checkbox', { name: 'Ride tram 28' }).click();
-  await getButton(page, 'Add 1 stop').click();
+  await pressButton(page, 'Add 1 stop');
   await openBookings(page);
-  await getButton(page, 'Add a flight').click();
+  await pressButton(page, 'Add a flight');
   await fillFields(page, {
     From: 'mad',
     To: 'lis',
     'Departure time': '0730',
     'Arrival time': '7.50',
   });
-  await getButton(page, 'Save').click();
+  await pressButton(page, 'Save');
   await expect(getButton(page, /MAD.*LIS/)).toBeVisible();
   await phone.restartApp();
   await phone.setOffline(false);
