@@ -42,6 +42,8 @@ export const places = pgTable(
   table => [
     index().on(table.userId, table.id),
     index().on(table.userId, table.nameKey),
+    index().on(table.userId, table.city),
+    index().on(table.userId, table.createdAt),
     uniqueIndex().on(table.userId, table.externalRef),
   ],
 );

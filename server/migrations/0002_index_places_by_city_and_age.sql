@@ -1,0 +1,2 @@
+CREATE INDEX "places_user_id_city_index" ON "places" USING btree ("user_id","city");--> statement-breakpoint
+CREATE INDEX "places_user_id_created_at_index" ON "places" USING btree ("user_id","created_at");
