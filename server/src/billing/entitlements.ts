@@ -7,7 +7,7 @@ import type { UserRow } from '../db/schema/users.js';
 import { listUnlockedGuideIds, unlockGuide } from '../guides/unlocks.js';
 import { ApiError } from '../http/errors.js';
 import { admitQueuedSources } from '../sources/admission.js';
-import { getActivePlan, type PlanFields } from './plans.js';
+import { getActivePlan, PLANS, type PlanFields } from './plans.js';
 import type { VerifiedPurchase } from './purchaseVerifier.js';
 import type { Entitlements } from './schemas.js';
 
@@ -54,8 +54,13 @@ async function grantPurchase(
   if (purchase.kind === 'guide') return unlockGuide(tx, user.id, purchase.priceId);
   if (isPast(purchase.expiresAt)) return;
 
-  // A change of plan never shortens the period that is already paid for.
+  // A purchase never shortens the period that is already paid for, and one that ends within that
+  // period never lowers its limit.
   const planExpiresAt = max([purchase.expiresAt, user.planExpiresAt ?? 0]);
+  const paidLimit = getActivePlan(user)?.monthlyVideoLimit ?? 0;
+  const isDowngrade = PLANS[purchase.planId].monthlyVideoLimit < paidLimit;
+  if (isDowngrade && planExpiresAt > purchase.expiresAt) return;
+
   await setPlan(tx, user.id, { planTier: purchase.planId, planExpiresAt });
 }
 

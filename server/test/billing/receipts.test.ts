@@ -70,13 +70,13 @@ it('grants a receipt to one of two users who send it concurrently', async () => 
   expect(responses.map(response => response.statusCode).toSorted()).toEqual([200, 422]);
 });
 
-it('keeps the paid period on a change to a shorter plan', async () => {
+it('keeps a paid yearly plan when a receipt for a week arrives', async () => {
   const user = await createUser({ planTier: 'yearly' });
 
   await sendReceipt(user, createReceipt('weekly'));
 
   expect(await getAccount(user)).toMatchObject({
-    planTier: 'weekly',
+    planTier: 'yearly',
     planExpiresAt: user.planExpiresAt.toISOString(),
   });
 });

@@ -33,6 +33,7 @@ export const paywall = {
   quota: '{{limit}} videos a month',
   savings: 'Save {{percent}}%',
   current: 'Current',
+  availableFrom: 'Available from {{date}}',
   alreadyActive: 'This is your plan',
   terms: '{{price}} {{period}}. Cancel any time.',
   failures: {

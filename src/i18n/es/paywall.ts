@@ -31,6 +31,7 @@ export const paywall: typeof english = {
   quota: '{{limit}} videos al mes',
   savings: '−{{percent}} %',
   current: 'Actual',
+  availableFrom: 'Disponible desde el {{date}}',
   alreadyActive: 'Este es tu plan',
   terms: '{{price}} {{period}}. Cancela cuando quieras.',
   failures: {

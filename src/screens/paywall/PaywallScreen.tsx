@@ -13,6 +13,7 @@ import { PlanPicker, PlanPickerSkeleton } from './components/PlanPicker';
 import { PurchaseButton } from './components/PurchaseButton';
 import { RestoreButton } from './components/RestoreButton';
 import { useCloseOnPlanChange } from './hooks/useCloseOnPlanChange';
+import { useUnavailableLabel } from './hooks/useUnavailableLabel';
 
 function getTitleKey(account: Account | undefined): 'first' | 'change' | 'expired' {
   if (!account || account.planTier === 'none') return 'first';
@@ -31,7 +32,7 @@ export function PaywallScreen(): ReactElement {
 
   const plans = plansQuery.data;
   const plan = plans?.find(({ id }) => id === chosenPlanId) ?? plans?.[0];
-  const isCurrentPlan = plan?.id === activePlanId;
+  const unavailableLabel = useUnavailableLabel(plan?.id, account);
   return (
     <Screen
       header={
@@ -40,13 +41,13 @@ export function PaywallScreen(): ReactElement {
       footer={
         plan && (
           <PurchaseButton
-            label={t(isCurrentPlan ? 'paywall.alreadyActive' : `paywall.plans.${plan.id}.continue`)}
+            label={unavailableLabel ?? t(`paywall.plans.${plan.id}.continue`)}
             terms={t('paywall.terms', {
               price: formatPrice(plan.price, locale),
               period: t(`paywall.plans.${plan.id}.period`),
             })}
             isLoading={purchase.isPending}
-            isDisabled={isCurrentPlan}
+            isDisabled={unavailableLabel !== null}
             error={purchase.error}
             onPress={() => purchase.mutate(plan.id)}
           />

@@ -33,6 +33,18 @@ async function openPaywallWithPurchaseMock() {
   return { ...(await openPaywall({ services: { createBilling } })), purchase };
 }
 
+it('does not sell a shorter plan before the paid one ends', async () => {
+  await renderApp({ account: YEARLY_PLAN });
+  await pressButton('Settings');
+  await pressButton(/^Yearly plan/);
+
+  await pressControl('radio', /Weekly/);
+
+  expect(
+    await screen.findByRole('button', { name: /^Available from Jan 1\d, 2100/ }),
+  ).toBeDisabled();
+});
+
 it("formats prices for the device's region", async () => {
   const getDeviceLocale = () => ({ languageTag: 'en-CA', timeZone: 'America/Los_Angeles' });
 
