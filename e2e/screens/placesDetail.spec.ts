@@ -76,3 +76,16 @@ test('Add by name', async ({ page, phone, captureScreen }) => {
   await page.getByRole('button', { name: 'Search by name' }).click();
   await captureScreen('place-add-by-name');
 });
+
+test('a place from several videos', async ({ page, phone, captureScreen }) => {
+  const user = await createUser();
+  for (const sampleName of ['recipe', 'ambiguousChain', 'captionOnly']) {
+    const source = await addAnalyzedLink(user, await getSampleLink(sampleName));
+    const places = [{ id: randomUUID(), externalRef: 'sample:kumo-ramen' }];
+    await user.api.post(`/sources/${source.id}/confirm`, { places });
+  }
+  await phone.launchApp(user);
+  await getRow(page, 'Kumo Ramen').click();
+  await page.getByText('garlic spaghetti').scrollIntoViewIfNeeded();
+  await captureScreen('place-several-videos');
+});
