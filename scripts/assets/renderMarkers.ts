@@ -6,7 +6,7 @@ import {
   MAX_MARKER_NUMBER,
   getMarkerImageName,
 } from '../../src/services/markerImages';
-import { darkColors, lightColors } from '../../src/styles/tokens';
+import { darkPalette, lightPalette } from '../../src/styles/tokens';
 import { renderPngs } from './renderPng';
 
 const OUTPUT_DIRECTORY = 'src/native/map/markers';
@@ -32,7 +32,7 @@ const MARKER_CSS = `
   ${createFontFace('Ionicons', '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf')}
   div {
     display: grid; place-items: center; box-sizing: border-box; aspect-ratio: 1;
-    border: 2px solid ${lightColors.white}; border-radius: 50%; box-shadow: 0 2px 4px #0004;
+    border: 2px solid ${lightPalette.white}; border-radius: 50%; box-shadow: 0 2px 4px #0004;
   }`;
 
 function listIntegers(first: number, last: number): number[] {
@@ -40,7 +40,7 @@ function listIntegers(first: number, last: number): number[] {
 }
 
 function listPinImages(scheme: 'light' | 'dark'): MarkerImage[] {
-  const colors = scheme === 'dark' ? darkColors : lightColors;
+  const colors = scheme === 'dark' ? darkPalette : lightPalette;
   const pins = [
     { kind: 'want', glyph: glyphs.restaurant, fill: colors.accent, color: colors.onAccent },
     {
@@ -65,7 +65,7 @@ function listPinImages(scheme: 'light' | 'dark'): MarkerImage[] {
 
 /** Numbers and clusters have one image for both color schemes. */
 function createLabelImage(appearance: MarkerAppearance, text: string): MarkerImage {
-  const { accent, onAccent, navy, onNavy } = lightColors;
+  const { accent, onAccent, navy, onNavy } = lightPalette;
   const isCluster = appearance.kind === 'cluster';
   const [fill, color] = isCluster ? [navy, onNavy] : [accent, onAccent];
   return {

@@ -4,7 +4,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useApiClient, useAuth, useSession } from '../auth/SessionContext';
+import { useApiClient, useAuthState, useSession } from '../auth/SessionContext';
 import { deleteStoredReceipts } from '../billing/storedReceipts';
 import { getCurrentLanguage } from '../i18n/language';
 import { getErrorCode } from './errors';
@@ -53,7 +53,7 @@ export function useSetPassword(): UseMutationResult<
 
 /** Deletes the account and clears the device. `onDeleted` runs after the calling screen has unmounted. */
 export function useDeleteAccount(onDeleted: () => void): UseMutationResult<void, Error, void> {
-  const { endSession } = useAuth();
+  const { endSession } = useAuthState();
   const { client, userId } = useSession();
   return useMutation({
     async mutationFn() {

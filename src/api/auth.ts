@@ -1,5 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useApiClient, useAuth } from '../auth/SessionContext';
+import { useApiClient, useAuthState } from '../auth/SessionContext';
 import { getCurrentLanguage } from '../i18n/language';
 import { useServices } from '../services/ServicesContext';
 import type { Account, SignInResult } from './schema';
@@ -19,7 +19,7 @@ export function useRequestSignInCode(): UseMutationResult<unknown, Error, string
 
 /** Calls `onAuthenticated` before the session starts, which unmounts the calling screen. */
 export function useSignIn(onAuthenticated: (account: Account) => void): SignInMutation {
-  const { client, startSession } = useAuth();
+  const { client, startSession } = useAuthState();
   const { getDeviceLocale } = useServices();
   return useMutation({
     async mutationFn(credential) {
@@ -33,7 +33,7 @@ export function useSignIn(onAuthenticated: (account: Account) => void): SignInMu
 }
 
 export function useSignOut(): UseMutationResult<void, Error, void> {
-  const { client, endSession } = useAuth();
+  const { client, endSession } = useAuthState();
   return useMutation({
     async mutationFn() {
       // Signing out must work offline, so the outcome of the revocation is not awaited.

@@ -33,22 +33,22 @@ export interface AuthState {
 
 export const SessionContext = createContext<AuthState | null>(null);
 
-export function useAuth(): AuthState {
+export function useAuthState(): AuthState {
   const authState = useContext(SessionContext);
-  if (!authState) throw new Error('useAuth requires a SessionProvider');
+  if (!authState) throw new Error('useAuthState requires a SessionProvider');
   return authState;
 }
 
 export function useSession(): Session {
-  const { session } = useAuth();
+  const { session } = useAuthState();
   if (!session) throw new Error('useSession requires a signed-in user');
   return session;
 }
 
 export function useApiClient(): AxiosInstance {
-  return useAuth().client;
+  return useAuthState().client;
 }
 
 export function useIsSignedIn(): boolean {
-  return useAuth().session !== null;
+  return useAuthState().session !== null;
 }

@@ -1,12 +1,12 @@
 import { useColorScheme } from 'react-native';
-import { darkColors, lightColors, radii, shadows, sizes, spacing, typography } from './tokens';
+import { darkPalette, lightPalette, radii, shadows, sizes, spacing, typography } from './tokens';
 
 const sharedTokens = { radii, shadows, sizes, spacing, typography };
 
-export type Theme = typeof sharedTokens & { scheme: 'light' | 'dark'; colors: typeof lightColors };
+export type Theme = typeof sharedTokens & { scheme: 'light' | 'dark'; colors: typeof lightPalette };
 
-const lightTheme: Theme = { ...sharedTokens, scheme: 'light', colors: lightColors };
-const darkTheme: Theme = { ...sharedTokens, scheme: 'dark', colors: darkColors };
+const lightTheme: Theme = { ...sharedTokens, scheme: 'light', colors: lightPalette };
+const darkTheme: Theme = { ...sharedTokens, scheme: 'dark', colors: darkPalette };
 const styleCaches = { light: new WeakMap(), dark: new WeakMap() };
 
 export function useTheme(): Theme {

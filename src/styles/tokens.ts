@@ -1,4 +1,4 @@
-export const lightColors = {
+export const lightPalette = {
   background: '#FFFFFF',
   surface: '#FFFFFF',
   surfaceMuted: '#F7F4EF',
@@ -25,10 +25,10 @@ export const lightColors = {
   backdrop: '#000000',
 };
 
-export type ColorName = keyof typeof lightColors;
+export type ColorName = keyof typeof lightPalette;
 
-export const darkColors: Record<ColorName, string> = {
-  ...lightColors,
+export const darkPalette: Record<ColorName, string> = {
+  ...lightPalette,
   background: '#0E0F11',
   surface: '#16181C',
   surfaceMuted: '#1C1F24',

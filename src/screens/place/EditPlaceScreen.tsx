@@ -6,7 +6,7 @@ import { useUpdatePlace } from '../../api/places/placeQueries';
 import type { Place } from '../../api/schema';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
-import { FormField } from '../../components/common/FormField';
+import { FormTextField } from '../../components/common/FormTextField';
 import { IconTile } from '../../components/common/IconTile';
 import { MapSnippet } from '../../components/common/MapSnippet';
 import { Row } from '../../components/common/Row';
@@ -52,7 +52,7 @@ function PlaceForm({ place }: { place: Place }): ReactElement {
       header={<Header title={t('place.edit.title')} />}
       footer={<Button label={t('common.save')} onPress={savePlace} />}
     >
-      <FormField
+      <FormTextField
         control={control}
         name="name"
         label={t('place.edit.name')}
@@ -60,7 +60,7 @@ function PlaceForm({ place }: { place: Place }): ReactElement {
         maxLength={MAX_VENUE_NAME_LENGTH}
         rules={{ validate: name => name.trim() !== '' || t('place.edit.nameRequired') }}
       />
-      <FormField
+      <FormTextField
         control={control}
         name="address"
         label={t('place.edit.address')}

@@ -1,5 +1,5 @@
 import { AttributionsScreen } from './AttributionsScreen';
-import { DeleteAccountScreen } from './DeleteAccountScreen';
+import { AccountDeletionScreen } from './AccountDeletionScreen';
 import { LanguageScreen } from './LanguageScreen';
 import { PasswordScreen } from './PasswordScreen';
 import { SettingsScreen } from './SettingsScreen';
@@ -9,5 +9,5 @@ export const settingsRoutes = {
   Password: PasswordScreen,
   Language: LanguageScreen,
   Attributions: AttributionsScreen,
-  DeleteAccount: DeleteAccountScreen,
+  DeleteAccount: AccountDeletionScreen,
 };

@@ -9,7 +9,7 @@ import type { Trip, TripFlight } from '../../api/schema';
 import { createFlightScheduleQuery } from '../../api/trips/flightSchedule';
 import { TRIP_LIMITS } from '../../api/trips/tripLimits';
 import { useSession } from '../../auth/SessionContext';
-import { FormField } from '../../components/common/FormField';
+import { FormTextField } from '../../components/common/FormTextField';
 import { useCalendarFormatters } from '../../dates/useCalendarFormatters';
 import { useIsOnline } from '../../offline/connectivity';
 import { EditorScreen } from './components/EditorScreen';
@@ -136,7 +136,7 @@ function FlightForm({ trip, flight, refusedEntryId }: FormProps): ReactElement {
         isResolved={resolvedSchedule !== undefined}
       />
       <FieldPair>
-        <FormField
+        <FormTextField
           control={form.control}
           name="carrier"
           rules={createTextRules(TRIP_LIMITS.titleLength)}
@@ -144,7 +144,7 @@ function FlightForm({ trip, flight, refusedEntryId }: FormProps): ReactElement {
           placeholder={t('trips.optional')}
           autoCapitalize="words"
         />
-        <FormField
+        <FormTextField
           control={form.control}
           name="flightNo"
           rules={createTextRules(TRIP_LIMITS.flightNoLength)}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import type { Trip, TripHotel } from '../../api/schema';
 import { TRIP_LIMITS } from '../../api/trips/tripLimits';
-import { FormField } from '../../components/common/FormField';
+import { FormTextField } from '../../components/common/FormTextField';
 import { DateField } from '../../components/dates/DateField';
 import { TimeField } from '../../components/dates/TimeField';
 import { parseTime } from '../../dates/parseTime';
@@ -111,14 +111,14 @@ function HotelForm({ trip, hotel }: { trip: Trip; hotel?: TripHotel }): ReactEle
       onSave={handleSubmit(saveHotel)}
       removal={hotel && { label: t('trips.hotel.remove'), onPress: () => removeHotel(hotel) }}
     >
-      <FormField
+      <FormTextField
         control={control}
         name="hotelName"
         rules={createTextRules(TRIP_LIMITS.nameLength, t('trips.hotel.nameRequired'))}
         label={t('trips.hotel.name')}
         autoCapitalize="words"
       />
-      <FormField
+      <FormTextField
         control={control}
         name="address"
         rules={createTextRules(TRIP_LIMITS.addressLength)}

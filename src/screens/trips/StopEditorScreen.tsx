@@ -9,7 +9,7 @@ import { TRIP_LIMITS } from '../../api/trips/tripLimits';
 import type { TripWrite } from '../../api/trips/tripWrites';
 import { Card } from '../../components/common/Card';
 import { FieldError } from '../../components/common/FieldError';
-import { FormField } from '../../components/common/FormField';
+import { FormTextField } from '../../components/common/FormTextField';
 import { IconTile } from '../../components/common/IconTile';
 import { Row } from '../../components/common/Row';
 import { Section } from '../../components/common/Section';
@@ -118,7 +118,7 @@ function StopForm({
       onSave={handleSubmit(saveStop)}
       removal={{ label: t('trips.stop.remove'), onPress: removeStop }}
     >
-      <FormField
+      <FormTextField
         control={control}
         name="name"
         rules={createTextRules(TRIP_LIMITS.nameLength, t('trips.stop.nameRequired'))}

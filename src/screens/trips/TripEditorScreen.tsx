@@ -6,7 +6,7 @@ import { v4 as createUuid } from 'uuid';
 import type { Trip } from '../../api/schema';
 import { rescheduleStops } from '../../api/trips/tripDays';
 import { TRIP_LIMITS } from '../../api/trips/tripLimits';
-import { FormField } from '../../components/common/FormField';
+import { FormTextField } from '../../components/common/FormTextField';
 import { ConfirmSheet } from '../../components/layout/ConfirmSheet';
 import { showToast } from '../../components/layout/Toast';
 import { countDates, type DateRange } from '../../dates/calendarDates';
@@ -84,14 +84,14 @@ function TripForm({ trip }: { trip?: Trip }): ReactElement {
         displacedStopCount > 0 ? () => setIsConfirmingShortening(true) : saveTrip,
       )}
     >
-      <FormField
+      <FormTextField
         control={control}
         name="title"
         rules={createTextRules(TRIP_LIMITS.titleLength, t('trips.editor.nameRequired'))}
         label={t('trips.editor.name')}
         placeholder={t('trips.editor.namePlaceholder')}
       />
-      <FormField
+      <FormTextField
         control={control}
         name="destination"
         rules={createTextRules(TRIP_LIMITS.titleLength)}

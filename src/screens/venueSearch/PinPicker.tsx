@@ -5,7 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../api/errors';
 import type { MapsLocation } from '../../api/schema';
 import { Button } from '../../components/common/Button';
-import { FormField } from '../../components/common/FormField';
+import { FormTextField } from '../../components/common/FormTextField';
 import { Notice } from '../../components/common/Notice';
 import { Header } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
@@ -78,7 +78,7 @@ export function PinPicker({
     >
       <View style={styles.content}>
         {initialName !== undefined && (
-          <FormField
+          <FormTextField
             control={form.control}
             name="name"
             label={t('venueSearch.name')}

@@ -6,7 +6,7 @@ import type { ListKind } from '../../../api/schema';
 import { Button } from '../../../components/common/Button';
 import { Chip } from '../../../components/common/Chip';
 import { ChipGroup } from '../../../components/common/ChipGroup';
-import { FormField } from '../../../components/common/FormField';
+import { FormTextField } from '../../../components/common/FormTextField';
 import { Section } from '../../../components/common/Section';
 import { Sheet } from '../../../components/layout/Sheet';
 import { LIST_KINDS } from '../listKinds';
@@ -34,7 +34,7 @@ export function ListFormSheet({ list, onSubmit, onClose }: Props): ReactElement 
 
   return (
     <Sheet title={t(list ? 'lists.editList' : 'lists.newList')} onClose={onClose}>
-      <FormField
+      <FormTextField
         control={control}
         name="name"
         label={t('lists.form.name')}

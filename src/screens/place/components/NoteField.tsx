@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormField } from '../../../components/common/FormField';
+import { FormTextField } from '../../../components/common/FormTextField';
 import type { NoteForm } from '../hooks/useNoteForm';
 
 const MAX_NOTE_LENGTH = 500;
@@ -11,7 +11,7 @@ export function NoteField({ control, saveNote }: NoteForm): ReactElement {
   const { t } = useTranslation();
   const { length } = useWatch({ control, name: 'note' });
   return (
-    <FormField
+    <FormTextField
       control={control}
       name="note"
       rules={{ onChange: () => saveNote(), onBlur: saveNote.flush }}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormField } from '../../../components/common/FormField';
+import { FormTextField } from '../../../components/common/FormTextField';
 import type { TextFieldProps } from '../../../components/common/TextField';
 
 /** Catches typing mistakes. The server's check is the strict one. */
@@ -15,7 +15,7 @@ interface Props<Values extends FieldValues> extends Omit<TextFieldProps, 'label'
 export function EmailField<Values extends FieldValues>(props: Props<Values>): ReactElement {
   const { t } = useTranslation();
   return (
-    <FormField
+    <FormTextField
       label={t('signIn.email.label')}
       placeholder={t('signIn.email.placeholder')}
       icon="mail-outline"

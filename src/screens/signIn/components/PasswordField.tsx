@@ -1,16 +1,16 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import type { FieldPathByValue, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FormField } from '../../../components/common/FormField';
+import { FormTextField } from '../../../components/common/FormTextField';
 import { IconButton } from '../../../components/common/IconButton';
 
 export function PasswordField<Values extends FieldValues>(
-  props: ComponentProps<typeof FormField<Values, FieldPathByValue<Values, string>>>,
+  props: ComponentProps<typeof FormTextField<Values, FieldPathByValue<Values, string>>>,
 ): ReactElement {
   const { t } = useTranslation();
   const [isVisible, setIsVisible] = useState(false);
   return (
-    <FormField
+    <FormTextField
       icon="lock-closed-outline"
       secureTextEntry={!isVisible}
       autoCapitalize="none"

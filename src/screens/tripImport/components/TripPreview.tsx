@@ -8,7 +8,7 @@ import { useImportTrip } from '../../../api/itineraries';
 import type { ItineraryPreview } from '../../../api/schema';
 import { TRIP_LIMITS } from '../../../api/trips/tripLimits';
 import { Button } from '../../../components/common/Button';
-import { FormField } from '../../../components/common/FormField';
+import { FormTextField } from '../../../components/common/FormTextField';
 import { Notice } from '../../../components/common/Notice';
 import { Header } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
@@ -58,7 +58,7 @@ export function TripPreview({ preview, onBack, onSaved }: Props): ReactElement {
       footer={footer}
     >
       <DraftSummary draft={draft} startDate={startDate} />
-      <FormField
+      <FormTextField
         control={control}
         name="title"
         label={t('tripImport.preview.nameLabel')}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Controller, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { FlightSchedule } from '../../../api/schema';
-import { FormField } from '../../../components/common/FormField';
+import { FormTextField } from '../../../components/common/FormTextField';
 import { Notice } from '../../../components/common/Notice';
 import { DateField } from '../../../components/dates/DateField';
 import { TimeField } from '../../../components/dates/TimeField';
@@ -48,7 +48,7 @@ export function FlightScheduleFields({ form, schedule, isResolved }: Props): Rea
     <>
       <FieldPair>
         {ENDPOINT_NAMES.map(endpointName => (
-          <FormField
+          <FormTextField
             key={endpointName}
             control={control}
             name={`${endpointName}.airportCode`}

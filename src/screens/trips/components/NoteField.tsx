@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TRIP_LIMITS } from '../../../api/trips/tripLimits';
-import { FormField } from '../../../components/common/FormField';
+import { FormTextField } from '../../../components/common/FormTextField';
 import { createTextRules } from '../formRules';
 
 interface Props<Values extends FieldValues> {
@@ -14,7 +14,7 @@ interface Props<Values extends FieldValues> {
 export function NoteField<Values extends FieldValues>(props: Props<Values>): ReactElement {
   const { t } = useTranslation();
   return (
-    <FormField
+    <FormTextField
       {...props}
       rules={createTextRules(TRIP_LIMITS.noteLength)}
       label={t('trips.note')}

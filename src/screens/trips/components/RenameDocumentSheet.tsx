@@ -5,7 +5,7 @@ import type { TripDocument } from '../../../api/schema';
 import { TRIP_LIMITS } from '../../../api/trips/tripLimits';
 import { useEnqueueWrite } from '../../../api/writeHooks';
 import { Button } from '../../../components/common/Button';
-import { FormField } from '../../../components/common/FormField';
+import { FormTextField } from '../../../components/common/FormTextField';
 import { Sheet } from '../../../components/layout/Sheet';
 import { createTextRules } from '../formRules';
 
@@ -27,7 +27,7 @@ export function RenameDocumentSheet({ tripId, document, onClose }: Props): React
 
   return (
     <Sheet title={t('trips.document.rename')} onClose={onClose}>
-      <FormField
+      <FormTextField
         control={control}
         name="name"
         rules={createTextRules(TRIP_LIMITS.nameLength, t('trips.document.nameRequired'))}

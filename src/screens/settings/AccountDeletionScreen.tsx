@@ -19,7 +19,7 @@ const DELETED_DATA = [
   { name: 'purchases', icon: 'book-outline' },
 ] as const;
 
-export function DeleteAccountScreen(): ReactElement {
+export function AccountDeletionScreen(): ReactElement {
   const { t } = useTranslation(undefined, { keyPrefix: 'settings.deleteAccount' });
   const { data: account } = useAccount();
   const deletion = useDeleteAccount(() => showToast({ message: t('deleted') }));

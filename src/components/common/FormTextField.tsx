@@ -13,7 +13,7 @@ type Props<
 > = TextFieldProps & Pick<UseControllerProps<Values, Name>, 'control' | 'name' | 'rules'>;
 
 /** A `TextField` bound to a string field of a react-hook-form form. */
-export function FormField<
+export function FormTextField<
   Values extends FieldValues,
   Name extends FieldPathByValue<Values, string>,
 >({ control, name, rules, ...textFieldProps }: Props<Values, Name>): ReactElement {
