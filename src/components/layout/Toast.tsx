@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
+import { getErrorMessage } from '../../api/errors';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStyles, type Theme } from '../../styles/theme';
 import { Icon } from '../common/Icon';
@@ -31,6 +32,10 @@ export function setToastClearance(footerHeight: number): void {
 /** Shows `toast` in place of the current one. */
 export function showToast(toast: Toast): void {
   useToastStore.setState({ toast });
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast({ message: getErrorMessage(error), isError: true });
 }
 
 export function hideToast(): void {

@@ -3,6 +3,7 @@ import type { FlightFields, FlightSchedule } from '../../api/schema';
 import type { FlightEndpoints } from '../../api/trips/flightSchedule';
 import { countDaysBetween } from '../../dates/calendarDates';
 import { parseTime } from '../../dates/parseTime';
+import { joinDetails } from '../../places/describePlace';
 
 const AIRPORT_CODE_PATTERN = /^[A-Z]{3}$/;
 /** A flight across the date line can land on the date before its departure, but no earlier. */
@@ -52,7 +53,7 @@ export function isArrivalTooEarly({ depart, arrive, durationMinutes }: FlightSch
 }
 
 export function formatFlightName({ carrier, flightNo }: FlightFields): string {
-  return [carrier, flightNo].filter(Boolean).join(' · ') || t('trips.flight.title');
+  return joinDetails(carrier, flightNo) || t('trips.flight.title');
 }
 
 export function formatFlightDuration(minutes: number): string {

@@ -2,14 +2,13 @@ import { upperFirst } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { getErrorMessage } from '../../../api/errors';
 import type { Source } from '../../../api/schema';
 import { useRetrySource } from '../../../api/sources/sourceQueries';
 import { isWaitingForUser } from '../../../api/sources/sourceStatus';
 import { Badge } from '../../../components/common/Badge';
 import { Button } from '../../../components/common/Button';
 import { Row } from '../../../components/common/Row';
-import { showToast } from '../../../components/layout/Toast';
+import { showErrorToast } from '../../../components/layout/Toast';
 import { useFormatters } from '../../../i18n/formatters';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { joinDetails } from '../../../places/describePlace';
@@ -31,7 +30,7 @@ export function SourceRow({ source }: { source: Source }): ReactElement {
 
   const retrySource = (): void =>
     retry.mutate(source.id, {
-      onError: error => showToast({ message: getErrorMessage(error), isError: true }),
+      onError: showErrorToast,
     });
 
   return (

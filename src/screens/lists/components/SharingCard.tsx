@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { getErrorMessage } from '../../../api/errors';
 import { useSetListSharing } from '../../../api/lists/listQueries';
 import type { List } from '../../../api/schema';
 import { Card } from '../../../components/common/Card';
@@ -9,13 +8,9 @@ import { Chip } from '../../../components/common/Chip';
 import { ChipGroup } from '../../../components/common/ChipGroup';
 import { Row } from '../../../components/common/Row';
 import { Toggle } from '../../../components/common/Toggle';
-import { showToast } from '../../../components/layout/Toast';
+import { showErrorToast, showToast } from '../../../components/layout/Toast';
 import { useServices } from '../../../services/ServicesContext';
 import { spacing } from '../../../styles/tokens';
-
-function showError(error: unknown): void {
-  showToast({ message: getErrorMessage(error), isError: true });
-}
 
 export function SharingCard({
   list: { id, name, isShared, shareUrl },
@@ -27,13 +22,13 @@ export function SharingCard({
   const sharing = useSetListSharing(id);
 
   function sendLink(url: string): void {
-    externalApps.shareLink({ title: name, url }).catch(showError);
+    externalApps.shareLink({ title: name, url }).catch(showErrorToast);
   }
 
   function copyLink(url: string): void {
     clipboard
       .writeText(url)
-      .then(() => showToast({ message: t('lists.sharing.copied') }), showError);
+      .then(() => showToast({ message: t('lists.sharing.copied') }), showErrorToast);
   }
 
   function handleSharingChanged(savedList: List): void {
@@ -52,7 +47,7 @@ export function SharingCard({
             isOn={isShared}
             isDisabled={sharing.isPending}
             onChange={isOn =>
-              sharing.mutate(isOn, { onSuccess: handleSharingChanged, onError: showError })
+              sharing.mutate(isOn, { onSuccess: handleSharingChanged, onError: showErrorToast })
             }
           />
         }

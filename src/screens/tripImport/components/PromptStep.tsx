@@ -1,10 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '../../../api/errors';
 import { useFetchPrompt } from '../../../api/itineraries';
 import { Button } from '../../../components/common/Button';
-import { showToast } from '../../../components/layout/Toast';
+import { showErrorToast, showToast } from '../../../components/layout/Toast';
 import { useServices } from '../../../services/ServicesContext';
 import { PromptListRow } from './PromptListRow';
 import { StepHeading } from './StepHeading';
@@ -18,7 +17,7 @@ export function PromptStep(): ReactElement {
     mutationFn: async () =>
       clipboard.writeText(await fetchPrompt({ language: i18n.language, listId })),
     onSuccess: () => showToast({ message: t('tripImport.prompt.copied') }),
-    onError: error => showToast({ message: getErrorMessage(error), isError: true }),
+    onError: showErrorToast,
   });
 
   return (

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '../../../api/errors';
 import { usePlaces } from '../../../api/places/placeQueries';
 import type { TripStop } from '../../../api/schema';
 import { useSaveStopAsPlace } from '../../../api/trips/tripQueries';
 import { IconButton } from '../../../components/common/IconButton';
-import { showToast } from '../../../components/layout/Toast';
+import { showErrorToast, showToast } from '../../../components/layout/Toast';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useRequirePlan } from '../../paywall/hooks/useRequirePlan';
 import { findSavedPlace, hasExactLocation } from '../stops';
@@ -38,7 +37,7 @@ function BookmarkButton({ tripId, stop }: Props): ReactElement {
   function saveStop(): void {
     saveStopAsPlace.mutate(stop.id, {
       onSuccess: () => showToast({ message: t('trips.stop.saved') }),
-      onError: error => showToast({ message: getErrorMessage(error), isError: true }),
+      onError: showErrorToast,
     });
   }
 
