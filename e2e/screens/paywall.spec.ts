@@ -31,6 +31,10 @@ test('Paywall for a change of plan', async ({ page, phone, captureScreen }) => {
   await pressButton(page, /^Monthly plan/);
   await expect(page.getByRole('radio', { name: 'Current' })).toBeVisible();
   await captureScreen('paywall-change');
+
+  await page.getByRole('radio', { name: 'Weekly' }).click();
+  await expect(page.getByRole('button', { name: 'Available from' })).toBeDisabled();
+  await captureScreen('paywall-shorter-plan');
 });
 
 test('Paywall after an expired plan', async ({ page, phone, captureScreen }) => {
